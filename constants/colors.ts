@@ -1,0 +1,137 @@
+export type ColorScheme = 'light' | 'dark';
+
+export interface Palette {
+  page: string;
+  /** The page behind cards. */
+  grouped: string;
+  card: string;
+  field: string;
+  hairline: string;
+  /** The edge of a control, at 3:1 or more against its ground. */
+  outline: string;
+  text: string;
+  secondText: string;
+  /** Links, icons and selected things on a neutral ground. */
+  tint: string;
+  tintWash: string;
+  fill: string;
+  onFill: string;
+  highlight: string;
+  floating: string;
+  scrim: string;
+  danger: string;
+  dangerFill: string;
+  warning: string;
+  warningWash: string;
+  success: string;
+  gold: string;
+  recording: string;
+  /** Text on gold and on the recording green. */
+  onBright: string;
+  line: string;
+  privateArea: string;
+}
+
+export const BRAND = { teal: '#0D4D63', gold: '#F4C542', green: '#7DE155' } as const;
+
+const fixed = {
+  onFill: '#FFFFFF',
+  dangerFill: '#C62828',
+  gold: BRAND.gold,
+  recording: BRAND.green,
+  onBright: '#0B1F26',
+};
+
+const glass: Record<ColorScheme, Palette> = {
+  light: {
+    ...fixed,
+    page: '#FFFFFF',
+    grouped: '#F3F5F6',
+    card: '#FFFFFF',
+    field: '#F3F5F6',
+    hairline: '#E0E3E5',
+    outline: '#838C92',
+    text: '#11181C',
+    secondText: '#565F65',
+    tint: BRAND.teal,
+    tintWash: '#E3EFF3',
+    fill: BRAND.teal,
+    highlight: 'rgba(0, 0, 0, 0.07)',
+    floating: '#FFFFFF',
+    scrim: 'rgba(0, 0, 0, 0.4)',
+    danger: '#BF2222',
+    warning: '#7A4A00',
+    warningWash: '#FFF1D0',
+    success: '#256D2A',
+    line: '#12708F',
+    privateArea: 'rgba(13, 77, 99, 0.16)',
+  },
+  dark: {
+    ...fixed,
+    page: '#0A0A0A',
+    grouped: '#0F1112',
+    card: '#1F2122',
+    field: '#26292B',
+    hairline: '#333739',
+    outline: '#7A8389',
+    text: '#ECEDEE',
+    secondText: '#A9B0B5',
+    tint: '#5EC4DD',
+    tintWash: '#15333D',
+    fill: '#1A7F9C',
+    highlight: 'rgba(255, 255, 255, 0.14)',
+    floating: '#26292B',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    danger: '#FF8A80',
+    warning: '#FFCB70',
+    warningWash: '#3A2C0E',
+    success: '#7DD481',
+    line: '#5EC4DD',
+    privateArea: 'rgba(94, 196, 221, 0.18)',
+  },
+};
+
+/** Android's opaque, tonal surfaces. */
+const tonal: Record<ColorScheme, Palette> = {
+  light: {
+    ...glass.light,
+    page: '#EDF2F5',
+    grouped: '#E3EAEE',
+    card: '#FBFDFE',
+    field: '#E3EAEE',
+    hairline: '#C3CBD0',
+    outline: '#70787D',
+    text: '#171C1F',
+    secondText: '#40484C',
+    tintWash: '#D3E7EF',
+    highlight: '#C5E3EF',
+    floating: '#DCE5EA',
+  },
+  dark: {
+    ...glass.dark,
+    page: '#0F1416',
+    grouped: '#13181B',
+    card: '#1D2326',
+    field: '#272D30',
+    hairline: '#40484C',
+    outline: '#8A9296',
+    text: '#DEE3E6',
+    secondText: '#C0C8CC',
+    tint: '#B6E3F3',
+    highlight: '#27505E',
+    floating: '#30373A',
+  },
+};
+
+export const PALETTES = { glass, tonal } as const;
+
+/** Grounds for initials, each 4.5:1 or more against `onFill`. */
+export const AVATAR_COLORS = [
+  '#12708F',
+  '#7A4FB5',
+  '#B8451F',
+  '#2B7A4B',
+  '#B23468',
+  '#3D5CC0',
+  '#8A6410',
+] as const;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { idSchema } from './id';
+import type { Verdict } from './ride/ride';
+import { rideUploadSchema } from './ride/upload';
+import { handleSchema } from './rider/names';
+import type { Preferences } from './rider/preferences';
+import { newRiderSchema, type Rider } from './rider/rider';
+import { codeSchema, emailSchema } from './signIn/signIn';
+
+/** What each callable takes. The app's calls and the server's checks are both typed from this. */
+export const CALLABLE_INPUTS = {
+  requestSignInCode: z.strictObject({ email: emailSchema }),
+  verifySignInCode: z.strictObject({ email: emailSchema, code: codeSchema }),
+  checkHandle: z.strictObject({ handle: handleSchema }),
+  createRider: newRiderSchema,
+  submitRide: rideUploadSchema,
+  deleteRide: z.strictObject({ id: idSchema }),
+  /**
+   * `appearanceId` is made by the phone for each unbroken spell of being visible. Opening with the
+   * same one again returns the same live id; any other replaces it and deletes what it published.
+   */
+  openLive: z.strictObject({ appearanceId: idSchema }),
+  /** Deletes what that appearance published, and refuses its late writes. */
+  closeLive: z.strictObject({ appearanceId: idSchema }),
+  tellTime: z.strictObject({}),
+} as const;
+
+export type RiderTotals = Pick<Rider, 'totalKm' | 'rankLevel' | 'rideCount'>;
+
+export interface CallableOutputs {
+  requestSignInCode: null;
+  verifySignInCode: { token: string };
+  checkHandle: { available: boolean };
+  createRider: { rider: Rider; preferences: Preferences };
+  submitRide: Pick<Verdict, 'outcome' | 'flag' | 'distanceKm'> & { totals: RiderTotals };
+  deleteRide: { totals: RiderTotals };
+  openLive: { liveId: string };
+  closeLive: null;
+  tellTime: { now: number };
+}
+
+export type CallableName = keyof typeof CALLABLE_INPUTS;
+export type CallableInput<Name extends CallableName> = z.input<(typeof CALLABLE_INPUTS)[Name]>;
+export type CheckedInput<Name extends CallableName> = z.output<(typeof CALLABLE_INPUTS)[Name]>;

@@ -1,0 +1,15 @@
+/** Every Firestore collection. The access test fails unless its table and the rules list them all. */
+export const COLLECTIONS = [
+  'users',
+  'preferences',
+  'handles',
+  'access',
+  'rides',
+  'privateAreas',
+  'beacons',
+  'livePositions',
+  'signInCodes',
+  'rateLimits',
+] as const;
+
+export type CollectionName = (typeof COLLECTIONS)[number];

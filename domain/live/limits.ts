@@ -1,0 +1,13 @@
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+export const LIVE_LIMITS = {
+  rangeM: 10_000,
+  gridM: 50,
+  publishEveryMs: 5 * SECOND_MS,
+  beaconEveryMs: MINUTE_MS,
+  beaconGeohashLength: 5,
+  /** Rules refuse a position whose fix is further than this from the server's time. */
+  oldestFixMs: 15 * SECOND_MS,
+  goneAfterMs: 120 * SECOND_MS,
+  topSpeedKmh: 200,
+} as const;

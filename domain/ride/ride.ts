@@ -1,0 +1,35 @@
+export type RideOutcome = 'counted' | 'flagged' | 'too_short' | 'weak_gps';
+
+/** Why a kept ride earns no km. Only the server can find an overlap. */
+export type RideFlag = 'too_fast' | 'spoofed' | 'overlap';
+
+export interface RideFigures {
+  readonly startedAt: number;
+  readonly endedAt: number;
+  /** A whole number of metres, as km. */
+  readonly distanceKm: number;
+  /** Whole seconds, pauses left out. */
+  readonly durationS: number;
+  readonly maxSpeedKmh: number;
+  /** An encoded polyline for each segment. */
+  readonly line: readonly string[];
+  readonly flag: RideFlag | null;
+}
+
+export interface Verdict extends RideFigures {
+  readonly outcome: RideOutcome;
+}
+
+/** A kept ride. `id` is the one that the phone made. */
+export interface Ride extends RideFigures {
+  readonly id: string;
+}
+
+export function isKept(outcome: RideOutcome): outcome is 'counted' | 'flagged' {
+  return outcome === 'counted' || outcome === 'flagged';
+}
+
+/** Phones make ride ids, so the owner's id keeps two riders' apart. */
+export function rideDocumentId(userId: string, rideId: string): string {
+  return `${userId}_${rideId}`;
+}

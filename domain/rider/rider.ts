@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import type { City } from '../cities/city';
+import { displayNameSchema, handleSchema } from './names';
+import { preferencesSchema } from './preferences';
+
+export type RiderStatus = 'active' | 'hidden' | 'deleted';
+
+/** `users/{uid}`: the public profile. */
+export interface Rider {
+  readonly id: string;
+  readonly handle: string;
+  readonly displayName: string;
+  /** A copy of the list's entry, so that a profile outlives changes to the list. */
+  readonly homeCity: City;
+  readonly rankLevel: number;
+  readonly totalKm: number;
+  /** Rides that count toward `totalKm`. */
+  readonly rideCount: number;
+  readonly isSubscriber: boolean;
+  readonly status: RiderStatus;
+}
+
+export const newRiderSchema = z.strictObject({
+  handle: handleSchema,
+  displayName: displayNameSchema,
+  homeCityId: z.int('cityMissing').positive('cityMissing'),
+  lang: preferencesSchema.shape.lang,
+  units: preferencesSchema.shape.units,
+  acceptsTerms: z.boolean().refine(Boolean, 'termsNotAccepted'),
+});

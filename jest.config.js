@@ -1,0 +1,36 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.local/'],
+};
+
+const inNode = {
+  ...shared,
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/__tests__/*.test.tsx'],
+      transformIgnorePatterns: [
+        'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rnmapbox|sonner-native|standard-navigation)',
+      ],
+    },
+    {
+      // Needs the emulators, which `npm run test:backend` starts.
+      ...inNode,
+      displayName: 'backend',
+      testMatch: ['<rootDir>/test/{rules,functions}/*.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Reports the current state, then each change. */
+  watch(listener: (online: boolean) => void): () => void;
+}
