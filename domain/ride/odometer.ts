@@ -1,0 +1,70 @@
+import { metresBetween, type LatLng } from '../geo/point';
+import type { Stage } from './stage';
+
+/** A fix this close to a straight stretch is scatter. Further off, it is a corner. */
+const WOBBLE_M = 2;
+/** A stretch ends here at the latest, so that the drawn line keeps up with the rider. */
+const LONGEST_STRETCH_M = 30;
+const MOST_STRETCH_FIXES = 20;
+
+export interface Odometer extends Stage {
+  distanceM(): number;
+  line(): readonly (readonly LatLng[])[];
+}
+
+/** How far a point lies from the straight way between two others. */
+function metresOff(point: LatLng, from: LatLng, to: LatLng): number {
+  const length = metresBetween(from, to);
+  const toStart = metresBetween(from, point);
+  const toEnd = metresBetween(point, to);
+  const along = (toStart ** 2 - toEnd ** 2 + length ** 2) / (2 * length);
+  const isBeside = along > 0 && along < length;
+  return isBeside ? Math.sqrt(Math.max(0, toStart ** 2 - along ** 2)) : Math.min(toStart, toEnd);
+}
+
+/** Draws the line as straight stretches and measures it. Summing every fix would add its zigzag. */
+export function createOdometer(): Odometer {
+  const line: LatLng[][] = [];
+  let segment: LatLng[] = [];
+  let stretch: LatLng[] = [];
+  let drawnM = 0;
+
+  function drawTo(index: number): void {
+    const from = segment.at(-1);
+    const to = stretch[index];
+    if (!from || !to) return;
+    drawnM += metresBetween(from, to);
+    if (segment.push(to) === 2) line.push(segment);
+    stretch = stretch.slice(index + 1);
+  }
+
+  return {
+    add({ lat, lng }) {
+      const point = { lat, lng };
+      const from = segment.at(-1);
+      if (!from) {
+        segment.push(point);
+        return;
+      }
+      const offsets = stretch.map((passed) => metresOff(passed, from, point));
+      const widest = Math.max(0, ...offsets);
+      stretch.push(point);
+      if (widest > WOBBLE_M) drawTo(offsets.indexOf(widest));
+      else if (
+        stretch.length >= MOST_STRETCH_FIXES ||
+        metresBetween(from, point) >= LONGEST_STRETCH_M
+      )
+        drawTo(stretch.length - 1);
+    },
+    cut() {
+      drawTo(stretch.length - 1);
+      segment = [];
+    },
+    distanceM() {
+      const from = segment.at(-1);
+      const to = stretch.at(-1);
+      return drawnM + (from && to ? metresBetween(from, to) : 0);
+    },
+    line: () => line,
+  };
+}
