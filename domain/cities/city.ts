@@ -8,3 +8,8 @@ export interface City extends LatLng {
   readonly country: string;
   readonly population: number;
 }
+
+export interface ListedCity extends City {
+  /** What tells namesakes apart, in English: "Illinois, United States". */
+  readonly area: string;
+}
