@@ -1,0 +1,69 @@
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+
+const TEAL = '#0D4D63';
+const APP_ID = 'app.voltflock';
+
+// Absolute, so that the dev entries can reuse this file from their own folders.
+const asset = (name: string): string => path.join(__dirname, 'assets', name);
+
+const config: ExpoConfig = {
+  name: 'Voltflock',
+  slug: 'voltflock',
+  version: '0.1.0',
+  scheme: 'voltflock',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: asset('icon.png'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      backgroundColor: TEAL,
+      foregroundImage: asset('adaptive-icon.png'),
+      monochromeImage: asset('adaptive-icon-monochrome.png'),
+    },
+    // Unsent rides and private areas show where a rider lives, so they stay out of cloud backups.
+    allowBackup: false,
+    // Fixes travel as persisted jobs, and the first one crashes an app without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // expo-sensors asks for this for its step counter, which the app does not use.
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
+  },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Voltflock uses your location to record your rides and to show who is riding near you.',
+        locationAlwaysAndWhenInUsePermission:
+          'Voltflock uses your location in the background so that a ride goes on recording if the phone closes the app.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: asset('notification-icon.png'),
+      },
+    ],
+    [
+      'expo-sensors',
+      { motionPermission: 'Voltflock uses motion to tell when you are standing still on a ride.' },
+    ],
+    ['expo-notifications', { icon: asset('notification-icon.png'), color: TEAL }],
+    [
+      'expo-splash-screen',
+      { image: asset('splash-icon.png'), imageWidth: 160, backgroundColor: TEAL },
+    ],
+    'expo-font',
+    'expo-localization',
+    '@rnmapbox/maps',
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;
