@@ -18,6 +18,23 @@ export const QUERIES = {
   },
   beaconsByGeohash: { collection: 'beacons', where: {}, orderBy: { geohash: 'asc' } },
   privateAreasOfRider: { collection: 'privateAreas', where: { userId: '==' }, orderBy: {} },
+  overlappingRides: {
+    collection: 'rides',
+    where: { userId: '==', endedAt: '>', startedAt: '<' },
+    orderBy: { endedAt: 'asc', startedAt: 'asc' },
+  },
+  everyBeacon: { collection: 'beacons', where: {}, orderBy: {} },
+  everyLivePosition: { collection: 'livePositions', where: {}, orderBy: {} },
+  expiredSignInCodes: {
+    collection: 'signInCodes',
+    where: { expiresAt: '<=' },
+    orderBy: { expiresAt: 'asc' },
+  },
+  expiredRateLimits: {
+    collection: 'rateLimits',
+    where: { expiresAt: '<=' },
+    orderBy: { expiresAt: 'asc' },
+  },
 } as const satisfies Record<string, QueryShape>;
 
 export type QueryName = keyof typeof QUERIES;

@@ -1,0 +1,57 @@
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import type { CollectionName } from '@/domain/collections';
+import type { LivePosition } from '@/domain/live/position';
+import type { Ride } from '@/domain/ride/ride';
+import type { Preferences } from '@/domain/rider/preferences';
+import type { Rider, RiderStatus } from '@/domain/rider/rider';
+
+/** All that the rules need to know about a rider, so that a rule costs one look-up. */
+export interface AccessDocument {
+  readonly status: RiderStatus;
+  readonly blocking: readonly string[];
+  readonly blockedBy: readonly string[];
+  readonly friends: readonly string[];
+  readonly clanId: string | null;
+  readonly meetupIds: readonly string[];
+  readonly isSubscriber: boolean;
+  readonly liveId: string | null;
+  readonly appearanceId: string | null;
+  readonly termsAcceptedAt: Timestamp;
+}
+
+export type UserDocument = Omit<Rider, 'id'> & { readonly createdAt: Timestamp };
+
+interface FinishedRide extends Omit<Ride, 'startedAt' | 'endedAt'> {
+  readonly userId: string;
+  readonly status: 'finished';
+  readonly startedAt: Timestamp;
+  readonly endedAt: Timestamp;
+}
+
+/** Stands where a deleted ride was, so that a late resend cannot bring it back. */
+interface DiscardedRide {
+  readonly userId: string;
+  readonly id: string;
+  readonly status: 'discarded';
+}
+
+export interface Documents {
+  users: UserDocument;
+  preferences: Preferences;
+  handles: { userId: string };
+  access: AccessDocument;
+  rides: FinishedRide | DiscardedRide;
+  privateAreas: { userId: string; id: string; name: string; outline: string };
+  beacons: { geohash: string; updatedAt: Timestamp };
+  livePositions: Omit<LivePosition, 'fixAt'> & { fixAt: Timestamp; updatedAt: Timestamp };
+  signInCodes: { codeHash: string; triesLeft: number; expiresAt: Timestamp };
+  rateLimits: { used: number; expiresAt: Timestamp };
+}
+
+export function collection<Name extends CollectionName>(
+  db: Firestore,
+  name: Name,
+): CollectionReference<Documents[Name]> {
+  return db.collection(name) as CollectionReference<Documents[Name]>;
+}
