@@ -1,0 +1,167 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. docs/data.md gives the reasons.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Rules cannot import, so a test holds each of these against domain/.
+    function languages() {
+      return ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'pl', 'cs', 'ro', 'sv',
+              'el', 'tr', 'ru', 'uk', 'ar', 'he', 'hi', 'ja', 'ko', 'zh'];
+    }
+    function units() { return ['km', 'mi']; }
+    function worldSharings() { return ['off', 'friends', 'everyone']; }
+    function audiences() { return ['everyone', 'friends', 'clan', 'meetup']; }
+    function idPattern() { return '[A-Za-z0-9-]{1,64}'; }
+    function longestAreaName() { return 40; }
+    function longestOutline() { return 4000; }
+    function beaconGeohashLength() { return 5; }
+    function lastGridRow() { return 200151; }
+    function lastGridCol() { return 400303; }
+    function topLiveSpeedKmh() { return 200; }
+    function oldestFixMs() { return 15000; }
+    function goneAfterMs() { return 120000; }
+
+    function signedIn() {
+      return request.auth != null;
+    }
+
+    function isCaller(uid) {
+      return signedIn() && request.auth.uid == uid;
+    }
+
+    // Goes by the name `{uid}_{id}`, so that it also answers for a document that doesn't exist.
+    function isNamedAfterCaller(documentId) {
+      return signedIn() && documentId.matches(request.auth.uid + '_' + idPattern());
+    }
+
+    // The only look-up in this file. Without an access document it fails, which denies.
+    function callerAccess() {
+      return get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
+    }
+
+    function callerIsActive() {
+      return signedIn() && callerAccess().status == 'active';
+    }
+
+    function noBlockWith(uid) {
+      let access = callerAccess();
+      return !(uid in access.blocking) && !(uid in access.blockedBy);
+    }
+
+    function callerHolds(liveId) {
+      return callerIsActive() && callerAccess().liveId == liveId;
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function isText(value, longest) {
+      return value is string && value.size() >= 1 && value.size() <= longest;
+    }
+
+    function isWhole(value, least, most) {
+      return value is int && value >= least && value <= most;
+    }
+
+    match /users/{uid} {
+      allow get: if isCaller(uid)
+        || (callerIsActive() && noBlockWith(uid) && resource.data.status == 'active');
+    }
+
+    match /preferences/{uid} {
+      function arePreferences(data) {
+        return hasExactly(data, ['lang', 'units', 'shareLive', 'sharingExplained', 'worldSharing'])
+          && data.lang in languages()
+          && data.units in units()
+          && data.shareLive is bool
+          && data.sharingExplained is bool
+          && data.worldSharing in worldSharings();
+      }
+
+      // Finding none is how the app learns that onboarding is due.
+      allow get: if isCaller(uid);
+      allow update: if isCaller(uid) && arePreferences(request.resource.data) && callerIsActive();
+    }
+
+    match /rides/{documentId} {
+      allow get: if isNamedAfterCaller(documentId);
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /privateAreas/{documentId} {
+      function isOwnArea(data) {
+        return hasExactly(data, ['userId', 'id', 'name', 'outline'])
+          && isCaller(data.userId)
+          && data.id is string
+          && documentId == data.userId + '_' + data.id
+          && isText(data.name, longestAreaName())
+          && isText(data.outline, longestOutline())
+          && data.outline.matches('[?-~]+');
+      }
+
+      allow get, delete: if isNamedAfterCaller(documentId);
+      allow list: if isCaller(resource.data.userId);
+      allow create, update: if isNamedAfterCaller(documentId)
+        && isOwnArea(request.resource.data)
+        && callerIsActive();
+    }
+
+    match /beacons/{liveId} {
+      function isBeacon(data) {
+        return hasExactly(data, ['geohash', 'updatedAt'])
+          && data.geohash is string
+          && data.geohash.size() == beaconGeohashLength()
+          && data.geohash.matches('[0-9b-hjkmnp-z]+')
+          && data.updatedAt == request.time;
+      }
+
+      // A beacon names nobody, so reading one needs no look-up.
+      allow read: if signedIn();
+      allow create, update: if isBeacon(request.resource.data) && callerHolds(liveId);
+    }
+
+    match /livePositions/{liveId} {
+      function callerIsInGroupOf(data) {
+        return data.audienceId is string
+          && ((data.audience == 'clan' && data.audienceId == callerAccess().clanId)
+            || (data.audience == 'meetup' && data.audienceId in callerAccess().meetupIds));
+      }
+
+      function isShownToCaller(data) {
+        return request.time < data.updatedAt + duration.value(goneAfterMs(), 'ms')
+          && noBlockWith(data.userId)
+          && (data.audience == 'everyone'
+            || isCaller(data.userId)
+            || (data.audience == 'friends' && data.userId in callerAccess().friends)
+            || callerIsInGroupOf(data));
+      }
+
+      function isOwnPosition(data) {
+        return hasExactly(data, ['userId', 'row', 'col', 'heading', 'speedKmh',
+                                 'audience', 'audienceId', 'fixAt', 'updatedAt'])
+          && isCaller(data.userId)
+          && isWhole(data.row, -lastGridRow(), lastGridRow())
+          && isWhole(data.col, -lastGridCol(), lastGridCol())
+          && (data.heading == null || isWhole(data.heading, 0, 359))
+          && isWhole(data.speedKmh, 0, topLiveSpeedKmh())
+          && data.audience in audiences()
+          && (data.audience in ['clan', 'meetup'] ? callerIsInGroupOf(data) : data.audienceId == null)
+          && data.fixAt is timestamp
+          && math.abs(request.time.toMillis() - data.fixAt.toMillis()) <= oldestFixMs()
+          && data.updatedAt == request.time;
+      }
+
+      // A missing position can be read, so that a listener sees the rider leave.
+      allow get: if callerIsActive() && (resource == null || isShownToCaller(resource.data));
+      allow create, update: if callerHolds(liveId) && isOwnPosition(request.resource.data);
+    }
+
+    // The server's own.
+    match /access/{uid} { allow read, write: if false; }
+    match /handles/{handle} { allow read, write: if false; }
+    match /signInCodes/{addressHash} { allow read, write: if false; }
+    match /rateLimits/{holderHash} { allow read, write: if false; }
+  }
+}
