@@ -1,0 +1,30 @@
+import { onRequest } from 'firebase-functions/https';
+import { defineInt, defineString } from 'firebase-functions/params';
+
+import { createFunctions, JOB_NAMES } from '@/functions/src/createFunctions';
+import { smtpMailer } from '@/functions/src/mail/smtpMailer';
+
+import { LOOPBACK } from './stack/addresses';
+
+const smtpPort = defineInt('SMTP_PORT');
+const signInSecret = defineString('SIGN_IN_SECRET');
+
+const functions = createFunctions({
+  clock: Date,
+  mailer: smtpMailer(() => ({
+    host: LOOPBACK,
+    port: smtpPort.value(),
+    from: 'Voltflock <codes@voltflock.test>',
+    requireTls: false,
+  })),
+  secrets: { signInKey: () => signInSecret.value() },
+});
+
+/** The emulator fires no schedules, so the job ticker calls this. */
+const runJobs = onRequest(async (_request, response) => {
+  const event = { scheduleTime: new Date().toISOString() };
+  await Promise.all(JOB_NAMES.map((name) => functions[name].run(event)));
+  response.sendStatus(204);
+});
+
+export = { ...functions, runJobs };

@@ -1,0 +1,44 @@
+import { startInbox } from '../mailbox/inbox';
+import type { Ports } from '../ports';
+import { LOOPBACK } from './addresses';
+import { buildDevFunctions, startJobTicker, warmFunctions } from './devFunctions';
+import { startEmulators } from './emulators';
+import { requireFreePorts, requirePrerequisites } from './prerequisites';
+import { type Log, type Running, startTogether } from './running';
+import { startTools } from './tools';
+
+export interface BackendOptions {
+  readonly ports: Ports;
+  /** Where the emulators and the tools listen. Loopback unless given. */
+  readonly host?: string;
+  /** Where accounts and documents are kept between runs. Without it the backend starts empty. */
+  readonly dataDir?: string;
+  readonly log?: Log;
+  /** Rebuilds the functions on change. Off unless given, so that an edit can't upset a test run. */
+  readonly watch?: boolean;
+}
+
+/** Everything but the app itself. Resolves once every callable answers without a cold start. */
+export function startBackend(options: BackendOptions): Promise<Running> {
+  const { ports, host = LOOPBACK, dataDir, log = () => {}, watch = false } = options;
+  const { app, ...ownPorts } = ports;
+
+  return startTogether(async (keep) => {
+    await requireFreePorts(ownPorts, host);
+    await requirePrerequisites(ports);
+
+    const inbox = keep(await startInbox(ports.smtp));
+    keep(await startTools(ports, host, inbox));
+
+    log('Building the functions…');
+    const functions = keep(await buildDevFunctions(ports, log));
+
+    log('Starting the Firebase emulators…');
+    keep(await startEmulators(ports, host, dataDir));
+
+    log('Warming up the functions…');
+    await warmFunctions(ports);
+    keep(startJobTicker(ports, log));
+    if (watch) await functions.watch();
+  });
+}

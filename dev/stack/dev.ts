@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { FIRST_PORTS, type Ports } from '../ports';
+import { choosePorts, EVERY_INTERFACE, LOOPBACK, pageUrl } from './addresses';
+import { startBackend } from './backend';
+import { emulatorLog } from './emulators';
+import { ROOT, stackFolder } from './folders';
+import { buildWebBundle, startBrowserMetro, startPhoneMetro } from './metro';
+import { requireFreePorts } from './prerequisites';
+import { runCommand, startTogether } from './running';
+
+const dataFolder = (ports: Ports) => path.join(stackFolder(ports), 'data');
+
+function directions(ports: Ports, phone: boolean): string {
+  const app = phone ? "scan Expo's QR code with a development build" : pageUrl(ports.app);
+  const warning = 'Anyone on this network can reach the emulators and read the mailbox.\n';
+  return `
+Voltflock is ready.
+
+  App        ${app}
+  Mailbox    ${pageUrl(ports.tools)}  (sign in with any address; its code arrives here)
+  Data       ${path.relative(ROOT, dataFolder(ports))}  (saved on exit; delete it to start afresh)
+  Server log ${path.relative(ROOT, emulatorLog(ports))}
+
+${phone ? warning : ''}Ctrl-C stops everything.
+`;
+}
+
+runCommand(async (interrupted) => {
+  const { phone } = parseArgs({ options: { phone: { type: 'boolean', default: false } } }).values;
+  const ports = choosePorts(FIRST_PORTS.dev);
+  const host = phone ? EVERY_INTERFACE : LOOPBACK;
+  const { log } = console;
+  void once(interrupted, 'abort').then(() => log('\nSaving the data and stopping…'));
+
+  const stack = await startTogether(async (keep) => {
+    log('Checking ports and prerequisites…');
+    await requireFreePorts(ports, host);
+    keep(await startBackend({ ports, host, dataDir: dataFolder(ports), log, watch: true }));
+
+    log('Starting Expo. The first bundle takes about a minute…');
+    const metro = keep(await (phone ? startPhoneMetro : startBrowserMetro)(ports, interrupted));
+    if (!phone) await buildWebBundle(ports);
+
+    log(directions(ports, phone));
+    await metro.ended;
+  });
+  await stack.stop();
+  log('Stopped.');
+});
