@@ -47,7 +47,7 @@ export function CityBlock({ ink, at, kind }: PartProps & { kind: BlockKind }): R
     return (
       <Path
         transform={place(at)}
-        d="M-16 3l14-8M0 6l17-10"
+        d="M-18 5q3 3 6 0q3 3 6 0M4-6q3 3 6 0q3 3 6 0"
         {...pen(ink.marking, 1.6)}
         opacity={0.7}
       />

@@ -8,9 +8,13 @@ import { Emblem } from './Emblem';
 export function Pin({ ink, at }: PartProps): ReactElement {
   return (
     <G transform={place(at)}>
-      <Path d="M-2-1L-16-15A23 23 0 1 1 16-15L2-1Q0 1-2-1Z" fill={ink.white} />
-      <Circle cy={-31.5} r={19} fill={ink.teal} />
-      <Emblem at={[0, -31, 0.36]} fill={ink.gold} />
+      <Path
+        d="M-2-1L-16-15A23 23 0 1 1 16-15L2-1Q0 1-2-1Z"
+        fill={ink.teal}
+        stroke={ink.white}
+        strokeWidth={3}
+      />
+      <Emblem at={[0, -29.5, 0.42]} fill={ink.gold} />
       <Circle cx={17} cy={-47} r={6} fill={ink.green} stroke={ink.white} strokeWidth={2.5} />
     </G>
   );

@@ -8,7 +8,7 @@ import { Cloud, Flock, Sky, SunOrMoon } from '../parts/Sky';
 import { FarSkyline } from '../parts/Skyline';
 
 const DOME = 'M30 286V272A116 116 0 0 1 262 272V286A116 28 0 0 1 30 286Z';
-const LINE = 'M157 346C170 362 210 364 250 364H370';
+const LINE = 'M157 346C170 362 210 364 250 364H256';
 const FADING_DOTS = [
   { cx: 149, cy: 337, r: 4, opacity: 0.8 },
   { cx: 143, cy: 327, r: 3.3, opacity: 0.5 },
@@ -90,7 +90,7 @@ export function PrivateScene(scene: SceneProps): ReactElement {
       {FADING_DOTS.map((dot) => (
         <Circle key={dot.cy} {...dot} fill={ink.line} />
       ))}
-      <Rider {...scene} at={[286, 361, 0.64]} outfit="gold" />
+      <Rider {...scene} at={[288, 368, 0.6]} outfit="gold" />
       <Shrubs ink={ink} />
     </G>
   );

@@ -79,7 +79,7 @@ export function RankScene(scene: SceneProps): ReactElement {
       <Milestone ink={ink} at={[242, 236, 0.75]} stripes={3} />
       <Milestone ink={ink} at={[146, 246, 0.8]} stripes={2} />
       <Milestone ink={ink} at={[216, 328, 0.95]} stripes={1} />
-      <Rider {...scene} at={[100, 370, 0.62]} outfit="coral" wears="ponytail" lean="rotate(-11)" />
+      <Rider {...scene} at={[96, 366, 0.6]} outfit="coral" wears="ponytail" lean="rotate(-11)" />
       <Pine ink={ink} at={[296, 410, 1.1]} />
       <Pine ink={ink} at={[258, 422, 0.8]} />
       <Shrubs ink={ink} />

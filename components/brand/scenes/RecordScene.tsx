@@ -1,52 +1,34 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { BLOCK, type BlockKind, CityBlock } from '../parts/CityBlock';
-import { CANVAS, type PartProps, pen, place, type SceneProps } from '../parts/drawing';
+import { type PartProps, pen, place, type SceneProps } from '../parts/drawing';
 import { Rider } from '../parts/Rider';
+import { Cloud, Flock, Sky, SunOrMoon } from '../parts/Sky';
 
-const KINDS: Readonly<Record<string, BlockKind>> = {
-  '~': 'river',
-  p: 'park',
-  h: 'houses',
-  o: 'offices',
-  T: 'tower',
-};
-
-/** The blocks as they lie on the canvas. Low ones stand in front of the line, so that it shows. */
-const PLAN = [
-  'o o T o h',
-  ' T h T T ',
-  'o p h o h',
-  ' p T p p ',
-  'p p T p o',
-  ' o p p h ',
-  'p p o h ~',
-  ' o T p ~ ',
-  'o T h ~ o',
-  ' h p ~ p ',
-  'o o ~ o p',
-  ' p ~ p T ',
-  'p ~ h p T',
-  ' ~ p h o ',
-  '~ h p p p',
-  ' o o o o ',
-  'p h h h o',
-  ' p h h p ',
-  'p o o o p',
+/** Rows from back to front. Low blocks stand before the line, so that it shows. */
+const PLAN: readonly (readonly BlockKind[])[] = [
+  ['tower', 'park', 'tower', 'river', 'offices'],
+  ['offices', 'park', 'houses', 'river', 'park'],
+  ['tower', 'park', 'park', 'river', 'houses'],
+  ['offices', 'houses', 'park', 'river', 'offices'],
+  ['park', 'houses', 'park', 'river', 'park'],
 ];
 
-const BLOCKS = PLAN.flatMap((row, down) =>
-  [...row].flatMap((letter, across) => {
-    const kind = KINDS[letter];
-    return kind ? [{ kind, at: [across * BLOCK.x - 12, down * BLOCK.y - 12] as const }] : [];
-  }),
+/** The town's far corner. Its streets, river and line are drawn from there. */
+const TOWN = [180, 140] as const;
+const BLOCKS = PLAN.flatMap((kinds, row) =>
+  kinds.map((kind, column) => ({
+    kind,
+    at: [(column - row) * BLOCK.x, (column + row + 1) * BLOCK.y] as const,
+  })),
 );
-
-const RIVER = 'M-60 408L420 128';
-const BRIDGES = 'M186 243.5l36 21M90 299.5l36 21M282 187.5l36 21';
+const GROUND = 'M-12-3Q0-10 12-3L257 140L12 283Q0 290-12 283L-257 140Z';
+const RIVER = 'M160.5 83.7l32 18.7l-257 150l-32-18.7Z';
+const BRIDGES = 'M-44 198.3l40 23.4M52 142.3l40 23.4';
 const LINE =
-  'M84 352L122 330Q132 324 142 330L170 346Q180 352 190 346L264 303Q276 296 264 289L144 219Q132 212 144 205L228 156';
+  'M0 224L-84 175Q-96 168-84 161L-10 118Q0 112 10 118L38 134Q48 140 58 134L84 119Q96 112 84 105' +
+  'L12 63Q0 56 12 49L48 28';
 
 function FinishFlag({ ink, at }: PartProps) {
   return (
@@ -66,26 +48,27 @@ export function RecordScene(scene: SceneProps): ReactElement {
   const { ink } = scene;
   return (
     <G>
-      <Rect {...CANVAS} fill={ink.street} />
-      <Path d={RIVER} {...pen(ink.water, 32)} />
-      <Path d={BRIDGES} {...pen(ink.street, 15)} />
-      <Path d={LINE} {...pen(ink.line, 19)} opacity={0.16} />
-      <Path d={LINE} {...pen(ink.line, 9)} />
-      {BLOCKS.map((block) => (
-        <CityBlock key={block.at.join()} ink={ink} {...block} />
-      ))}
-      <Ellipse cx={84} cy={352} rx={22} ry={13} fill={ink.green} opacity={0.35} />
-      <Ellipse
-        cx={84}
-        cy={352}
-        rx={12}
-        ry={7}
-        fill={ink.green}
-        stroke={ink.white}
-        strokeWidth={3}
-      />
-      <FinishFlag ink={ink} at={[228, 156]} />
-      <Rider {...scene} at={[226, 325, 0.48]} outfit="gold" lean="skewY(-26)" />
+      <Sky {...scene} />
+      <SunOrMoon {...scene} at={[66, 116, 0.9]} />
+      <Cloud ink={ink} at={[150, 56, 0.9]} />
+      <Cloud ink={ink} at={[336, 166, 0.6]} />
+      <Flock ink={ink} at={[316, 56, 0.7]} />
+      <G transform={place(TOWN)}>
+        <Path d={GROUND} transform={place([0, 32])} fill={ink.shadow} opacity={0.1} />
+        <Path d={GROUND} transform={place([0, 16])} fill={ink.deepLeaf} />
+        <Path d={GROUND} fill={ink.street} />
+        <Path d={RIVER} fill={ink.water} />
+        <Path d={BRIDGES} {...pen(ink.street, 16)} />
+        <Path d={LINE} {...pen(ink.line, 18)} opacity={0.18} />
+        <Path d={LINE} {...pen(ink.line, 8)} />
+        {BLOCKS.map((block) => (
+          <CityBlock key={block.at.join()} ink={ink} {...block} />
+        ))}
+        <Ellipse cy={224} rx={22} ry={13} fill={ink.green} opacity={0.35} />
+        <Ellipse cy={224} rx={12} ry={7} fill={ink.green} stroke={ink.white} strokeWidth={3} />
+        <FinishFlag ink={ink} at={[48, 28]} />
+        <Rider {...scene} at={[-47, 141, 0.52]} outfit="gold" lean="skewY(-27)" />
+      </G>
     </G>
   );
 }
