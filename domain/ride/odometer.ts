@@ -1,8 +1,7 @@
 import { metresBetween, type LatLng } from '../geo/point';
+import type { ScatterGauge } from './scatter';
 import type { Stage } from './stage';
 
-/** A fix this close to a straight stretch is scatter. Further off, it is a corner. */
-const WOBBLE_M = 2;
 /** A stretch ends here at the latest, so that the drawn line keeps up with the rider. */
 const LONGEST_STRETCH_M = 30;
 const MOST_STRETCH_FIXES = 20;
@@ -23,7 +22,7 @@ function metresOff(point: LatLng, from: LatLng, to: LatLng): number {
 }
 
 /** Draws the line as straight stretches and measures it. Summing every fix would add its zigzag. */
-export function createOdometer(): Odometer {
+export function createOdometer(gauge: ScatterGauge): Odometer {
   const line: LatLng[][] = [];
   let segment: LatLng[] = [];
   let stretch: LatLng[] = [];
@@ -49,12 +48,11 @@ export function createOdometer(): Odometer {
       const offsets = stretch.map((passed) => metresOff(passed, from, point));
       const widest = Math.max(0, ...offsets);
       stretch.push(point);
-      if (widest > WOBBLE_M) drawTo(offsets.indexOf(widest));
-      else if (
-        stretch.length >= MOST_STRETCH_FIXES ||
-        metresBetween(from, point) >= LONGEST_STRETCH_M
-      )
-        drawTo(stretch.length - 1);
+      const isFull =
+        stretch.length >= MOST_STRETCH_FIXES || metresBetween(from, point) >= LONGEST_STRETCH_M;
+      // A fix further off the straight than scatter explains is a corner.
+      if (widest > gauge.scatterM()) drawTo(offsets.indexOf(widest));
+      else if (isFull) drawTo(stretch.length - 1);
     },
     cut() {
       drawTo(stretch.length - 1);

@@ -5,10 +5,12 @@ import { secondsBetween, speedBetween, TOP_SPEED_MPS, type Stage } from './stage
 
 /** Scatter makes single steps of a speeding car look this slow, so they don't end a burst. */
 const DIP_MPS = 0.8 * TOP_SPEED_MPS;
-/** One long step could be a jump. It takes a second to show travel. */
+/** One long step could be a jump. It takes two to show travel. */
 const FEWEST_STEPS = 2;
 
 export interface SpeedingFilter extends Stage {
+  /** Whether the rider is above the top speed now, which later stages do not get to see. */
+  isFast(): boolean;
   /** When the rider was last found speeding, or null if never. */
   lastSpeedingAt(): number | null;
 }
@@ -19,6 +21,8 @@ interface Burst {
   metres: number;
 }
 
+const lastsLong = ({ from }: Burst, to: Fix): boolean => to.at - from.at >= RIDE_LIMITS.speedingMs;
+
 /** Holds a burst above the top speed back: a short one counts, and a long one is cut out. */
 export function createSpeedingFilter(next: Stage): SpeedingFilter {
   let last: Fix | null = null;
@@ -26,7 +30,11 @@ export function createSpeedingFilter(next: Stage): SpeedingFilter {
   let lastSpeedingAt: number | null = null;
 
   function release(): void {
-    burst?.fixes.forEach((fix) => next.add(fix));
+    if (!burst) return;
+    // One long, fast step flags nothing, but it is too fast to bridge.
+    const [first] = burst.fixes;
+    if (first && lastsLong(burst, first)) next.cut();
+    burst.fixes.forEach((fix) => next.add(fix));
     burst = null;
   }
 
@@ -47,9 +55,9 @@ export function createSpeedingFilter(next: Stage): SpeedingFilter {
     burst.fixes.push(to);
     burst.metres += metresBetween(from, to);
     const meanSpeed = burst.metres / secondsBetween(burst.from, to);
-    const isLong = to.at - burst.from.at >= RIDE_LIMITS.speedingMs;
-    if (speed < DIP_MPS || meanSpeed <= TOP_SPEED_MPS) release();
-    else if (isFast && isLong && burst.fixes.length >= FEWEST_STEPS) excludeUpTo(to);
+    const isLong = lastsLong(burst, to);
+    if (speed < DIP_MPS || meanSpeed <= TOP_SPEED_MPS || (isLong && !isFast)) release();
+    else if (isLong && burst.fixes.length >= FEWEST_STEPS) excludeUpTo(to);
   }
 
   return {
@@ -63,6 +71,7 @@ export function createSpeedingFilter(next: Stage): SpeedingFilter {
       last = null;
       next.cut();
     },
+    isFast: () => (burst?.fixes.length ?? 0) >= FEWEST_STEPS || last?.at === lastSpeedingAt,
     lastSpeedingAt: () => lastSpeedingAt,
   };
 }

@@ -1,12 +1,14 @@
 import { bearingBetween, metresBetween, travel, type LatLng } from '../geo/point';
 import type { Fix } from './fix';
+import type { ScatterGauge } from './scatter';
 import { secondsBetween, speedBetween, type Stage } from './stage';
 
 /** Anything slower is the GPS drifting: a walk is twice as fast. */
-export const DRIFT_MPS = 0.5;
+const DRIFT_MPS = 0.5;
 /** Where a sensor says that the phone is standing, positions must move this fast to overrule it. */
 const OVERRULING_MPS = 2;
-const SMALLEST_STOP_RADIUS_M = 20;
+/** A stop lasts until two fixes in a row lie further than this from its centre. */
+const STOP_RADIUS = { leastM: 20, overError: 1.5, whenFeltStill: 2 };
 /** How many fixes of the way out of a stop are kept, to be counted once the rider has left. */
 const LONGEST_WAY_OUT = 60;
 
@@ -22,7 +24,7 @@ interface Stop {
 }
 
 /** Hands on the fixes of a moving rider, and none of those that wander around a stop. */
-export function createStillnessFilter(next: Stage): StillnessFilter {
+export function createStillnessFilter(gauge: ScatterGauge, next: Stage): StillnessFilter {
   let last: Fix | null = null;
   let beforeLast: Fix | null = null;
   let stop: Stop | null = null;
@@ -32,6 +34,12 @@ export function createStillnessFilter(next: Stage): StillnessFilter {
 
   function feelsStill({ atRest, speedMps }: Fix): boolean {
     return reportsSpeed && speedMps !== null ? speedMps < DRIFT_MPS : atRest === true;
+  }
+
+  function stopRadiusM(fix: Fix): number {
+    const errorM = Math.max(fix.accuracyM ?? 0, gauge.scatterM());
+    const radiusM = Math.max(STOP_RADIUS.leastM, STOP_RADIUS.overError * errorM);
+    return feelsStill(fix) ? radiusM * STOP_RADIUS.whenFeltStill : radiusM;
   }
 
   /** Scatter is slow or doubles back. Riding does neither. */
@@ -55,8 +63,7 @@ export function createStillnessFilter(next: Stage): StillnessFilter {
     // The centre follows at drifting speed, so no amount of drift ever leaves the stop.
     here.centre = travel(here.centre, bearingBetween(here.centre, fix), drift);
 
-    const radius = Math.max(SMALLEST_STOP_RADIUS_M, 1.5 * (fix.accuracyM ?? 0));
-    const isOutside = away - drift > (feelsStill(fix) ? 2 * radius : radius);
+    const isOutside = away - drift > stopRadiusM(fix);
     if (isOutside && here.wasOutside) {
       here.wayOut.forEach(move);
       stop = null;

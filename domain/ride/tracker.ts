@@ -1,9 +1,11 @@
 import type { LatLng } from '../geo/point';
 import type { Fix } from './fix';
 import { createJumpFilter } from './jumpFilter';
+import { RIDE_LIMITS } from './limits';
 import { createOdometer } from './odometer';
 import { isWellFormed } from './packedFixes';
 import type { RideFlag } from './ride';
+import { createScatterGauge } from './scatter';
 import { createSpeedingFilter } from './speeding';
 import { createSpeedometer } from './speedometer';
 import { isAccurate, KMH_PER_MPS } from './stage';
@@ -16,7 +18,7 @@ export interface RideProgress {
   /** The last direction of travel. Null until the rider has moved. */
   readonly headingDeg: number | null;
   readonly maxSpeedKmh: number;
-  /** The newest trusted fix. Null until a second fix has confirmed the first. */
+  /** The newest trusted fix. Null until later fixes have confirmed the first. */
   readonly position: Fix | null;
   /** Null until the rider has moved. */
   readonly lastMovedAt: number | null;
@@ -36,20 +38,20 @@ export interface Tracker {
 /** Fixes pass through: accuracy, jumps, speeding, stillness, odometer. */
 export function createTracker(): Tracker {
   let newestAt = -Infinity;
+  let usedAt = -Infinity;
   let position: Fix | null = null;
   let spoofed = false;
 
-  const odometer = createOdometer();
-  const stillness = createStillnessFilter(odometer);
+  const gauge = createScatterGauge();
+  const odometer = createOdometer(gauge);
+  const stillness = createStillnessFilter(gauge, odometer);
   const speeding = createSpeedingFilter(stillness);
-  const speedometer = createSpeedometer(
-    () => stillness.isMoving() || speeding.lastSpeedingAt() === position?.at,
-  );
-  const jumps = createJumpFilter({
+  const speedometer = createSpeedometer();
+  const jumps = createJumpFilter(gauge, {
     add(fix) {
       position = fix;
       speeding.add(fix);
-      speedometer.add(fix);
+      speedometer.add(fix, stillness.isMoving() || speeding.isFast());
     },
     cut() {
       speeding.cut();
@@ -62,7 +64,11 @@ export function createTracker(): Tracker {
       if (!isWellFormed(fix) || fix.at <= newestAt) return;
       newestAt = fix.at;
       spoofed ||= fix.spoofed === true;
-      if (isAccurate(fix)) jumps.add(fix);
+      // Between fixes only milliseconds apart, a metre of scatter would be a wild speed.
+      if (!isAccurate(fix) || fix.at - usedAt < RIDE_LIMITS.closestFixesMs) return;
+      usedAt = fix.at;
+      gauge.add(fix);
+      jumps.add(fix);
     },
     endLeg: jumps.cut,
     progress() {
