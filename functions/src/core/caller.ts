@@ -1,4 +1,4 @@
-import { IPv6, isValid, process as parseAddress } from 'ipaddr.js';
+import * as ipaddr from 'ipaddr.js';
 
 import type { AccessDocument } from './documents';
 import { refusal } from './refusal';
@@ -17,10 +17,10 @@ const GROUPS_IN_64_BITS = 4;
  */
 export function networkOf(forwardedFor: string | undefined): string {
   const last = forwardedFor?.split(',').at(-1)?.trim() ?? '';
-  if (!isValid(last)) return 'unknown';
+  if (!ipaddr.isValid(last)) return 'unknown';
 
-  const address = parseAddress(last);
-  if (!(address instanceof IPv6)) return address.toString();
+  const address = ipaddr.process(last);
+  if (!(address instanceof ipaddr.IPv6)) return address.toString();
   const groups = address.parts.slice(0, GROUPS_IN_64_BITS).map((group) => group.toString(16));
   return `${groups.join(':')}::/64`;
 }
