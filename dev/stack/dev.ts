@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { FIRST_PORTS, type Ports } from '../ports';
+import { startSampleRiders } from '../riders/sampleRiders';
 import { choosePorts, EVERY_INTERFACE, LOOPBACK, pageUrl } from './addresses';
 import { startBackend } from './backend';
 import { emulatorLog } from './emulators';
@@ -39,6 +40,10 @@ runCommand(async (interrupted) => {
     log('Checking ports and prerequisites…');
     await requireFreePorts(ports, host);
     keep(await startBackend({ ports, host, dataDir: dataFolder(ports), log, watch: true }));
+
+    interrupted.throwIfAborted();
+    log('Sending the sample riders out…');
+    keep(await startSampleRiders({ ports }));
 
     log('Starting Expo. The first bundle takes about a minute…');
     const metro = keep(await (phone ? startPhoneMetro : startBrowserMetro)(ports, interrupted));
