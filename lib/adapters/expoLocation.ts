@@ -1,0 +1,117 @@
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { BRAND } from '@/constants/colors';
+import { createFixClock } from '@/domain/recording/fixClock';
+import type { Fix } from '@/domain/ride/fix';
+import { SECOND_MS } from '@/domain/time';
+import type { LocationAccess, LocationSource } from '@/lib/ports/LocationSource';
+import { reportError } from '@/lib/utils/reportError';
+
+const RIDE_TASK = 'voltflock-ride';
+
+const fixClock = createFixClock();
+
+function toFixes(locations: readonly Location.LocationObject[]): Fix[] {
+  const newest = locations.at(-1);
+  // In the background, delivery can lag by minutes, which says nothing about the clocks.
+  if (newest && AppState.currentState === 'active') fixClock.observe(newest.timestamp, Date.now());
+  return locations.map(({ coords, timestamp, mocked }) => ({
+    at: fixClock.toPhoneTime(timestamp),
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
+    spoofed: mocked === true,
+  }));
+}
+
+function accessFrom(permission: Location.LocationPermissionResponse): LocationAccess {
+  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'denied';
+  const rough = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
+  return rough ? 'approximate' : 'precise';
+}
+
+export const expoLocation: LocationSource = {
+  async readPermissions() {
+    const [switchedOn, whileUsing, always] = await Promise.all([
+      Location.hasServicesEnabledAsync(),
+      Location.getForegroundPermissionsAsync(),
+      Location.getBackgroundPermissionsAsync(),
+    ]);
+    return { access: switchedOn ? accessFrom(whileUsing) : 'switched_off', always: always.granted };
+  },
+
+  async askWhileUsing() {
+    await Location.requestForegroundPermissionsAsync();
+  },
+
+  async askAlways() {
+    await Location.requestBackgroundPermissionsAsync();
+  },
+
+  onPermissionsStale(listener) {
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && listener()),
+      // Android's quick settings switch location off without the app leaving the foreground.
+      ...(Platform.OS === 'android' ? [AppState.addEventListener('focus', listener)] : []),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+
+  async openSystemSettings() {
+    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+      return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    }
+    return Linking.openSettings();
+  },
+
+  watch(listener) {
+    const watching = Location.watchPositionAsync(
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: 2 * SECOND_MS,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: false,
+      },
+      (location) => toFixes([location]).forEach(listener),
+    ).catch(reportError);
+    return () => void watching.then((subscription) => subscription?.remove());
+  },
+
+  // The entry reaches this while its module loads, as it must: a wake in the background mounts
+  // no screen, and the system drops a task that is undefined when its event arrives.
+  deliverTo(receiver) {
+    defineTask<{ locations?: Location.LocationObject[] } | null>(RIDE_TASK, ({ data }) =>
+      receiver(toFixes(data?.locations ?? [])),
+    );
+  },
+
+  async startRecording(notice) {
+    // Android throws if this is called in the background, where the task is running already.
+    const inFront = AppState.currentState === 'active';
+    if (!inFront && (await Location.hasStartedLocationUpdatesAsync(RIDE_TASK))) return;
+    await Location.startLocationUpdatesAsync(RIDE_TASK, {
+      accuracy: Location.Accuracy.BestForNavigation,
+      activityType: Location.ActivityType.OtherNavigation,
+      timeInterval: SECOND_MS,
+      distanceInterval: 0,
+      // The native default is true, whatever the typings say.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: notice.title,
+        notificationBody: notice.body,
+        notificationColor: BRAND.teal,
+        killServiceOnDestroy: false,
+      },
+    });
+  },
+
+  async stopRecording() {
+    if (await Location.hasStartedLocationUpdatesAsync(RIDE_TASK)) {
+      await Location.stopLocationUpdatesAsync(RIDE_TASK);
+    }
+  },
+};

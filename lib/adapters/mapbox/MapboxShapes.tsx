@@ -1,0 +1,30 @@
+import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
+import { memo } from 'react';
+
+import type { MapFill, MapLine } from '@/lib/ports/MapSurface';
+import { toMultiLine, toPolygon } from '@/lib/utils/geoJson';
+
+// Memoised because every render of a source sends its whole shape to the native side.
+
+export const MapboxLine = memo(function MapboxLine({ id, paths, color, width }: MapLine) {
+  return (
+    <ShapeSource id={`line-${id}`} shape={toMultiLine(paths)}>
+      <LineLayer
+        id={`line-${id}`}
+        style={{ lineColor: color, lineWidth: width, lineCap: 'round', lineJoin: 'round' }}
+      />
+    </ShapeSource>
+  );
+});
+
+export const MapboxFill = memo(function MapboxFill({ id, outline, color, edgeColor }: MapFill) {
+  return (
+    <ShapeSource id={`fill-${id}`} shape={toPolygon(outline)}>
+      <FillLayer id={`fill-${id}`} style={{ fillColor: color }} />
+      <LineLayer
+        id={`edge-${id}`}
+        style={{ lineColor: edgeColor, lineWidth: 1.5, lineDasharray: [3, 2] }}
+      />
+    </ShapeSource>
+  );
+});

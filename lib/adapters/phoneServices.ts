@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Backend } from '@/lib/api/backend';
+import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
+import type { Services } from '@/lib/services/Services';
+
+import { cryptoRandomness } from './cryptoRandomness';
+import { createExpoAlerts } from './expoAlerts';
+import { expoLocation } from './expoLocation';
+import { expoMotion } from './expoMotion';
+import { createMapboxSurface } from './mapbox/MapboxSurface';
+import { createNetInfoMonitor } from './netInfo';
+
+interface PhoneSettings {
+  connect(persistence: Persistence): Backend;
+  readonly mapboxToken: string;
+}
+
+export function createPhoneServices({ connect, mapboxToken }: PhoneSettings): Services {
+  return {
+    backend: connect(persistSignInTo(AsyncStorage)),
+    MapSurface: createMapboxSurface(mapboxToken),
+    storage: AsyncStorage,
+    clock: Date,
+    random: cryptoRandomness,
+    location: expoLocation,
+    motion: expoMotion,
+    network: createNetInfoMonitor(),
+    alerts: createExpoAlerts(),
+  };
+}

@@ -1,0 +1,33 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+
+import type { Backend } from './backend';
+import { callFunction } from './connection';
+import { request } from './errors';
+
+export interface AuthApi {
+  requestCode(email: string): Promise<unknown>;
+  signIn(email: string, code: string): Promise<void>;
+  signOut(): Promise<void>;
+  watchRider(listener: (riderId: string | null) => void): () => void;
+}
+
+export function createAuthApi(backend: Backend): AuthApi {
+  // A code works once. If the connection drops after it was accepted, Retry needs its token.
+  let accepted: { email: string; code: string; token: string } | null = null;
+
+  return {
+    requestCode: (email) => request(() => callFunction(backend, 'requestSignInCode', { email })),
+    signIn: (email, code) =>
+      request(async () => {
+        if (accepted?.email !== email || accepted.code !== code) {
+          const { token } = await callFunction(backend, 'verifySignInCode', { email, code });
+          accepted = { email, code, token };
+        }
+        await signInWithCustomToken(backend.auth, accepted.token);
+        accepted = null;
+      }),
+    signOut: () => signOut(backend.auth),
+    watchRider: (listener) =>
+      onAuthStateChanged(backend.auth, (user) => listener(user?.uid ?? null)),
+  };
+}

@@ -1,0 +1,40 @@
+import { type AuthApi, createAuthApi } from './auth';
+import type { Backend } from './backend';
+import { connectAs } from './connection';
+import { createPreferencesApi, type PreferencesApi } from './preferences';
+import { createPresenceApi, type PresenceApi } from './presence';
+import { createPrivateAreasApi, type PrivateAreasApi } from './privateAreas';
+import { createRidersApi, type RidersApi } from './riders';
+import { createRidesApi, type RidesApi } from './rides';
+import { createSightingsApi, type SightingsApi } from './sightings';
+
+export interface RiderApi {
+  readonly riders: RidersApi;
+  readonly preferences: PreferencesApi;
+  readonly privateAreas: PrivateAreasApi;
+  readonly rides: RidesApi;
+  readonly presence: PresenceApi;
+  readonly sightings: SightingsApi;
+}
+
+export interface Api {
+  readonly auth: AuthApi;
+  asRider(riderId: string): RiderApi;
+}
+
+export function createApi(backend: Backend): Api {
+  return {
+    auth: createAuthApi(backend),
+    asRider(riderId) {
+      const connection = connectAs(backend, riderId);
+      return {
+        riders: createRidersApi(connection),
+        preferences: createPreferencesApi(connection),
+        privateAreas: createPrivateAreasApi(connection),
+        rides: createRidesApi(connection),
+        presence: createPresenceApi(connection),
+        sightings: createSightingsApi(connection),
+      };
+    },
+  };
+}

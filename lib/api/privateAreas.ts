@@ -1,0 +1,29 @@
+import { deleteDoc, type DocumentReference, getDocs, setDoc } from 'firebase/firestore/lite';
+
+import type { PrivateArea } from '@/domain/privacy/privateArea';
+
+import { queryToRead } from './buildQuery';
+import type { Connection } from './connection';
+
+export interface PrivateAreasApi {
+  list(): Promise<PrivateArea[]>;
+  save(area: PrivateArea): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export function createPrivateAreasApi(connection: Connection): PrivateAreasApi {
+  const { backend, riderId: userId, document, request } = connection;
+  const own = (id: string): DocumentReference => document('privateAreas', `${userId}_${id}`);
+  return {
+    list: () =>
+      request(async () => {
+        const found = await getDocs(queryToRead(backend, 'privateAreasOfRider', { userId }));
+        return found.docs.map((stored) => {
+          const { id, name, outline } = stored.data() as PrivateArea;
+          return { id, name, outline };
+        });
+      }),
+    save: (area) => request(() => setDoc(own(area.id), { ...area, userId })),
+    remove: (id) => request(() => deleteDoc(own(id))),
+  };
+}

@@ -1,0 +1,51 @@
+import { getDocs, limit, startAfter, Timestamp } from 'firebase/firestore/lite';
+
+import type { CallableOutputs } from '@/domain/callables';
+import { type Ride, rideDocumentId } from '@/domain/ride/ride';
+import type { RideUpload } from '@/domain/ride/upload';
+import { SECOND_MS } from '@/domain/time';
+
+import { queryToRead } from './buildQuery';
+import type { Connection } from './connection';
+
+const PAGE_SIZE = 20;
+const UPLOAD_DEADLINE_MS = 70 * SECOND_MS;
+
+export type RideCursor = Pick<Ride, 'id' | 'startedAt'>;
+
+export interface RidePage {
+  readonly rides: readonly Ride[];
+  readonly next: RideCursor | null;
+}
+
+export interface RidesApi {
+  history(after: RideCursor | null): Promise<RidePage>;
+  submit(ride: RideUpload): Promise<CallableOutputs['submitRide']>;
+  remove(id: string): Promise<CallableOutputs['deleteRide']>;
+}
+
+type StoredRide = Omit<Ride, 'startedAt' | 'endedAt'> & Record<'startedAt' | 'endedAt', Timestamp>;
+
+function toRide(stored: StoredRide): Ride {
+  const { id, distanceKm, durationS, maxSpeedKmh, line, flag } = stored;
+  const times = { startedAt: stored.startedAt.toMillis(), endedAt: stored.endedAt.toMillis() };
+  return { id, distanceKm, durationS, maxSpeedKmh, line, flag, ...times };
+}
+
+export function createRidesApi({ backend, riderId, call, request }: Connection): RidesApi {
+  return {
+    history: (after) =>
+      request(async () => {
+        const skipped = after
+          ? [startAfter(Timestamp.fromMillis(after.startedAt), rideDocumentId(riderId, after.id))]
+          : [];
+        const kept = { userId: riderId, status: 'finished' };
+        const page = queryToRead(backend, 'rideHistory', kept, ...skipped, limit(PAGE_SIZE));
+        const rides = (await getDocs(page)).docs.map((ride) => toRide(ride.data() as StoredRide));
+        const last = rides[PAGE_SIZE - 1];
+        return { rides, next: last ? { id: last.id, startedAt: last.startedAt } : null };
+      }),
+    submit: (ride) => call('submitRide', ride, UPLOAD_DEADLINE_MS),
+    remove: (id) => call('deleteRide', { id }),
+  };
+}

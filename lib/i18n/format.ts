@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+import type { Units } from '@/domain/rider/preferences';
+import { inUnits } from '@/domain/rider/units';
+
+/** A number and its unit, apart for large figures and as one text for sentences. */
+export interface Measure {
+  readonly value: string;
+  readonly unit: string;
+  readonly text: string;
+}
+
+export interface Format {
+  /** "3.4 km" and "3.46 km". */
+  distance(km: number): Measure;
+  /** Always two decimals, so that a running figure keeps its width. */
+  runningDistance(km: number): Measure;
+  roughDistance(km: number): Measure;
+  speed(kmh: number): Measure;
+  duration(seconds: number): string;
+  moment(at: number): string;
+}
+
+export function createFormat(t: TFunction, locale: string, units: Units): Format {
+  function measure(km: number, unit: string, fewest: number, most: number): Measure {
+    const digits = { minimumFractionDigits: fewest, maximumFractionDigits: most };
+    const value = inUnits(km, units).toLocaleString(locale, digits);
+    return { value, unit, text: t('formats.measure', { value, unit }) };
+  }
+
+  const lengthUnit = t(`units.${units}.length`);
+  const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
+
+  return {
+    distance: (km) => measure(km, lengthUnit, 1, 2),
+    runningDistance: (km) => measure(km, lengthUnit, 2, 2),
+    roughDistance: (km) => measure(km, lengthUnit, 0, 1),
+    speed: (kmh) => measure(kmh, t(`units.${units}.speed`), 0, 0),
+    duration(seconds) {
+      const hours = Math.floor(seconds / 3600);
+      const rest = `${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+      return hours > 0 ? `${hours}:${rest}` : rest;
+    },
+    moment(at) {
+      const then = dayjs(at);
+      const time = then.toDate().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+      if (then.isSame(dayjs(), 'day')) return t('formats.today', { time });
+      if (then.isSame(dayjs().subtract(1, 'day'), 'day')) return t('formats.yesterday', { time });
+      const year = then.isSame(dayjs(), 'year') ? undefined : 'numeric';
+      const day = then
+        .toDate()
+        .toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
+      return t('formats.dayAndTime', { day, time });
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { reportError } from '@/lib/utils/reportError';
+
+import type { RiderStorage } from '../storage/riderStorage';
+import type { ArrivalListeners, Outbox } from './outbox';
+import { type Content, ofKind, type ParcelKind } from './parcel';
+
+export interface Mirrored<Value> {
+  readonly value: Value;
+  /** The server has been read since the app started, so nothing from another phone is missing. */
+  readonly fresh: boolean;
+  readonly refreshFailed: boolean;
+}
+
+/** The phone's lasting copy of something on the server, with the rider's unsent changes on top. */
+export interface Mirror<Value> {
+  readonly state: StoreApi<Mirrored<Value>>;
+  /** Never rejects; the state tells how it went. */
+  refresh(): Promise<void>;
+  /** Takes a value that the server has just returned by another way. */
+  adopt(value: Value): Promise<void>;
+}
+
+interface MirrorPlan<Value, Kind extends ParcelKind> {
+  readonly kind: Kind;
+  readonly empty: Value;
+  fetch(): Promise<Value>;
+  /** Applying a change twice must equal applying it once. */
+  apply(value: Value, change: Content<Kind>): Value;
+}
+
+export async function openMirror<Value, Kind extends ParcelKind>(
+  storage: RiderStorage,
+  outbox: Outbox,
+  { kind, empty, fetch, apply }: MirrorPlan<Value, Kind>,
+): Promise<Mirror<Value>> {
+  const name = `mirrors/${kind}`;
+  let confirmed = (await storage.read<Value>(name)) ?? empty;
+  let arrivedDuringFetch: Content<Kind>[] = [];
+  let refreshing: Promise<void> | null = null;
+
+  const withUnsent = (): Value =>
+    ofKind(outbox.parcels.getState(), kind)
+      .map((parcel) => parcel.content)
+      .reduce(apply, confirmed);
+  const state = createStore<Mirrored<Value>>(() => ({
+    value: withUnsent(),
+    fresh: false,
+    refreshFailed: false,
+  }));
+
+  async function adopt(value: Value): Promise<void> {
+    confirmed = value;
+    state.setState({ value: withUnsent(), fresh: true, refreshFailed: false });
+    await storage.write(name, value).catch(reportError);
+  }
+
+  async function fetchAndAdopt(): Promise<void> {
+    arrivedDuringFetch = [];
+    try {
+      // The answer may predate a change that has left the outbox since.
+      const fetched = await fetch();
+      await adopt(arrivedDuringFetch.reduce<Value>(apply, fetched));
+    } catch {
+      if (!state.getState().refreshFailed) state.setState({ refreshFailed: true });
+    }
+  }
+
+  const arrivals: ArrivalListeners = {
+    [kind]: (change: Content<Kind>) => {
+      arrivedDuringFetch.push(change);
+      confirmed = apply(confirmed, change);
+      return storage.write(name, confirmed);
+    },
+  };
+  outbox.onArrival(arrivals);
+  outbox.parcels.subscribe(() => state.setState({ value: withUnsent() }));
+
+  return {
+    state,
+    adopt,
+    refresh: () => (refreshing ??= fetchAndAdopt().finally(() => (refreshing = null))),
+  };
+}

@@ -1,0 +1,144 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { failureOf, mayPass } from '@/lib/api/errors';
+import type { OnlineStore } from '@/lib/stores/online';
+import { backoffMs } from '@/lib/utils/backoff';
+import { reportError } from '@/lib/utils/reportError';
+
+import type { RiderStorage } from '../storage/riderStorage';
+import type { Content, Couriers, Parcel, ParcelKind, Reply } from './parcel';
+
+const FOLDER = 'outbox/';
+
+export type ArrivalListeners = {
+  [Kind in ParcelKind]?: (content: Content<Kind>, reply: Reply<Kind>) => void | Promise<void>;
+};
+
+/** Writes that must arrive. They outlast restarts and sign-outs, and none holds up another. */
+export interface Outbox {
+  readonly parcels: StoreApi<readonly Parcel[]>;
+  /** Resolves once the parcel is safely on the phone. */
+  post<Kind extends ParcelKind>(subject: string, kind: Kind, content: Content<Kind>): Promise<void>;
+  retry(parcel: Parcel): Promise<void>;
+  discard(parcel: Parcel): Promise<void>;
+  /** Listeners finish before the parcel leaves the list, so what it carried never blinks out. */
+  onArrival(listeners: ArrivalListeners): () => void;
+  /** Begins sending, and returns the way to stop. */
+  start(): () => void;
+}
+
+/** Private areas go first, since the server must know them before anything that they cut. */
+const inSendingOrder = (a: Parcel, b: Parcel): number =>
+  Number(b.kind === 'area') - Number(a.kind === 'area') || a.sequence - b.sequence;
+
+export async function openOutbox(
+  storage: RiderStorage,
+  couriers: Couriers,
+  online: OnlineStore,
+): Promise<Outbox> {
+  const names = await storage.namesUnder(FOLDER);
+  const stored = await Promise.all(names.map((name) => storage.read<Parcel>(name)));
+  const parcels = createStore<readonly Parcel[]>(() =>
+    stored.filter((parcel) => parcel !== null).sort(inSendingOrder),
+  );
+  const setbacks = new Map<
+    Parcel,
+    { count: number; timer: ReturnType<typeof setTimeout> | null }
+  >();
+  const listeners = new Set<ArrivalListeners>();
+  const editing = new Mutex();
+  const sending = new Mutex();
+  let sequence = parcels.getState().reduce((last, parcel) => Math.max(last, parcel.sequence), 0);
+  let running = false;
+
+  async function release<Kind extends ParcelKind>({ kind, content }: Parcel<Kind>): Promise<void> {
+    await couriers[kind].release?.(content);
+  }
+
+  /** Does nothing if `expected` has been replaced meanwhile. */
+  function replace(subject: string, next: Parcel | null, expected?: Parcel): Promise<void> {
+    return editing.runExclusive(async () => {
+      const current = parcels.getState().find((parcel) => parcel.subject === subject);
+      if (expected && current !== expected) return;
+      await (next ? storage.write(FOLDER + subject, next) : storage.remove([FOLDER + subject]));
+      const others = parcels.getState().filter((parcel) => parcel !== current);
+      parcels.setState(next ? [...others, next].sort(inSendingOrder) : others, true);
+      if (current) setbacks.delete(current);
+      if (current && current.kind !== next?.kind) await release(current).catch(reportError);
+      if (next) drain();
+    });
+  }
+
+  function postpone(parcel: Parcel): void {
+    const count = (setbacks.get(parcel)?.count ?? 0) + 1;
+    const timer = setTimeout(() => {
+      setbacks.set(parcel, { count, timer: null });
+      drain();
+    }, backoffMs(count));
+    setbacks.set(parcel, { count, timer });
+  }
+
+  function forgetSetbacks(): void {
+    setbacks.forEach(({ timer }) => timer && clearTimeout(timer));
+    setbacks.clear();
+  }
+
+  async function deliver<Kind extends ParcelKind>(parcel: Parcel<Kind>): Promise<void> {
+    let reply: Reply<Kind>;
+    try {
+      reply = await couriers[parcel.kind].send(parcel.content);
+    } catch (error) {
+      if (!running) return;
+      if (mayPass(error)) return postpone(parcel);
+      const failure = failureOf(error) ?? 'unreadable';
+      return replace(parcel.subject, { ...parcel, failure }, parcel);
+    }
+    if (!running) return;
+    for (const listener of listeners) await listener[parcel.kind]?.(parcel.content, reply);
+    await replace(parcel.subject, null, parcel);
+  }
+
+  function nextDue(): Parcel | undefined {
+    if (!running || !online.getState()) return undefined;
+    return parcels.getState().find((parcel) => !parcel.failure && !setbacks.get(parcel)?.timer);
+  }
+
+  function drain(): void {
+    void sending.runExclusive(async () => {
+      for (let parcel = nextDue(); parcel; parcel = nextDue()) {
+        try {
+          await deliver(parcel);
+        } catch (error) {
+          reportError(error);
+          postpone(parcel);
+        }
+      }
+    });
+  }
+
+  return {
+    parcels,
+    post: (subject, kind, content) =>
+      replace(subject, { subject, kind, content, sequence: ++sequence, failure: null }),
+    retry: (parcel) => replace(parcel.subject, { ...parcel, failure: null }, parcel),
+    discard: (parcel) => replace(parcel.subject, null, parcel),
+    onArrival(added) {
+      listeners.add(added);
+      return () => listeners.delete(added);
+    },
+    start() {
+      running = true;
+      drain();
+      const unsubscribe = online.subscribe(() => {
+        forgetSetbacks();
+        drain();
+      });
+      return () => {
+        running = false;
+        unsubscribe();
+        forgetSetbacks();
+      };
+    },
+  };
+}

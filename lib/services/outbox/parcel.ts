@@ -1,0 +1,49 @@
+import type { CallableOutputs } from '@/domain/callables';
+import type { PrivateArea } from '@/domain/privacy/privateArea';
+import type { Leg } from '@/domain/ride/fix';
+import type { Ride } from '@/domain/ride/ride';
+import type { Preferences } from '@/domain/rider/preferences';
+import type { Failure } from '@/lib/api/errors';
+
+/** Everything that the outbox carries, and what the server answers to each. */
+interface Kinds {
+  area: { content: { id: string; area: PrivateArea | null }; reply: void };
+  preferences: { content: Partial<Preferences>; reply: void };
+  /** The fixes stay in the ride's journal until it has arrived. */
+  ride: { content: { ride: Ride; legs: readonly Leg[] }; reply: CallableOutputs['submitRide'] };
+  rideRemoval: { content: { id: string }; reply: CallableOutputs['deleteRide'] };
+}
+
+export type ParcelKind = keyof Kinds;
+export type Content<Kind extends ParcelKind> = Kinds[Kind]['content'];
+export type Reply<Kind extends ParcelKind> = Kinds[Kind]['reply'];
+
+export interface Parcel<Kind extends ParcelKind = ParcelKind> {
+  /** What the parcel is about. A newer parcel on the same subject replaces it. */
+  readonly subject: string;
+  readonly kind: Kind;
+  readonly content: Content<Kind>;
+  readonly sequence: number;
+  /** Set when trying again would not help; the parcel then waits for the rider. */
+  readonly failure: Failure | 'unreadable' | null;
+}
+
+export interface Courier<Kind extends ParcelKind> {
+  /** Must be safe to repeat: a reply can be lost. */
+  send(content: Content<Kind>): Promise<Reply<Kind>>;
+  /** Frees what the parcel held on to, once it has left the outbox for any reason. */
+  release?(content: Content<Kind>): Promise<void>;
+}
+
+export type Couriers = { [Kind in ParcelKind]: Courier<Kind> };
+
+export function ofKind<Kind extends ParcelKind>(
+  parcels: readonly Parcel[],
+  kind: Kind,
+): Parcel<Kind>[] {
+  return parcels.filter((parcel): parcel is Parcel<Kind> => parcel.kind === kind);
+}
+
+export function rideSubject(rideId: string): string {
+  return `ride/${rideId}`;
+}

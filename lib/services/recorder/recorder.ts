@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+
+import { isFromFuture } from '@/domain/recording/fixClock';
+import { finishLog, pauseLog, resumeLog, type RideLog, startLog } from '@/domain/recording/rideLog';
+import type { Fix } from '@/domain/ride/fix';
+import { isWellFormed, roundFix } from '@/domain/ride/packedFixes';
+import { isKept } from '@/domain/ride/ride';
+import type { Clock } from '@/lib/ports/Clock';
+import type { Randomness } from '@/lib/ports/Randomness';
+import { createCurrentRideStore, type CurrentRideStore } from '@/lib/stores/currentRide';
+
+import type { Outbox } from '../outbox/outbox';
+import { ofKind, rideSubject } from '../outbox/parcel';
+import type { RiderStorage } from '../storage/riderStorage';
+import type { Journals } from './journal';
+import { createRecording, LOG_NAME, type Recording } from './recording';
+
+/** The one writer of the ride in progress. Steps run one at a time, and each is stored. */
+export interface Recorder {
+  readonly ride: CurrentRideStore;
+  start(): Promise<void>;
+  pause(): Promise<void>;
+  resume(): Promise<void>;
+  finish(): Promise<void>;
+  /** Hands a finished ride to the outbox. */
+  save(): Promise<void>;
+  discard(): Promise<void>;
+  /** With no fixes, this only lets time pass. */
+  receive(fixes: readonly Fix[]): Promise<void>;
+}
+
+interface RecorderParts {
+  readonly storage: RiderStorage;
+  readonly journals: Journals;
+  readonly outbox: Outbox;
+  readonly clock: Clock;
+  readonly random: Randomness;
+}
+
+/** Open it before the outbox starts: it finishes any hand-over that a kill cut short. */
+export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
+  const { storage, journals, outbox, clock, random } = parts;
+  const ride = createCurrentRideStore();
+  const turn = new Mutex();
+  let recording: Recording | null = null;
+
+  const isInOutbox = (id: string): boolean =>
+    ofKind(outbox.parcels.getState(), 'ride').some(({ content }) => content.ride.id === id);
+
+  function step(act: (now: number) => void | Promise<void>): Promise<void> {
+    return turn.runExclusive(async () => {
+      await act(clock.now());
+      recording?.finishIfOverdue(clock.now());
+      // A full phone must not stop the ride. It goes on in memory, and the view says so.
+      await recording?.store().catch(() => undefined);
+      ride.setState(recording?.view(clock.now()) ?? null, true);
+    });
+  }
+
+  function change(
+    from: readonly RideLog['status'][],
+    next: (log: RideLog, now: number) => RideLog,
+  ): Promise<void> {
+    return step((now) => {
+      recording?.finishIfOverdue(now);
+      if (!recording || !from.includes(recording.log().status)) return;
+      recording.setLog(next(recording.log(), now));
+    });
+  }
+
+  async function clear(): Promise<void> {
+    await storage.remove([LOG_NAME]);
+    recording = null;
+    await journals.erase((id) => !isInOutbox(id));
+  }
+
+  await step(async (now) => {
+    const log = await storage.read<RideLog>(LOG_NAME);
+    if (!log || isInOutbox(log.id)) return clear();
+    recording = createRecording(storage, await journals.open(log.id), log);
+    recording.pauseIfInterrupted(now);
+  });
+
+  return {
+    ride,
+    start: () =>
+      step(async (now) => {
+        if (recording) return;
+        const log = startLog(random.id(), now);
+        await storage.write(LOG_NAME, log);
+        recording = createRecording(storage, await journals.open(log.id), log);
+      }),
+    pause: () => change(['recording'], (log, now) => pauseLog(log, now, false)),
+    resume: () => change(['paused'], resumeLog),
+    finish: () => change(['recording', 'paused'], (log, now) => finishLog(log, now, false)),
+    save: () =>
+      step(async (now) => {
+        const verdict = recording?.view(now).verdict;
+        if (!recording || !verdict || !isKept(verdict.outcome)) return;
+        const { id, closedLegs: legs } = recording.log();
+        const { outcome: _, ...figures } = verdict;
+        await recording.store();
+        await outbox.post(rideSubject(id), 'ride', { ride: { id, ...figures }, legs });
+        await clear();
+      }),
+    discard: () => step(clear),
+    receive: (fixes) =>
+      step((now) => {
+        const usable = fixes.filter((fix) => isWellFormed(fix) && !isFromFuture(fix.at, now));
+        for (const fix of usable.sort((a, b) => a.at - b.at)) recording?.add(roundFix(fix));
+      }),
+  };
+}

@@ -1,0 +1,72 @@
+import { Mutex } from 'async-mutex';
+
+import { createRestDetector } from '@/domain/recording/rest';
+import type { Fix } from '@/domain/ride/fix';
+import { SECOND_MS } from '@/domain/time';
+import { i18n } from '@/lib/i18n';
+import { reportError } from '@/lib/utils/reportError';
+
+import type { Device } from '../Services';
+import type { Recorder } from './recorder';
+
+export interface RideSensors {
+  /** Passes fixes to the recorder, with what the accelerometer felt. */
+  receive(fixes: readonly Fix[]): Promise<void>;
+  /** Switches location on or off to match the ride, and rejects if the system refuses. */
+  align(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/**
+ * Keeps location, motion and the ride's clock running while a ride is under way. That includes
+ * pauses, since Android would not let the app start location again from the background.
+ */
+export function startRideSensors(recorder: Recorder, device: Device): RideSensors {
+  const { location, motion, clock } = device;
+  const rest = createRestDetector();
+  const switching = new Mutex();
+  let stopSensing: (() => void) | null = null;
+  let stopped = false;
+
+  const isUnderWay = (): boolean =>
+    !stopped && (recorder.ride.getState()?.status ?? 'finished') !== 'finished';
+
+  function sense(): () => void {
+    const unwatch = motion.watch((g) => rest.feel(clock.now(), g));
+    const timer = setInterval(() => void recorder.receive([]), SECOND_MS);
+    return () => {
+      unwatch();
+      clearInterval(timer);
+    };
+  }
+
+  const align = (): Promise<void> =>
+    switching.runExclusive(() => {
+      if (isUnderWay()) {
+        stopSensing ??= sense();
+        return location.startRecording(i18n.t('ride:notices.recording', { returnObjects: true }));
+      }
+      stopSensing?.();
+      stopSensing = null;
+      return location.stopRecording();
+    });
+  const alignQuietly = (): void => void align().catch(reportError);
+
+  alignQuietly();
+  const subscriptions = [
+    recorder.ride.subscribe(() => isUnderWay() !== (stopSensing !== null) && alignQuietly()),
+    // The system may have ended the task, or given a permission back, while the app was away.
+    location.onPermissionsStale(() => isUnderWay() && alignQuietly()),
+  ];
+
+  return {
+    align,
+    receive: (fixes) =>
+      recorder.receive(fixes.map((fix) => ({ ...fix, atRest: rest.wasAtRest(fix.at) }))),
+    stop() {
+      stopped = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return align().catch(reportError);
+    },
+  };
+}
