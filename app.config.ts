@@ -57,7 +57,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: asset('notification-icon.png'), color: TEAL }],
     [
       'expo-splash-screen',
-      { image: asset('splash-icon.png'), imageWidth: 160, backgroundColor: TEAL },
+      { image: asset('splash-icon.png'), imageWidth: 200, backgroundColor: TEAL },
     ],
     'expo-font',
     'expo-localization',

@@ -135,3 +135,13 @@ export const AVATAR_COLORS = [
   '#3D5CC0',
   '#8A6410',
 ] as const;
+
+/** Grounds for chips and icon discs, each with the ink that reads on it. */
+export const TONES = {
+  tint: { ground: 'tintWash', ink: 'tint' },
+  warning: { ground: 'warningWash', ink: 'warning' },
+  live: { ground: 'recording', ink: 'onBright' },
+  gold: { ground: 'gold', ink: 'onBright' },
+} as const satisfies Record<string, { ground: keyof Palette; ink: keyof Palette }>;
+
+export type Tone = keyof typeof TONES;

@@ -1,0 +1,30 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useColors, useScheme } from '@/lib/hooks/useTheme';
+
+export type Screens = {
+  [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
+};
+export type ScreenProps<Name extends keyof Screens> = NativeStackScreenProps<Screens, Name>;
+
+const { Navigator, Screen } = createNativeStackNavigator<Screens>();
+export { Screen };
+
+/** One of the app's three journeys: signing in, onboarding and riding. The first screen opens. */
+export function Stack({ children }: { readonly children: ReactNode }): ReactElement {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: useColors().page } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <Navigator screenOptions={{ headerShown: false }}>{children}</Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

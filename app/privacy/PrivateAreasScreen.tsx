@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
+import { useStore } from 'zustand';
+
+import { Page } from '@/components/layout/Page';
+import { TopBar } from '@/components/layout/TopBar';
+import { AreaList } from '@/components/sharing/AreaList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useSession } from '@/providers/contexts';
+
+import type { ScreenProps } from '../navigation/Stack';
+
+export function PrivateAreasScreen({ navigation }: ScreenProps<'PrivateAreas'>): ReactElement {
+  const { t } = useTranslation('sharing');
+  const { areas } = useSession();
+  const { value, fresh, refreshFailed } = useStore(areas.state);
+
+  function content(): ReactElement {
+    if (value.length > 0) return <AreaList areas={value} />;
+    if (fresh)
+      return <EmptyState icon={ShieldCheckIcon} title={t('areas.none')} body={t('areas.body')} />;
+    if (refreshFailed) return <ErrorState title={t('areas.loadFailed')} onRetry={areas.refresh} />;
+    return <Skeleton rows={2} />;
+  }
+
+  return (
+    <Page
+      grouped
+      top={<TopBar title={t('areas.title')} />}
+      footer={
+        <Button
+          label={t('areas.add')}
+          icon={PlusIcon}
+          onPress={() => navigation.navigate('PickArea', { thenShare: false })}
+        />
+      }
+    >
+      {content()}
+    </Page>
+  );
+}

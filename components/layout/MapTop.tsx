@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/layout';
+import { useEdges } from '@/lib/hooks/useEdges';
+
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props {
+  /** Spans the screen, above the two corners. */
+  readonly children?: ReactNode;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+}
+
+/** What floats over the top of a full-bleed map. */
+export function MapTop({ children, leading, trailing }: Props): ReactElement {
+  return (
+    <View style={[styles.top, { top: useEdges().top }]}>
+      {children}
+      <OfflineBanner />
+      <View style={styles.corners}>
+        <View>{leading}</View>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    position: 'absolute',
+    start: SPACE.lg,
+    end: SPACE.lg,
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  corners: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

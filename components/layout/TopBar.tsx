@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SIZE, SPACE } from '@/constants/layout';
+
+import { BackButton } from './BackButton';
+
+interface Props {
+  readonly title?: string;
+  /** In place of the Back button. */
+  readonly leading?: ReactNode;
+  /** In place of the title. */
+  readonly children?: ReactNode;
+}
+
+export function TopBar({ title, leading, children }: Props): ReactElement {
+  return (
+    <View style={styles.bar}>
+      {leading ?? <BackButton />}
+      <View style={styles.middle}>
+        {title === undefined ? (
+          children
+        ) : (
+          <Text type="heading" role="heading" centred numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.header,
+    paddingHorizontal: SPACE.lg,
+  },
+  middle: { flex: 1, marginEnd: SIZE.touch },
+});

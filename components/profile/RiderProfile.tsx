@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
+import { Figure } from '@/components/ui/Figure';
+import { Text } from '@/components/ui/Text';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { rankAt } from '@/domain/rider/ranks';
+import { useFormat } from '@/lib/hooks/useFormat';
+import { useRider } from '@/lib/hooks/useRiders';
+import { themedStyles } from '@/lib/hooks/useTheme';
+
+export function RiderProfile({ riderId }: { readonly riderId: string }): ReactElement {
+  const { t } = useTranslation('profile');
+  const styles = useStyles();
+  const format = useFormat();
+  const query = useRider(riderId);
+  const rider = query.data;
+  if (!rider) return <Unloaded query={query} failedTitle={t('loadFailed')} rows={2} />;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.ring}>
+          <Avatar riderId={riderId} name={rider.displayName} size={SIZE.badge} />
+        </View>
+        <View style={styles.names}>
+          <Text type="title" numberOfLines={2}>
+            {rider.displayName}
+          </Text>
+          <Text type="small" color="secondText">
+            {t('handleAndCity', { handle: rider.handle, city: rider.homeCity.name })}
+          </Text>
+          <Chip icon={TrophyIcon} tone="gold" label={t(`ranks.${rankAt(rider.rankLevel).name}`)} />
+        </View>
+      </View>
+      <View style={styles.totals}>
+        <Figure
+          centred
+          style={styles.total}
+          label={t('total')}
+          {...format.roughDistance(rider.totalKm)}
+        />
+        <Figure centred style={styles.total} label={t('rides')} value={String(rider.rideCount)} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  ring: {
+    padding: SPACE.hair,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.tint,
+  },
+  names: { flex: 1, gap: SPACE.hair },
+  totals: { flexDirection: 'row', gap: SPACE.sm },
+  total: { flex: 1, padding: SPACE.md, borderRadius: RADIUS.field, backgroundColor: colors.field },
+}));

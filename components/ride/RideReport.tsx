@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MapPanel } from '@/components/layout/MapPanel';
+import { MapTop } from '@/components/layout/MapTop';
+import { Callout } from '@/components/ui/Callout';
+import { Figure } from '@/components/ui/Figure';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
+import { RIDE_LIMITS } from '@/domain/ride/limits';
+import type { RideFigures } from '@/domain/ride/ride';
+import { useFormat } from '@/lib/hooks/useFormat';
+
+import { RideMap } from './RideMap';
+
+interface Props {
+  readonly title: string;
+  readonly ride: RideFigures;
+  readonly leading?: ReactNode;
+  readonly notice?: ReactNode;
+  /** Buttons. */
+  readonly children: ReactNode;
+}
+
+/** A finished ride: its line, its figures, and why it does not count if it doesn't. */
+export function RideReport({ title, ride, leading, notice, children }: Props): ReactElement {
+  const { t } = useTranslation('ride');
+  const format = useFormat();
+  const averageKmh = (ride.distanceKm * 3600) / Math.max(1, ride.durationS);
+  const limit = format.speed(RIDE_LIMITS.topSpeedKmh).text;
+
+  return (
+    <>
+      <RideMap line={ride.line} />
+      <MapTop leading={leading} />
+      <MapPanel>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.report}>
+          <View>
+            <Text type="title" role="heading">
+              {title}
+            </Text>
+            <Text color="secondText">{format.moment(ride.startedAt)}</Text>
+          </View>
+          {ride.flag && (
+            <Callout title={t('flags.title')} body={t(`flags.${ride.flag}`, { limit })} />
+          )}
+          {notice}
+          <View style={styles.row}>
+            <Figure
+              type="largeFigure"
+              style={styles.half}
+              label={t('figures.distance')}
+              {...format.distance(ride.distanceKm)}
+            />
+            <Figure
+              type="largeFigure"
+              style={styles.half}
+              label={t('figures.time')}
+              value={format.duration(ride.durationS)}
+            />
+          </View>
+          <View style={styles.row}>
+            <Figure
+              style={styles.half}
+              label={t('figures.average')}
+              {...format.speed(averageKmh)}
+            />
+            <Figure
+              style={styles.half}
+              label={t('figures.top')}
+              {...format.speed(ride.maxSpeedKmh)}
+            />
+          </View>
+        </ScrollView>
+        <View style={styles.actions}>{children}</View>
+      </MapPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  report: { gap: SPACE.lg },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  half: { flex: 1 },
+  actions: { gap: SPACE.xs, marginTop: SPACE.xs },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Dialog';
+import type { RideFigures } from '@/domain/ride/ride';
+import { useAttempt } from '@/lib/hooks/useAttempt';
+import { useOnline } from '@/lib/hooks/useOnline';
+import type { CurrentRide } from '@/lib/stores/currentRide';
+import { useSession } from '@/providers/contexts';
+
+import { RideNotice } from './RideNotice';
+import { RideReport } from './RideReport';
+
+interface Props {
+  readonly ride: CurrentRide;
+  readonly figures: RideFigures;
+  onSaved(): void;
+  onDiscarded(): void;
+}
+
+export function RideSummary({ ride, figures, onSaved, onDiscarded }: Props): ReactElement {
+  const { t } = useTranslation('ride');
+  const { recorder } = useSession();
+  const online = useOnline();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+
+  async function save(): Promise<void> {
+    if (!(await attempt(recorder.save()))) return;
+    toast.success(t(online ? 'summary.saved' : 'summary.savedOffline'));
+    onSaved();
+  }
+
+  async function discard(): Promise<void> {
+    if (!(await confirm(t('summary.confirmDiscard', { returnObjects: true })))) return;
+    if (await attempt(recorder.discard())) onDiscarded();
+  }
+
+  return (
+    <RideReport title={t('summary.title')} ride={figures} notice={<RideNotice ride={ride} />}>
+      <Button label={t('summary.save')} size="glove" onPress={save} />
+      <Button label={t('summary.discard')} look="plainDanger" size="small" onPress={discard} />
+    </RideReport>
+  );
+}

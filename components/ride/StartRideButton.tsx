@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
+
+import { Button } from '@/components/ui/Button';
+import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
+import { useRideStatus } from '@/lib/hooks/useCurrentRide';
+import { useStartRide } from '@/lib/hooks/useStartRide';
+
+import { LocationNeededSheet } from './LocationNeededSheet';
+
+export function StartRideButton(): ReactElement | null {
+  const { t } = useTranslation('ride');
+  const navigation = useNavigation();
+  const start = useStartRide(() => navigation.navigate('CurrentRide'));
+  if (useRideStatus() !== null) return null;
+
+  return (
+    <>
+      <Button label={t('start')} icon={BoltIcon} style={styles.button} onPress={start.mutate} />
+      {start.data && <LocationNeededSheet access={start.data} onClose={start.reset} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '60%',
+    paddingHorizontal: SPACE.xl,
+    borderRadius: RADIUS.pill,
+    boxShadow: SHADOW.floating,
+  },
+});

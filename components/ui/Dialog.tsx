@@ -1,0 +1,81 @@
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { RADIUS, SPACE } from '@/constants/layout';
+import { FADE_MS } from '@/constants/motion';
+import { useBackButton } from '@/lib/hooks/useBackButton';
+import { themedStyles } from '@/lib/hooks/useTheme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface Question {
+  readonly title: string;
+  readonly body: string;
+  /** The label of the button that goes ahead. */
+  readonly action: string;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm>(async () => false);
+
+/** Asks before a step that cannot be undone. */
+export function useConfirm(): Confirm {
+  return use(ConfirmContext);
+}
+
+export function DialogHost({ children }: { readonly children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [open, setOpen] = useState<(Question & { settle(agreed: boolean): void }) | null>(null);
+  const confirm: Confirm = (question) => new Promise((settle) => setOpen({ ...question, settle }));
+
+  function answer(agreed: boolean): void {
+    open?.settle(agreed);
+    setOpen(null);
+  }
+  const cancel = (): void => answer(false);
+  useBackButton(open !== null, cancel);
+
+  return (
+    <ConfirmContext value={confirm}>
+      <View style={styles.app} aria-hidden={open !== null}>
+        {children}
+      </View>
+      {open && (
+        <Animated.View entering={FadeIn.duration(FADE_MS)} style={styles.scrim}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={cancel} />
+          <Card role="alertdialog" aria-modal aria-label={open.title} style={styles.dialog}>
+            <Text type="title" role="heading" centred>
+              {open.title}
+            </Text>
+            <Text color="secondText" centred>
+              {open.body}
+            </Text>
+            <View style={styles.actions}>
+              <Button label={open.action} look="danger" onPress={() => answer(true)} />
+              <Button label={t('cancel')} look="plain" size="small" onPress={cancel} />
+            </View>
+          </Card>
+        </Animated.View>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  app: { flex: 1 },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: SPACE.xxl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md, borderRadius: RADIUS.sheet },
+  actions: { gap: SPACE.sm, marginTop: SPACE.md },
+}));

@@ -1,0 +1,86 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { TYPE } from '@/constants/typography';
+import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+
+import type { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  readonly label: string;
+  readonly icon?: Icon;
+  readonly hint?: string;
+  readonly error?: string;
+  readonly ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps): ReactElement {
+  const { label, icon: Glyph, hint, error, style, onBlur, ...input } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <Text type="smallLabel" aria-hidden>
+        {label}
+      </Text>
+      <View style={[styles.box, focused && styles.focused, error !== undefined && styles.wrong]}>
+        {Glyph && <Glyph size={SIZE.icon} color={colors.secondText} />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={note}
+          placeholderTextColor={colors.secondText}
+          cursorColor={colors.tint}
+          style={[styles.input, style]}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+      </View>
+      {note !== undefined && (
+        <Text
+          type="small"
+          color={error ? 'danger' : 'secondText'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: SPACE.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.field,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.tint, backgroundColor: colors.card },
+  wrong: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    // No line height: with one, iOS pushes the text of an input off centre.
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NAME_LIMITS } from '@/domain/rider/names';
+import { SIGN_IN_LIMITS } from '@/domain/signIn/signIn';
+import type { english } from '@/locales/en';
+
+import { Field, type FieldProps } from './Field';
+
+type Problem = keyof typeof english.common.problems;
+
+interface Props<Values extends FieldValues> extends FieldProps {
+  readonly control: Control<Values>;
+  readonly name: FieldPathByValue<Values, string>;
+}
+
+/** A field of a form, showing what its schema in domain/ objects to, or else `error`. */
+export function FormField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+  const { control, name, error, onChangeText, ...rest } = props;
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const problem = fieldState.error?.message as Problem | undefined;
+  return (
+    <Field
+      ref={ref}
+      value={value}
+      onBlur={onBlur}
+      onChangeText={(typed) => {
+        onChange(typed);
+        onChangeText?.(typed);
+      }}
+      error={problem ? t(`problems.${problem}`, { ...NAME_LIMITS, ...SIGN_IN_LIMITS }) : error}
+      {...rest}
+    />
+  );
+}

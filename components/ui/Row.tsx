@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nManager, Pressable, View } from 'react-native';
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
+import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
+import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
+
+import { SIZE, SPACE } from '@/constants/layout';
+import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+
+import type { Icon } from './Icon';
+import { Text } from './Text';
+
+export const OnwardIcon: Icon = I18nManager.isRTL ? ChevronLeftIcon : ChevronRightIcon;
+
+interface Props {
+  readonly title: string;
+  readonly detail?: string;
+  readonly icon?: Icon;
+  /** In place of the icon. */
+  readonly picture?: ReactNode;
+  readonly value?: string;
+  /** Makes the row one choice among several. */
+  readonly chosen?: boolean;
+  /** A control, for a row that is not itself pressed. */
+  readonly children?: ReactNode;
+  onPress?(): void;
+}
+
+export function Row(props: Props): ReactElement {
+  const { title, detail, icon: Glyph, picture, value, chosen, children, onPress } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const content = (
+    <>
+      {Glyph ? <Glyph size={SIZE.icon} color={colors.tint} /> : picture}
+      <View style={styles.words}>
+        <Text>{title}</Text>
+        {detail !== undefined && (
+          <Text type="small" color="secondText">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && <Text color="secondText">{value}</Text>}
+      {children}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  return (
+    <Pressable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      onPress={onPress}
+    >
+      {content}
+      {chosen && <CheckIcon size={SIZE.icon} color={colors.tint} />}
+      {chosen === undefined && <OnwardIcon size={SIZE.smallIcon} color={colors.secondText} />}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  words: { flex: 1 },
+  pressed: { backgroundColor: colors.highlight },
+}));

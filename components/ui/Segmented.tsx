@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/lib/hooks/useTheme';
+
+import { Press } from './Press';
+import { Text } from './Text';
+
+interface Props<Value extends string> {
+  readonly label: string;
+  readonly options: readonly { value: Value; label: string }[];
+  readonly value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segmented<Value extends string>(props: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {props.options.map(({ value, label }) => {
+        const chosen = value === props.value;
+        return (
+          <Press
+            key={value}
+            label={label}
+            role="radio"
+            aria-checked={chosen}
+            style={[styles.segment, chosen && styles.chosen]}
+            onPress={() => props.onChange(value)}
+          >
+            <Text type="smallLabel" color={chosen ? 'onFill' : 'text'} centred>
+              {label}
+            </Text>
+          </Press>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.highlight },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: SIZE.touch,
+    minWidth: SIZE.field,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.pill,
+  },
+  chosen: { backgroundColor: colors.fill },
+}));

@@ -1,0 +1,27 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type ColorScheme, type Palette, PALETTES } from '@/constants/colors';
+import { IS_TONAL } from '@/constants/layout';
+
+const palettes = IS_TONAL ? PALETTES.tonal : PALETTES.glass;
+
+export function useScheme(): ColorScheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Palette {
+  return palettes[useScheme()];
+}
+
+/** Makes a hook for styles that depend on the colours. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(make(palettes.light)),
+    dark: StyleSheet.create(make(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
