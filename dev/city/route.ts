@@ -9,6 +9,7 @@ const FURTHEST_STREET_M = 1000;
 const STRAIGHT_M = { least: 350, most: 1400 };
 /** A street that ends sooner than this is not worth turning into. */
 const WORTH_A_TURN_M = 300;
+const ROUTES_TRIED = 8;
 const BEND_DEG = 35;
 const HAIRPIN_DEG = 125;
 
@@ -87,8 +88,7 @@ export interface RouteWish {
   readonly seed: number;
 }
 
-/** A ride through the streets of exactly the wished length. */
-export function findRoute(graph: StreetGraph, { from, km, seed }: RouteWish): LatLng[] {
+function wanderFor(graph: StreetGraph, { from, km, seed }: RouteWish): LatLng[] {
   const corners = wander(graph, from, seed);
   const route: LatLng[] = [];
   let leftM = km * 1000;
@@ -100,4 +100,22 @@ export function findRoute(graph: StreetGraph, { from, km, seed }: RouteWish): La
     route.push(corner);
     leftM -= metres;
   }
+}
+
+/** Counts turns, and corners passed twice. A wander into a pocket of streets has many of both. */
+function fussOf(route: readonly LatLng[]): number {
+  const spots = route.map(toSpot);
+  const turns = spots.filter((via, index) => {
+    const [from, to] = [spots[index - 1], spots[index + 1]];
+    return from && to && turnAt(from, via, to) > BEND_DEG;
+  });
+  return turns.length + spots.length - new Set(spots.map(({ x, y }) => `${x} ${y}`)).size;
+}
+
+/** A ride through the streets of exactly the wished length: the plainest of a few wanders. */
+export function findRoute(graph: StreetGraph, wish: RouteWish): LatLng[] {
+  return Array.from({ length: ROUTES_TRIED }, (_, index) => wish.seed * ROUTES_TRIED + index)
+    .map((seed) => wanderFor(graph, { ...wish, seed }))
+    .map((route) => ({ route, fuss: fussOf(route) }))
+    .reduce((best, other) => (other.fuss < best.fuss ? other : best)).route;
 }
