@@ -1,4 +1,8 @@
 // Expo compiles this file alone; tsx lets it import more TypeScript.
 import 'tsx/cjs';
 
-export { default } from '../../app.config';
+import path from 'node:path';
+
+import config from '../../app.config';
+
+export default { ...config, web: { favicon: path.join(__dirname, '../../assets/favicon.png') } };

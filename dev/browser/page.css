@@ -1,6 +1,7 @@
 /* In a window wider than a phone, the app sits in a phone-sized frame. */
 @media (min-width: 501px) {
   html body {
+    --frame-height: min(844px, 100vh - 40px);
     display: flex;
     align-items: center;
     justify-content: center;
@@ -11,7 +12,7 @@
   body #root {
     flex: none;
     width: 390px;
-    height: min(844px, 100vh - 40px);
+    height: var(--frame-height);
     border-radius: 32px;
     box-shadow:
       0 0 0 8px #14181b,

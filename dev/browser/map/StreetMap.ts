@@ -84,6 +84,10 @@ export class StreetMap {
     map.on('movestart', ({ originalEvent }) => {
       if (originalEvent) this.props.onGesture?.();
     });
+    // A single notch of the wheel starts a move that names no event.
+    map.on('wheel', () => {
+      if (this.props.interactive) this.props.onGesture?.();
+    });
     // A move also ends when another one interrupts it, which shows only afterwards.
     map.on('moveend', () => queueMicrotask(() => this.reportRest()));
     map.on('click', ({ lngLat, originalEvent }) => {

@@ -3,6 +3,7 @@ import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre
 import { byZoom, fromCity, oneOf } from './expressions';
 import { LABEL_FONTS } from './labelFonts';
 import type { MapColors } from './mapColors';
+import { STATIONS_FROM_ZOOM } from './roadLayers';
 
 type Layout = SymbolLayerSpecification['layout'];
 
@@ -57,6 +58,30 @@ const LABELS: readonly Label[] = [
     zooms: [13.5, 24],
     color: 'waterName',
     layout: { ...ALONG_LINE, 'text-letter-spacing': 0.12 },
+  },
+  {
+    id: 'station',
+    layer: 'rail_station_label',
+    filter: ['has', 'name'],
+    zooms: [STATIONS_FROM_ZOOM, 24],
+    color: 'station',
+    layout: { 'text-size': 11, 'text-anchor': 'top-left', 'text-offset': [0.8, 0.8] },
+  },
+  {
+    id: 'landmark',
+    layer: 'poi_label',
+    filter: oneOf('maki', [
+      'museum',
+      'stadium',
+      'college',
+      'monument',
+      'theatre',
+      'attraction',
+      'marker',
+    ]),
+    zooms: [14, 24],
+    color: 'landmarkName',
+    layout: { 'text-size': 11 },
   },
   {
     id: 'park',

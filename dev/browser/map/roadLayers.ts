@@ -1,4 +1,8 @@
-import type { ExpressionSpecification, LineLayerSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
 
 import { byZoom, fromCity, oneOf } from './expressions';
 import type { MapColors } from './mapColors';
@@ -15,9 +19,9 @@ const ROADS = [
     look: 'street',
     from: 11.5,
     classes: ['street', 'street_limited', 'link'],
-    width: { 11: 0.3, 13: 1.5, 15: 6, 18: 30 },
+    width: { 11: 0.3, 13: 1.2, 15: 6, 18: 30 },
   },
-  { look: 'avenue', from: 10, classes: ['tertiary'], width: { 10: 0.4, 13: 2.4, 15: 8, 18: 38 } },
+  { look: 'avenue', from: 10, classes: ['tertiary'], width: { 10: 0.4, 13: 2.2, 15: 8, 18: 38 } },
   {
     look: 'avenue',
     from: 9,
@@ -34,6 +38,8 @@ const ROADS = [
 ] as const;
 
 type Road = (typeof ROADS)[number];
+
+export const STATIONS_FROM_ZOOM = 15;
 
 const IS_LINE: ExpressionSpecification = ['==', ['geometry-type'], 'LineString'];
 const IN_THE_OPEN: ExpressionSpecification = ['!=', ['get', 'structure'], 'tunnel'];
@@ -74,7 +80,7 @@ function casedRoads(roads: readonly Road[], colors: MapColors): LineLayerSpecifi
   return [...edges, ...surfaces];
 }
 
-export function roadLayers(colors: MapColors): LineLayerSpecification[] {
+export function roadLayers(colors: MapColors): LayerSpecification[] {
   const streets = ROADS.filter((road) => road.look !== 'motorway');
   const motorways = ROADS.filter((road) => road.look === 'motorway');
   return [
@@ -88,5 +94,17 @@ export function roadLayers(colors: MapColors): LineLayerSpecification[] {
       paint: { 'line-color': colors.rail, 'line-width': byZoom({ 12: 0.3, 14: 0.6, 17: 1.4 }) },
     },
     ...casedRoads(motorways, colors),
+    {
+      id: 'station',
+      type: 'circle',
+      ...fromCity('rail_station_label'),
+      minzoom: STATIONS_FROM_ZOOM,
+      paint: {
+        'circle-radius': 2.5,
+        'circle-color': colors.halo,
+        'circle-stroke-width': 1.5,
+        'circle-stroke-color': colors.station,
+      },
+    },
   ];
 }

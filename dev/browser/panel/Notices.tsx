@@ -7,7 +7,7 @@ export function Notices({ phone }: Controls) {
   const alerts = useStore(phone, (state) => state.alerts);
   const isInSettings = useStore(phone, (state) => state.isInSettings);
   return (
-    <>
+    <div className="notices">
       {alerts.map(({ id, notice }) => (
         <p key={id} role="status" className="notice">
           <strong>Notification: {notice.title}</strong>
@@ -17,9 +17,9 @@ export function Notices({ phone }: Controls) {
       {isInSettings && (
         <p role="status" className="notice">
           <strong>The app opened the system’s Settings</strong>
-          Change a permission below, as the rider would there.
+          Set Location access or Notifications here.
         </p>
       )}
-    </>
+    </div>
   );
 }

@@ -24,12 +24,12 @@ export function Panel(controls: Controls) {
       {(fitsBeside || isOpen) && (
         <aside aria-label="Simulator">
           <h1>Simulator</h1>
-          <Notices {...controls} />
           <MailSection />
           <RideSection {...controls} />
           <PlaybackSection {...controls} />
           <PlaceSection {...controls} />
           <PhoneSection {...controls} />
+          <Notices {...controls} />
         </aside>
       )}
       {!fitsBeside && (
@@ -38,7 +38,9 @@ export function Panel(controls: Controls) {
           aria-label="Simulator"
           aria-expanded={isOpen}
           onClick={() => setOpen(!isOpen)}
-        />
+        >
+          {isOpen && '×'}
+        </button>
       )}
     </div>
   );

@@ -45,7 +45,7 @@
   }
 
   .beside aside {
-    max-height: calc(100vh - 24px);
+    height: var(--frame-height);
   }
   .drawer {
     position: fixed;
@@ -77,6 +77,9 @@
   }
   .handle[aria-expanded='true'] {
     width: 24px;
+    padding: 0;
+    color: var(--text);
+    font-size: 20px;
     background-color: var(--grouped);
     opacity: 1;
   }
@@ -93,7 +96,7 @@
   }
   .setting {
     display: grid;
-    grid-template-columns: 108px minmax(0, 1fr);
+    grid-template-columns: 114px minmax(0, 1fr);
     align-items: center;
   }
   .field {
@@ -195,6 +198,13 @@
     color: var(--onFill);
   }
 
+  /* Last and pinned, so that they show without moving the controls. */
+  .notices {
+    position: sticky;
+    bottom: 0;
+    display: grid;
+    gap: 8px;
+  }
   .notice {
     display: grid;
     padding: 10px 14px;
