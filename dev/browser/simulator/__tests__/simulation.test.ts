@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { metresBetween, travel } from '@/domain/geo/point';
 import type { Fix } from '@/domain/ride/fix';
