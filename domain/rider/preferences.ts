@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { idSchema } from '../id';
+import { AUDIENCES } from '../live/position';
+
 // prettier-ignore
 export const LANGUAGES = [
   'en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'pl', 'cs', 'ro', 'sv',
@@ -17,6 +20,10 @@ export const preferencesSchema = z.object({
   shareLive: z.boolean(),
   /** The rider has been told who will see them, and has chosen where to be hidden. */
   sharingExplained: z.boolean(),
+  /** `id` names the clan or meetup, and is null for the others. */
+  audience: z.object({ kind: z.enum(AUDIENCES), id: idSchema.nullable() }),
+  /** Which rides `shareLive` holds for: `all`, the `next` to start, or the one with this id. */
+  sharedRides: idSchema,
   worldSharing: z.enum(['off', 'friends', 'everyone']),
 });
 
@@ -25,5 +32,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const PRIVATE_BY_DEFAULT = {
   shareLive: false,
   sharingExplained: false,
+  audience: { kind: 'everyone', id: null },
+  sharedRides: 'all',
   worldSharing: 'off',
 } as const satisfies Partial<Preferences>;
