@@ -41,6 +41,7 @@ describe('searchCities', () => {
     ['Paris, TX, USA', 'Paris, Texas, United States'],
     ['springfield illinois', 'Springfield, Illinois, United States'],
     ['frankfurt deutschl', 'Frankfurt am Main, Hesse, Germany'],
+    ['ho chi minh', 'Ho Chi Minh City, Vietnam'],
     ['vaduz', 'Vaduz, Liechtenstein'],
   ])('"%s" finds %s first', (typed, label) => {
     expect(labels(typed)[0]).toBe(label);
