@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { mayPass } from '@/lib/api/errors';
 import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
-import { cacheKeyOf } from '@/lib/services/storage/riderStorage';
+import { cacheKeyOf, readSignedIn } from '@/lib/services/storage/riderStorage';
 import type { OnlineStore } from '@/lib/stores/online';
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
@@ -60,7 +60,10 @@ export function createPersister(phone: KeyValueStore, riderId: string): Persiste
     serialize: serializeWithinBudget,
     storage: {
       getItem: (key) => phone.getItem(key),
-      setItem: (key, value) => phone.setItem(key, value),
+      async setItem(key, value) {
+        // Writes are throttled, so one may come after signing out has erased the cache.
+        if ((await readSignedIn(phone)) === riderId) await phone.setItem(key, value);
+      },
       removeItem: (key) => phone.multiRemove([key]),
     },
   });

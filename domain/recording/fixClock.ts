@@ -21,7 +21,9 @@ export function createFixClock(): FixClock {
   return {
     observe(stampedAt, receivedAt) {
       const lagMs = receivedAt - stampedAt;
-      const steady = stampedAt > last.stampedAt && Math.abs(lagMs - last.lagMs) < STEADY_WITHIN_MS;
+      // A backlog arrives faster than it was stamped, which tells it from a wrong clock.
+      const leewayMs = Math.min(STEADY_WITHIN_MS, (stampedAt - last.stampedAt) / 2);
+      const steady = Math.abs(lagMs - last.lagMs) < leewayMs;
       if (steady && Math.abs(lagMs - shiftMs) > NOTICEABLE_MS) shiftMs = lagMs;
       last = { stampedAt, lagMs };
     },

@@ -11,6 +11,8 @@ export interface RideLog {
   readonly closedLegs: readonly Leg[];
   /** The app, not the rider, paused or finished it. */
   readonly unattended: boolean;
+  /** How far the phone's clock has been set back during the ride, whose own times run on. */
+  readonly clockSetBackMs: number;
 }
 
 export function startLog(id: string, at: number): RideLog {
@@ -21,6 +23,7 @@ export function startLog(id: string, at: number): RideLog {
     resumedAt: at,
     closedLegs: [],
     unattended: false,
+    clockSetBackMs: 0,
   };
 }
 
@@ -30,14 +33,28 @@ export function legsUntil(log: RideLog, at: number): readonly Leg[] {
   return [...log.closedLegs, { from: log.resumedAt, to: Math.max(log.resumedAt, at) }];
 }
 
+/** A fix from just before a pause or the finish may be delivered after it. */
+export function isInLatestLeg(log: RideLog, at: number): boolean {
+  const end = log.status === 'recording' ? Infinity : (log.closedLegs.at(-1)?.to ?? 0);
+  return at >= log.resumedAt && at <= end;
+}
+
+/** Whether these signs of life, in order, leave no gap that is too long to bridge. */
+export function isUnbroken(times: readonly number[]): boolean {
+  return times.every((at, index) => at - (times[index - 1] ?? at) <= RIDE_LIMITS.longestBridgeMs);
+}
+
 export function pauseLog(log: RideLog, at: number, unattended: boolean): RideLog {
   return { ...log, status: 'paused', closedLegs: legsUntil(log, at), unattended };
 }
 
 export function resumeLog(log: RideLog, at: number): RideLog {
-  // A clock that was set back must not make legs overlap.
-  const resumedAt = Math.max(at, log.closedLegs.at(-1)?.to ?? at);
-  return { ...log, status: 'recording', resumedAt, unattended: false };
+  return { ...log, status: 'recording', resumedAt: at, unattended: false };
+}
+
+/** Opens the latest leg again, as if it had never been paused. */
+export function undoPause(log: RideLog): RideLog {
+  return { ...resumeLog(log, log.resumedAt), closedLegs: log.closedLegs.slice(0, -1) };
 }
 
 /** Ends the ride at `at`, which may lie before later legs; those are cut away. */

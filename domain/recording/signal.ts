@@ -1,5 +1,5 @@
 import type { Fix } from '../ride/fix';
-import { RIDE_LIMITS } from '../ride/limits';
+import { isAccurate } from '../ride/stage';
 import { SECOND_MS } from '../time';
 
 export type Signal = 'searching' | 'good' | 'weak' | 'lost';
@@ -9,5 +9,5 @@ const LOST_AFTER_MS = 15 * SECOND_MS;
 export function signalOf(lastFix: Fix | null, now: number): Signal {
   if (!lastFix) return 'searching';
   if (now - lastFix.at > LOST_AFTER_MS) return 'lost';
-  return (lastFix.accuracyM ?? 0) > RIDE_LIMITS.worstAccuracyM ? 'weak' : 'good';
+  return isAccurate(lastFix) ? 'good' : 'weak';
 }

@@ -9,6 +9,8 @@ const MOST_STRETCH_FIXES = 20;
 export interface Odometer extends Stage {
   distanceM(): number;
   line(): readonly (readonly LatLng[])[];
+  /** The ends of the stretch that is not drawn yet. Empty after a cut. */
+  openStretch(): readonly LatLng[];
 }
 
 /** How far a point lies from the straight way between two others. */
@@ -27,6 +29,8 @@ export function createOdometer(gauge: ScatterGauge): Odometer {
   let segment: LatLng[] = [];
   let stretch: LatLng[] = [];
   let drawnM = 0;
+
+  const openStretch = (): LatLng[] => [...segment.slice(-1), ...stretch.slice(-1)];
 
   function drawTo(index: number): void {
     const from = segment.at(-1);
@@ -59,10 +63,10 @@ export function createOdometer(gauge: ScatterGauge): Odometer {
       segment = [];
     },
     distanceM() {
-      const from = segment.at(-1);
-      const to = stretch.at(-1);
+      const [from, to] = openStretch();
       return drawnM + (from && to ? metresBetween(from, to) : 0);
     },
     line: () => line,
+    openStretch,
   };
 }

@@ -11,6 +11,8 @@ const FEWEST_STEPS = 2;
 export interface SpeedingFilter extends Stage {
   /** Whether the rider is above the top speed now, which later stages do not get to see. */
   isFast(): boolean;
+  /** Whether the fixes held back begin with a step at which the line will be cut. */
+  holdsGap(): boolean;
   /** When the rider was last found speeding, or null if never. */
   lastSpeedingAt(): number | null;
 }
@@ -29,12 +31,14 @@ export function createSpeedingFilter(next: Stage): SpeedingFilter {
   let burst: Burst | null = null;
   let lastSpeedingAt: number | null = null;
 
+  /** One long, fast step flags nothing, but it is too fast to bridge. */
+  function holdsGap(): boolean {
+    return burst?.fixes[0] !== undefined && lastsLong(burst, burst.fixes[0]);
+  }
+
   function release(): void {
-    if (!burst) return;
-    // One long, fast step flags nothing, but it is too fast to bridge.
-    const [first] = burst.fixes;
-    if (first && lastsLong(burst, first)) next.cut();
-    burst.fixes.forEach((fix) => next.add(fix));
+    if (holdsGap()) next.cut();
+    burst?.fixes.forEach((fix) => next.add(fix));
     burst = null;
   }
 
@@ -72,6 +76,7 @@ export function createSpeedingFilter(next: Stage): SpeedingFilter {
       next.cut();
     },
     isFast: () => (burst?.fixes.length ?? 0) >= FEWEST_STEPS || last?.at === lastSpeedingAt,
+    holdsGap,
     lastSpeedingAt: () => lastSpeedingAt,
   };
 }

@@ -1,4 +1,4 @@
-import type { LatLng } from '../geo/point';
+import { type LatLng, metresBetween } from '../geo/point';
 import type { Fix } from './fix';
 import { createJumpFilter } from './jumpFilter';
 import { RIDE_LIMITS } from './limits';
@@ -33,6 +33,8 @@ export interface Tracker {
   progress(): RideProgress;
   /** Segments of two or more points. These are the tracker's own arrays, which only ever grow. */
   line(): readonly (readonly LatLng[])[];
+  /** The unsettled way from the line's end to the trusted position. It crosses no cut. */
+  tip(): readonly LatLng[];
 }
 
 /** Fixes pass through: accuracy, jumps, speeding, stillness, odometer. */
@@ -86,5 +88,11 @@ export function createTracker(): Tracker {
       };
     },
     line: odometer.line,
+    tip() {
+      const stretch = odometer.openStretch();
+      const end = stretch.at(-1);
+      if (!end || !position || speeding.holdsGap()) return stretch;
+      return metresBetween(end, position) > 0 ? [...stretch, position] : stretch;
+    },
   };
 }

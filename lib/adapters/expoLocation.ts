@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { BRAND } from '@/constants/colors';
-import { createFixClock } from '@/domain/recording/fixClock';
+import { createFixClock, isFromFuture } from '@/domain/recording/fixClock';
 import type { Fix } from '@/domain/ride/fix';
 import { SECOND_MS } from '@/domain/time';
 import type { LocationAccess, LocationSource } from '@/lib/ports/LocationSource';
@@ -13,10 +13,16 @@ const RIDE_TASK = 'voltflock-ride';
 
 const fixClock = createFixClock();
 
+/** In the background, delivery can lag by minutes. There, only an early fix shows a wrong clock. */
+function tellsTime({ timestamp }: Location.LocationObject): boolean {
+  return (
+    AppState.currentState === 'active' || isFromFuture(fixClock.toPhoneTime(timestamp), Date.now())
+  );
+}
+
 function toFixes(locations: readonly Location.LocationObject[]): Fix[] {
   const newest = locations.at(-1);
-  // In the background, delivery can lag by minutes, which says nothing about the clocks.
-  if (newest && AppState.currentState === 'active') fixClock.observe(newest.timestamp, Date.now());
+  if (newest && tellsTime(newest)) fixClock.observe(newest.timestamp, Date.now());
   return locations.map(({ coords, timestamp, mocked }) => ({
     at: fixClock.toPhoneTime(timestamp),
     lat: coords.latitude,

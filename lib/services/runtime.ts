@@ -9,9 +9,7 @@ import { reportError } from '@/lib/utils/reportError';
 
 import { openRiderSession, type RiderSession } from './riderSession';
 import type { Device } from './Services';
-import { STORAGE_ROOT } from './storage/riderStorage';
-
-const LAST_RIDER_KEY = `${STORAGE_ROOT}signedIn`;
+import { noteSignedIn, readSignedIn } from './storage/riderStorage';
 
 export type Account =
   | { readonly phase: 'starting' | 'signed_out' | 'unreadable' }
@@ -33,6 +31,8 @@ export function startRuntime(api: Api, device: Device): Runtime {
   const account = createStore<Account>(() => ({ phase: 'starting' }));
   const online = createOnlineStore(device.network);
   const switching = new Mutex();
+  /** Firebase's latest word on who is signed in. */
+  let confirmed: string | null | undefined;
 
   function session(): RiderSession | null {
     const current = account.getState();
@@ -44,12 +44,10 @@ export function startRuntime(api: Api, device: Device): Runtime {
     await session()?.close();
     if (riderId === null) {
       account.setState({ phase: 'signed_out' }, true);
-      await Promise.all([storage.multiRemove([LAST_RIDER_KEY]), location.stopRecording()]).catch(
-        reportError,
-      );
+      await Promise.all([noteSignedIn(storage, null), location.stopRecording()]).catch(reportError);
       return;
     }
-    await storage.setItem(LAST_RIDER_KEY, riderId).catch(reportError);
+    await noteSignedIn(storage, riderId).catch(reportError);
     const opened = await openRiderSession(riderId, api.asRider(riderId), device, online);
     account.setState({ phase: 'open', session: opened }, true);
   }
@@ -65,14 +63,19 @@ export function startRuntime(api: Api, device: Device): Runtime {
   // rider's own data is on the phone, so neither they nor their fixes wait for that.
   const reopen = (): Promise<void> =>
     switchAccount(async () => {
-      const lastRider = await storage.getItem(LAST_RIDER_KEY);
+      if (confirmed !== undefined) return become(confirmed);
+      const lastRider = await readSignedIn(storage);
       if (lastRider || account.getState().phase === 'unreadable') await become(lastRider);
     });
 
   void reopen();
-  api.auth.watchRider((riderId) => void switchAccount(() => become(riderId)));
+  api.auth.watchRider((riderId) => {
+    confirmed = riderId;
+    void reopen();
+  });
   location.deliverTo(async (fixes) => {
     await switching.waitForUnlock();
+    if (account.getState().phase === 'unreadable') await reopen();
     await session()?.receive(fixes);
   });
 
@@ -83,6 +86,11 @@ export function startRuntime(api: Api, device: Device): Runtime {
     auth: api.auth,
     reopen,
     // The session closes first, while it may still take the live position down.
-    signOut: () => switchAccount(() => become(null).then(api.auth.signOut)),
+    signOut: () =>
+      switchAccount(async () => {
+        await become(null);
+        await api.auth.signOut();
+        confirmed = null;
+      }),
   };
 }

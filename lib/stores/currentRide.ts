@@ -11,7 +11,7 @@ import type { RideProgress } from '@/domain/ride/tracker';
 export interface CurrentRide extends Pick<RideLog, 'id' | 'status' | 'unattended'> {
   readonly elapsedS: number;
   readonly progress: RideProgress;
-  /** The line so far, in pieces of which only the last changes. */
+  /** The line up to the trusted position, in pieces of which only the last changes. */
   readonly trail: readonly (readonly (readonly LatLng[])[])[];
   /** The newest fix, whether or not it is trusted. */
   readonly lastFix: Fix | null;

@@ -37,7 +37,7 @@ export async function openMirror<Value, Kind extends ParcelKind>(
 ): Promise<Mirror<Value>> {
   const name = `mirrors/${kind}`;
   let confirmed = (await storage.read<Value>(name)) ?? empty;
-  let arrivedDuringFetch: Content<Kind>[] = [];
+  let sinceFetchBegan: ((value: Value) => Value)[] = [];
   let refreshing: Promise<void> | null = null;
 
   const withUnsent = (): Value =>
@@ -51,17 +51,18 @@ export async function openMirror<Value, Kind extends ParcelKind>(
   }));
 
   async function adopt(value: Value): Promise<void> {
+    sinceFetchBegan = [() => value];
     confirmed = value;
     state.setState({ value: withUnsent(), fresh: true, refreshFailed: false });
     await storage.write(name, value).catch(reportError);
   }
 
   async function fetchAndAdopt(): Promise<void> {
-    arrivedDuringFetch = [];
+    sinceFetchBegan = [];
     try {
-      // The answer may predate a change that has left the outbox since.
+      // The answer may predate an adopted value, or a change that has left the outbox since.
       const fetched = await fetch();
-      await adopt(arrivedDuringFetch.reduce<Value>(apply, fetched));
+      await adopt(sinceFetchBegan.reduce<Value>((value, update) => update(value), fetched));
     } catch {
       if (!state.getState().refreshFailed) state.setState({ refreshFailed: true });
     }
@@ -69,7 +70,7 @@ export async function openMirror<Value, Kind extends ParcelKind>(
 
   const arrivals: ArrivalListeners = {
     [kind]: (change: Content<Kind>) => {
-      arrivedDuringFetch.push(change);
+      sinceFetchBegan.push((value) => apply(value, change));
       confirmed = apply(confirmed, change);
       return storage.write(name, confirmed);
     },

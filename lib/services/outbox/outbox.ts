@@ -7,7 +7,14 @@ import { backoffMs } from '@/lib/utils/backoff';
 import { reportError } from '@/lib/utils/reportError';
 
 import type { RiderStorage } from '../storage/riderStorage';
-import type { Content, Couriers, Parcel, ParcelKind, Reply } from './parcel';
+import {
+  type Content,
+  type Couriers,
+  ofKind,
+  type Parcel,
+  type ParcelKind,
+  type Reply,
+} from './parcel';
 
 const FOLDER = 'outbox/';
 
@@ -15,7 +22,7 @@ export type ArrivalListeners = {
   [Kind in ParcelKind]?: (content: Content<Kind>, reply: Reply<Kind>) => void | Promise<void>;
 };
 
-/** Writes that must arrive. They outlast restarts and sign-outs, and none holds up another. */
+/** Writes that must arrive. They outlast restarts and sign-outs; a refused one holds up no other. */
 export interface Outbox {
   readonly parcels: StoreApi<readonly Parcel[]>;
   /** Resolves once the parcel is safely on the phone. */
@@ -28,9 +35,7 @@ export interface Outbox {
   start(): () => void;
 }
 
-/** Private areas go first, since the server must know them before anything that they cut. */
-const inSendingOrder = (a: Parcel, b: Parcel): number =>
-  Number(b.kind === 'area') - Number(a.kind === 'area') || a.sequence - b.sequence;
+const inPostingOrder = (a: Parcel, b: Parcel): number => a.sequence - b.sequence;
 
 export async function openOutbox(
   storage: RiderStorage,
@@ -40,12 +45,9 @@ export async function openOutbox(
   const names = await storage.namesUnder(FOLDER);
   const stored = await Promise.all(names.map((name) => storage.read<Parcel>(name)));
   const parcels = createStore<readonly Parcel[]>(() =>
-    stored.filter((parcel) => parcel !== null).sort(inSendingOrder),
+    stored.filter((parcel) => parcel !== null).sort(inPostingOrder),
   );
-  const setbacks = new Map<
-    Parcel,
-    { count: number; timer: ReturnType<typeof setTimeout> | null }
-  >();
+  const setbacks = new Map<Parcel, { count: number; timer?: ReturnType<typeof setTimeout> }>();
   const listeners = new Set<ArrivalListeners>();
   const editing = new Mutex();
   const sending = new Mutex();
@@ -63,26 +65,30 @@ export async function openOutbox(
       if (expected && current !== expected) return;
       await (next ? storage.write(FOLDER + subject, next) : storage.remove([FOLDER + subject]));
       const others = parcels.getState().filter((parcel) => parcel !== current);
-      parcels.setState(next ? [...others, next].sort(inSendingOrder) : others, true);
-      if (current) setbacks.delete(current);
+      parcels.setState(next ? [...others, next].sort(inPostingOrder) : others, true);
+      if (current) forgetSetback(current);
       if (current && current.kind !== next?.kind) await release(current).catch(reportError);
       if (next) drain();
     });
   }
 
+  const failedTries = (parcel: Parcel): number => setbacks.get(parcel)?.count ?? 0;
+
   function postpone(parcel: Parcel): void {
-    const count = (setbacks.get(parcel)?.count ?? 0) + 1;
+    const count = failedTries(parcel) + 1;
     const timer = setTimeout(() => {
-      setbacks.set(parcel, { count, timer: null });
+      setbacks.set(parcel, { count });
       drain();
     }, backoffMs(count));
     setbacks.set(parcel, { count, timer });
   }
 
-  function forgetSetbacks(): void {
-    setbacks.forEach(({ timer }) => timer && clearTimeout(timer));
-    setbacks.clear();
+  function forgetSetback(parcel: Parcel): void {
+    clearTimeout(setbacks.get(parcel)?.timer);
+    setbacks.delete(parcel);
   }
+
+  const forgetSetbacks = (): void => [...setbacks.keys()].forEach(forgetSetback);
 
   async function deliver<Kind extends ParcelKind>(parcel: Parcel<Kind>): Promise<void> {
     let reply: Reply<Kind>;
@@ -101,7 +107,14 @@ export async function openOutbox(
 
   function nextDue(): Parcel | undefined {
     if (!running || !online.getState()) return undefined;
-    return parcels.getState().find((parcel) => !parcel.failure && !setbacks.get(parcel)?.timer);
+    const waiting = parcels.getState().filter((parcel) => !parcel.failure);
+    // The server must know the private areas before anything that they cut.
+    const areas = ofKind(waiting, 'area');
+    const due = (areas.length > 0 ? areas : waiting).filter(
+      (parcel) => !setbacks.get(parcel)?.timer,
+    );
+    // Two uploads that keep timing out would otherwise take every turn between them.
+    return due.sort((a, b) => failedTries(a) - failedTries(b) || inPostingOrder(a, b))[0];
   }
 
   function drain(): void {

@@ -1,13 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import { isFromFuture } from '@/domain/recording/fixClock';
 import { finishLog, pauseLog, resumeLog, type RideLog, startLog } from '@/domain/recording/rideLog';
 import type { Fix } from '@/domain/ride/fix';
-import { isWellFormed, roundFix } from '@/domain/ride/packedFixes';
 import { isKept } from '@/domain/ride/ride';
 import type { Clock } from '@/lib/ports/Clock';
 import type { Randomness } from '@/lib/ports/Randomness';
 import { createCurrentRideStore, type CurrentRideStore } from '@/lib/stores/currentRide';
+import { reportError } from '@/lib/utils/reportError';
 
 import type { Outbox } from '../outbox/outbox';
 import { ofKind, rideSubject } from '../outbox/parcel';
@@ -47,13 +46,13 @@ export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
   const isInOutbox = (id: string): boolean =>
     ofKind(outbox.parcels.getState(), 'ride').some(({ content }) => content.ride.id === id);
 
-  function step(act: (now: number) => void | Promise<void>): Promise<void> {
+  function step(act: () => void | Promise<void>): Promise<void> {
     return turn.runExclusive(async () => {
-      await act(clock.now());
-      recording?.finishIfOverdue(clock.now());
+      await act();
+      recording?.finishIfOverdue();
       // A full phone must not stop the ride. It goes on in memory, and the view says so.
       await recording?.store().catch(() => undefined);
-      ride.setState(recording?.view(clock.now()) ?? null, true);
+      ride.setState(recording?.view() ?? null, true);
     });
   }
 
@@ -61,41 +60,45 @@ export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
     from: readonly RideLog['status'][],
     next: (log: RideLog, now: number) => RideLog,
   ): Promise<void> {
-    return step((now) => {
-      recording?.finishIfOverdue(now);
-      if (!recording || !from.includes(recording.log().status)) return;
-      recording.setLog(next(recording.log(), now));
+    return step(() => {
+      recording?.finishIfOverdue();
+      if (recording && from.includes(recording.log().status)) recording.changeLog(next);
     });
   }
+
+  const eraseLeftovers = (): Promise<void> =>
+    journals.erase((id) => !isInOutbox(id) && id !== recording?.log().id).catch(reportError);
 
   async function clear(): Promise<void> {
     await storage.remove([LOG_NAME]);
     recording = null;
-    await journals.erase((id) => !isInOutbox(id));
+    await eraseLeftovers();
   }
 
-  await step(async (now) => {
+  await step(async () => {
     const log = await storage.read<RideLog>(LOG_NAME);
-    if (!log || isInOutbox(log.id)) return clear();
-    recording = createRecording(storage, await journals.open(log.id), log);
-    recording.pauseIfInterrupted(now);
+    if (log && isInOutbox(log.id)) return clear();
+    recording = log && createRecording(storage, clock, await journals.open(log.id), log);
+    recording?.pauseIfInterrupted();
+    await eraseLeftovers();
   });
 
   return {
     ride,
     start: () =>
-      step(async (now) => {
+      step(async () => {
         if (recording) return;
-        const log = startLog(random.id(), now);
+        const log = startLog(random.id(), clock.now());
+        const journal = await journals.open(log.id);
         await storage.write(LOG_NAME, log);
-        recording = createRecording(storage, await journals.open(log.id), log);
+        recording = createRecording(storage, clock, journal, log);
       }),
     pause: () => change(['recording'], (log, now) => pauseLog(log, now, false)),
     resume: () => change(['paused'], resumeLog),
     finish: () => change(['recording', 'paused'], (log, now) => finishLog(log, now, false)),
     save: () =>
-      step(async (now) => {
-        const verdict = recording?.view(now).verdict;
+      step(async () => {
+        const verdict = recording?.view().verdict;
         if (!recording || !verdict || !isKept(verdict.outcome)) return;
         const { id, closedLegs: legs } = recording.log();
         const { outcome: _, ...figures } = verdict;
@@ -104,10 +107,6 @@ export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
         await clear();
       }),
     discard: () => step(clear),
-    receive: (fixes) =>
-      step((now) => {
-        const usable = fixes.filter((fix) => isWellFormed(fix) && !isFromFuture(fix.at, now));
-        for (const fix of usable.sort((a, b) => a.at - b.at)) recording?.add(roundFix(fix));
-      }),
+    receive: (fixes) => step(() => recording?.receive(fixes)),
   };
 }

@@ -16,7 +16,8 @@ export function concernWith(ride: CurrentRide | null): Concern | null {
 
 /** Raises a notification for each concern, since the phone may be in a pocket. */
 export function startRideAlerts(ride: CurrentRideStore, alerts: DeviceAlerts): () => void {
-  let raised: Concern | null = null;
+  // Unknown at first: a notification outlives the app that raised it.
+  let raised: Concern | null | undefined;
 
   function raise(concern: Concern | null): void {
     if (concern === raised) return;

@@ -61,8 +61,11 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
 
   return {
     align,
-    receive: (fixes) =>
-      recorder.receive(fixes.map((fix) => ({ ...fix, atRest: rest.wasAtRest(fix.at) }))),
+    async receive(fixes) {
+      await recorder.receive(fixes.map((fix) => ({ ...fix, atRest: rest.wasAtRest(fix.at) })));
+      // Location must be off before a background task ends, even if an earlier try failed.
+      if (!isUnderWay()) await align().catch(reportError);
+    },
     stop() {
       stopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());

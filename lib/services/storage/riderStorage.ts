@@ -3,6 +3,7 @@ import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
 /** The number is the version of everything kept on the phone. */
 export const STORAGE_ROOT = 'voltflock/1/';
 const CACHES = `${STORAGE_ROOT}caches/`;
+const SIGNED_IN = `${STORAGE_ROOT}signedIn`;
 
 /** One rider's part of the phone's storage. Values are JSON. */
 export interface RiderStorage {
@@ -17,14 +18,29 @@ export function cacheKeyOf(riderId: string): string {
   return CACHES + riderId;
 }
 
+async function keysUnder(phone: KeyValueStore, prefix: string): Promise<string[]> {
+  return (await phone.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+async function removeKeys(phone: KeyValueStore, keys: string[]): Promise<void> {
+  // AsyncStorage throws on an empty list.
+  if (keys.length > 0) await phone.multiRemove(keys);
+}
+
+export function readSignedIn(phone: KeyValueStore): Promise<string | null> {
+  return phone.getItem(SIGNED_IN);
+}
+
+/** Notes who is signed in, and erases the cache of everyone else. */
+export async function noteSignedIn(phone: KeyValueStore, riderId: string | null): Promise<void> {
+  await (riderId ? phone.setItem(SIGNED_IN, riderId) : phone.multiRemove([SIGNED_IN]));
+  const own = riderId && cacheKeyOf(riderId);
+  const others = (await keysUnder(phone, CACHES)).filter((key) => key !== own);
+  await removeKeys(phone, others);
+}
+
 export function openRiderStorage(phone: KeyValueStore, riderId: string): RiderStorage {
   const root = `${STORAGE_ROOT}riders/${riderId}/`;
-  const keysUnder = async (prefix: string): Promise<string[]> =>
-    (await phone.getAllKeys()).filter((key) => key.startsWith(prefix));
-  // AsyncStorage throws on an empty list.
-  const removeKeys = async (keys: string[]): Promise<void> =>
-    keys.length > 0 ? phone.multiRemove(keys) : undefined;
-
   return {
     async read<Value>(name: string) {
       const stored = await phone.getItem(root + name);
@@ -36,12 +52,16 @@ export function openRiderStorage(phone: KeyValueStore, riderId: string): RiderSt
         await phone.setItem(root + name, json);
       } catch {
         // Probably full. Caches can be fetched again, and rides cannot.
-        await removeKeys(await keysUnder(CACHES));
+        await removeKeys(phone, await keysUnder(phone, CACHES));
         await phone.setItem(root + name, json);
       }
     },
-    remove: (names) => removeKeys(names.map((name) => root + name)),
+    remove: (names) =>
+      removeKeys(
+        phone,
+        names.map((name) => root + name),
+      ),
     namesUnder: async (folder) =>
-      (await keysUnder(root + folder)).map((key) => key.slice(root.length)),
+      (await keysUnder(phone, root + folder)).map((key) => key.slice(root.length)),
   };
 }
