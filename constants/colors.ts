@@ -79,7 +79,7 @@ const glass: Record<ColorScheme, Palette> = {
     tint: '#5EC4DD',
     tintWash: '#15333D',
     fill: '#1A7F9C',
-    highlight: 'rgba(255, 255, 255, 0.14)',
+    highlight: 'rgba(255, 255, 255, 0.12)',
     floating: '#26292B',
     scrim: 'rgba(0, 0, 0, 0.6)',
     danger: '#FF8A80',
@@ -142,6 +142,7 @@ export const TONES = {
   warning: { ground: 'warningWash', ink: 'warning' },
   live: { ground: 'recording', ink: 'onBright' },
   gold: { ground: 'gold', ink: 'onBright' },
+  inverse: { ground: 'text', ink: 'page' },
 } as const satisfies Record<string, { ground: keyof Palette; ink: keyof Palette }>;
 
 export type Tone = keyof typeof TONES;
