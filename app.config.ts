@@ -32,8 +32,13 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Fixes travel as persisted jobs, and the first one crashes an app without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    // expo-sensors asks for this for its step counter, which the app does not use.
-    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
+    // Expo's template and expo-sensors' step counter ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     [
