@@ -65,18 +65,36 @@ service cloud.firestore {
       return value is int && value >= least && value <= most;
     }
 
+    function isId(value) {
+      return value is string && value.matches(idPattern());
+    }
+
+    function isGroup(audience) {
+      return audience == 'clan' || audience == 'meetup';
+    }
+
     match /users/{uid} {
       allow get: if isCaller(uid)
         || (callerIsActive() && noBlockWith(uid) && resource.data.status == 'active');
     }
 
     match /preferences/{uid} {
+      function isAudience(audience) {
+        return audience is map
+          && hasExactly(audience, ['kind', 'id'])
+          && audience.kind in audiences()
+          && (isGroup(audience.kind) ? isId(audience.id) : audience.id == null);
+      }
+
       function arePreferences(data) {
-        return hasExactly(data, ['lang', 'units', 'shareLive', 'sharingExplained', 'worldSharing'])
+        return hasExactly(data, ['lang', 'units', 'shareLive', 'sharingExplained',
+                                 'audience', 'sharedRides', 'worldSharing'])
           && data.lang in languages()
           && data.units in units()
           && data.shareLive is bool
           && data.sharingExplained is bool
+          && isAudience(data.audience)
+          && isId(data.sharedRides)
           && data.worldSharing in worldSharings();
       }
 
@@ -147,7 +165,7 @@ service cloud.firestore {
           && (data.heading == null || isWhole(data.heading, 0, 359))
           && isWhole(data.speedKmh, 0, topLiveSpeedKmh())
           && data.audience in audiences()
-          && (data.audience in ['clan', 'meetup'] ? callerIsInGroupOf(data) : data.audienceId == null)
+          && (isGroup(data.audience) ? callerIsInGroupOf(data) : data.audienceId == null)
           && data.fixAt is timestamp
           && math.abs(request.time.toMillis() - data.fixAt.toMillis()) <= oldestFixMs()
           && data.updatedAt == request.time;
