@@ -1,4 +1,11 @@
-import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  Timestamp,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import type { CollectionName } from '@/domain/collections';
 import type { LivePosition } from '@/domain/live/position';
@@ -54,4 +61,13 @@ export function collection<Name extends CollectionName>(
   name: Name,
 ): CollectionReference<Documents[Name]> {
   return db.collection(name) as CollectionReference<Documents[Name]>;
+}
+
+/** Reads documents of different kinds in one round trip. A missing one is undefined. */
+export async function readAll<Data extends DocumentData[]>(
+  transaction: Transaction,
+  ...refs: { [Index in keyof Data]: DocumentReference<Data[Index]> }
+): Promise<Partial<Data>> {
+  const found = await transaction.getAll(...refs);
+  return found.map((one) => one.data()) as Partial<Data>;
 }

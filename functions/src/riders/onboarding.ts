@@ -7,7 +7,7 @@ import type { Rider } from '@/domain/rider/rider';
 
 import type { Handler } from '../core/callable';
 import { requireSignedIn } from '../core/caller';
-import { type AccessDocument, collection, type UserDocument } from '../core/documents';
+import { type AccessDocument, collection, readAll, type UserDocument } from '../core/documents';
 import { refusal } from '../core/refusal';
 
 // Firestore reserves ids like `__ann__`, which is a valid handle; the @ makes it a valid id too.
@@ -50,15 +50,16 @@ export const createRider: Handler<'createRider'> = async ({ db, clock }, input, 
   const claimRef = claimOn(db, input.handle);
 
   return db.runTransaction(async (transaction) => {
-    const [storedUser, storedPreferences, claim] = await Promise.all([
-      transaction.get(userRef).then((found) => found.data()),
-      transaction.get(preferencesRef).then((found) => found.data()),
-      transaction.get(claimRef),
-    ]);
+    const [storedUser, storedPreferences, claim] = await readAll(
+      transaction,
+      userRef,
+      preferencesRef,
+      claimRef,
+    );
     if (storedUser && storedPreferences) {
       return { rider: toRider(uid, storedUser), preferences: storedPreferences };
     }
-    if (claim.exists) throw refusal('handle_taken');
+    if (claim) throw refusal('handle_taken');
 
     const now = Timestamp.fromMillis(clock.now());
     const preferences = { lang: input.lang, units: input.units, ...PRIVATE_BY_DEFAULT };

@@ -4,7 +4,7 @@ import type { RiderTotals } from '@/domain/callables';
 import { rideDocumentId } from '@/domain/ride/ride';
 
 import { requireActive } from '../core/caller';
-import { collection, type Documents } from '../core/documents';
+import { collection, type Documents, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 
 interface LogbookEntry {
@@ -21,21 +21,19 @@ export async function openLogbook(
   userId: string,
   rideId: string,
 ): Promise<LogbookEntry> {
-  const [access, user, ride] = await Promise.all([
-    transaction.get(collection(db, 'access').doc(userId)),
-    transaction.get(collection(db, 'users').doc(userId)),
-    transaction.get(collection(db, 'rides').doc(rideDocumentId(userId, rideId))),
-  ]);
-  requireActive(access.data());
-  const profile = user.data();
+  const accessRef = collection(db, 'access').doc(userId);
+  const userRef = collection(db, 'users').doc(userId);
+  const rideRef = collection(db, 'rides').doc(rideDocumentId(userId, rideId));
+  const [access, profile, stored] = await readAll(transaction, accessRef, userRef, rideRef);
+  requireActive(access);
   if (!profile) throw refusal('not_active');
 
   const { totalKm, rideCount, rankLevel } = profile;
   return {
-    stored: ride.data(),
+    stored,
     totals: { totalKm, rideCount, rankLevel },
     write(document, totals) {
-      transaction.set(ride.ref, document).update(user.ref, totals);
+      transaction.set(rideRef, document).update(userRef, totals);
     },
   };
 }

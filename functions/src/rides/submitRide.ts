@@ -56,7 +56,8 @@ export const submitRide: Handler<'submitRide'> = async ({ db, clock }, upload, c
       return { outcome, flag: figures.flag, distanceKm: figures.distanceKm, totals };
     }
 
-    const overlaps = async () => !(await transaction.get(firstOverlap(db, userId, figures))).empty;
+    // The query needs no lock of its own: while the logbook is open, no ride of theirs can change.
+    const overlaps = async () => !(await firstOverlap(db, userId, figures).get()).empty;
     const ride = {
       userId,
       id: upload.id,

@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { RATE_LIMITS, type RateLimitName } from '@/domain/signIn/rateLimits';
 
-import { collection } from '../core/documents';
+import { collection, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
 import { keyedHash } from './keyedHash';
@@ -19,21 +19,20 @@ const counterOf = (server: Server, { limit, holder }: Allowance) =>
 /** Takes one from each allowance, or refuses and takes none. A window opens at its first use. */
 export async function spend(server: Server, allowances: readonly Allowance[]): Promise<void> {
   const now = server.clock.now();
+  const counters = allowances.map((one) => ({
+    ref: counterOf(server, one),
+    ...RATE_LIMITS[one.limit],
+  }));
   await server.db.runTransaction(async (transaction) => {
-    const counters = await Promise.all(
-      allowances.map(async (allowance) => ({
-        ...RATE_LIMITS[allowance.limit],
-        counter: await transaction.get(counterOf(server, allowance)),
-      })),
-    );
-    for (const { counter, most, windowMs } of counters) {
-      const stored = counter.data();
+    const counts = await readAll(transaction, ...counters.map(({ ref }) => ref));
+    for (const [index, { ref, most, windowMs }] of counters.entries()) {
+      const stored = counts[index];
       const { used, expiresAt } =
         stored && stored.expiresAt.toMillis() > now
           ? stored
           : { used: 0, expiresAt: Timestamp.fromMillis(now + windowMs) };
       if (used >= most) throw refusal('rate_limited');
-      transaction.set(counter.ref, { used: used + 1, expiresAt });
+      transaction.set(ref, { used: used + 1, expiresAt });
     }
   });
 }

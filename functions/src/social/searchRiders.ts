@@ -1,0 +1,35 @@
+import { SOCIAL_LIMITS } from '@/domain/social/limits';
+
+import { spend } from '../core/allowances';
+import { buildQuery } from '../core/buildQuery';
+import type { Handler } from '../core/callable';
+import { requireActive, requireSignedIn } from '../core/caller';
+import { collection } from '../core/documents';
+import { toRider } from '../riders/onboarding';
+import { countBlocks, hasNoBlockWith } from './blockers';
+import { MOST_SPARE_MATCHES } from './limits';
+
+const AFTER_EVERY_HANDLE_CHARACTER = '~';
+
+export const searchRiders: Handler<'searchRiders'> = async (server, { prefix }, caller) => {
+  const { db } = server;
+  const uid = requireSignedIn(caller);
+  const access = requireActive((await collection(db, 'access').doc(uid).get()).data());
+  await spend(server, [{ limit: 'searchesPerRider', holder: uid }]);
+
+  // One more than the blocks, since the caller may match too.
+  const spare = Math.min(countBlocks(access) + 1, MOST_SPARE_MATCHES);
+  const { docs } = await buildQuery(db, 'ridersByHandle', { status: 'active' })
+    .startAt(prefix)
+    .endBefore(prefix + AFTER_EVERY_HANDLE_CHARACTER)
+    .limit(SOCIAL_LIMITS.mostSearchResults + spare)
+    .get();
+
+  const others = docs.filter(({ id }) => id !== uid);
+  const isShown = await Promise.all(others.map(({ id }) => hasNoBlockWith(db, { uid, access }, id)));
+  const riders = others
+    .filter((_, index) => isShown[index])
+    .slice(0, SOCIAL_LIMITS.mostSearchResults)
+    .map((found) => toRider(found.id, found.data()));
+  return { riders };
+};
