@@ -1,7 +1,12 @@
 import { startInbox } from '../mailbox/inbox';
 import type { Ports } from '../ports';
 import { LOOPBACK } from './addresses';
-import { buildDevFunctions, startJobTicker, warmFunctions } from './devFunctions';
+import {
+  buildDevFunctions,
+  startJobTicker,
+  warmFunctions,
+  watchDevFunctions,
+} from './devFunctions';
 import { startEmulators } from './emulators';
 import { requireFreePorts, requirePrerequisites } from './prerequisites';
 import { type Log, type Running, startTogether } from './running';
@@ -31,7 +36,7 @@ export function startBackend(options: BackendOptions): Promise<Running> {
     keep(await startTools(ports, host, inbox));
 
     log('Building the functions…');
-    const functions = keep(await buildDevFunctions(ports, log));
+    const buildOptions = await buildDevFunctions(ports);
 
     log('Starting the Firebase emulators…');
     keep(await startEmulators(ports, host, dataDir));
@@ -39,6 +44,6 @@ export function startBackend(options: BackendOptions): Promise<Running> {
     log('Warming up the functions…');
     await warmFunctions(ports);
     keep(startJobTicker(ports, log));
-    if (watch) await functions.watch();
+    if (watch) keep(await watchDevFunctions(ports, buildOptions, log));
   });
 }

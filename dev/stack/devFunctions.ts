@@ -1,5 +1,6 @@
-import { context, type Plugin } from 'esbuild';
+import { build, type BuildOptions, context, type Plugin } from 'esbuild';
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -37,36 +38,43 @@ export async function warmFunctions(ports: Ports): Promise<void> {
   await Promise.all(Array.from({ length: availableParallelism() }, warmInTurn));
 }
 
-export interface DevFunctions extends Running {
-  /** From now on, rebuilds and reloads the functions when one of their files changes. */
-  watch(): Promise<void>;
-}
-
-export async function buildDevFunctions(ports: Ports, log: Log): Promise<DevFunctions> {
+export async function buildDevFunctions(ports: Ports): Promise<BuildOptions> {
   const folder = path.join(stackFolder(ports), 'functions');
   const options = await preparePackage(path.join(ROOT, 'dev/functions.ts'), folder);
   const settings = `SMTP_PORT=${ports.smtp}\nSIGN_IN_SECRET=${randomBytes(32).toString('hex')}\n`;
   await writeFile(path.join(folder, '.env.local'), settings);
+  await build(options);
+  return options;
+}
 
-  // The first build, and the one with which watching begins, bring nothing new.
-  let buildsToSkip = 2;
-  const reload: Plugin = {
+/** Rebuilds and reloads the functions whenever one of their files changes. */
+export async function watchDevFunctions(
+  ports: Ports,
+  options: BuildOptions,
+  log: Log,
+): Promise<Running> {
+  async function reload() {
+    // The emulator's own watcher ignores folders such as .local; this makes it load afresh.
+    await fetch(localUrl(ports.hub, '/functions/enableBackgroundTriggers'), { method: 'PUT' });
+    await warmFunctions(ports);
+    log('Functions rebuilt.');
+  }
+
+  let reloading = Promise.resolve();
+  const readBundle = () => readFileSync(options.outfile!, 'utf8');
+  let loaded = readBundle();
+  const reloadAfterChange: Plugin = {
     name: 'reload-emulator',
-    setup: (build) =>
-      build.onEnd(async ({ errors }) => {
-        if (buildsToSkip-- > 0 || errors.length > 0) return;
-        // The emulator's own watcher ignores folders such as .local; this makes it load afresh.
-        await fetch(localUrl(ports.hub, '/functions/enableBackgroundTriggers'), { method: 'PUT' });
-        await warmFunctions(ports);
-        log('Functions rebuilt.');
+    setup: ({ onEnd }) =>
+      onEnd(({ errors }) => {
+        if (errors.length > 0 || readBundle() === loaded) return;
+        loaded = readBundle();
+        reloading = reloading.then(reload).catch((error: Error) => log(error.message));
       }),
   };
-  const builder = await context({ ...options, plugins: [reload] });
-  await builder.rebuild().catch(async (error: unknown) => {
-    await builder.dispose();
-    throw error;
-  });
-  return { watch: () => builder.watch(), stop: () => builder.dispose() };
+  const watcher = await context({ ...options, plugins: [reloadAfterChange] });
+  await watcher.watch();
+  return { stop: () => watcher.dispose().then(() => reloading) };
 }
 
 export function startJobTicker(ports: Ports, log: Log): Running {
