@@ -1,0 +1,88 @@
+import { deleteApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { type Inbox, startInbox } from '@/dev/mailbox/inbox';
+import { PROJECT_ID } from '@/dev/ports';
+import { LOOPBACK } from '@/dev/stack/addresses';
+import type { Refusal } from '@/domain/refusals';
+import type { Caller } from '@/functions/src/core/caller';
+import type { Server } from '@/functions/src/core/services';
+import { smtpMailer, type SmtpSettings } from '@/functions/src/mail/smtpMailer';
+import { createRider } from '@/functions/src/riders/onboarding';
+
+import { adminApp, adminAuth, riderForm, uniqueName } from '../support/backend';
+
+export type SignedIn = Caller & { uid: string };
+
+export const newCaller = (): SignedIn => ({ uid: uniqueName(), network: uniqueName() });
+
+/**
+ * Runs handlers in this process against the emulators, with a database, an SMTP server and a
+ * clock that the test file has to itself. Calls made at once truly race here, where the Functions
+ * emulator would spread them out with a cold start each.
+ */
+export function setUpServer() {
+  const app = adminApp(`${PROJECT_ID}-${uniqueName()}`);
+  const db = getFirestore(app);
+  let inbox: Inbox;
+  let now = Date.now();
+
+  const smtp = (): SmtpSettings => ({
+    host: LOOPBACK,
+    port: inbox.port,
+    from: 'codes@voltflock.test',
+    requireTls: false,
+  });
+  const signInKey = uniqueName();
+  const server: Server = {
+    db,
+    auth: adminAuth,
+    clock: { now: () => now },
+    mailer: smtpMailer(smtp),
+    secrets: { signInKey: () => signInKey },
+  };
+
+  beforeAll(async () => {
+    inbox = await startInbox(0);
+  });
+  afterAll(() => Promise.all([inbox.stop(), deleteApp(app)]));
+
+  return {
+    server,
+    db,
+    smtp,
+    mailsTo: (address: string) => inbox.mails().filter((mail) => mail.to === address),
+    read: async (path: string) => (await db.doc(path).get()).data(),
+    pass(ms: number) {
+      now += ms;
+    },
+    async onboard(): Promise<SignedIn> {
+      const caller = newCaller();
+      await createRider(server, riderForm(), caller);
+      return caller;
+    },
+  };
+}
+
+/** The reason for a refusal, or 'ok'. Any other failure fails the test. */
+export function answerTo(request: Promise<unknown>): Promise<Refusal | 'ok'> {
+  return request.then(
+    () => 'ok',
+    (error: { details?: { reason?: Refusal } }) => error.details?.reason ?? Promise.reject(error),
+  );
+}
+
+export function atOnce<Result>(
+  count: number,
+  act: (index: number) => Promise<Result>,
+): Promise<Result[]> {
+  return Promise.all(Array.from({ length: count }, (_, index) => act(index)));
+}
+
+export async function inTurn<Result>(count: number, act: () => Promise<Result>): Promise<Result[]> {
+  const results: Result[] = [];
+  while (results.length < count) results.push(await act());
+  return results;
+}
+
+export const times = <Value>(count: number, value: Value): Value[] => Array(count).fill(value);

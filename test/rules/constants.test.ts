@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { idSchema } from '@/domain/id';
+import { GRID_EXTENT } from '@/domain/live/grid';
+import { LIVE_LIMITS } from '@/domain/live/limits';
+import { AUDIENCES } from '@/domain/live/position';
+import { AREA_LIMITS } from '@/domain/privacy/limits';
+import { LANGUAGES, preferencesSchema, UNITS } from '@/domain/rider/preferences';
+
+import { RULES } from './harness';
+
+const CONSTANT = /function (\w+)\(\) \{\s*return ([\d'[][^;]*);\s*\}/g;
+
+test('every constant in the rules equals its source in domain/', () => {
+  const constants = [...RULES.matchAll(CONSTANT)].map(([, name, literal = '']) => [
+    name,
+    JSON.parse(literal.replaceAll("'", '"')),
+  ]);
+
+  expect(Object.fromEntries(constants)).toEqual({
+    languages: LANGUAGES,
+    units: UNITS,
+    worldSharings: preferencesSchema.shape.worldSharing.options,
+    audiences: AUDIENCES,
+    idPattern: z.toJSONSchema(idSchema).pattern?.replace(/^\^|\$$/g, ''),
+    longestAreaName: AREA_LIMITS.longestName,
+    longestOutline: AREA_LIMITS.longestOutline,
+    beaconGeohashLength: LIVE_LIMITS.beaconGeohashLength,
+    lastGridRow: GRID_EXTENT.row,
+    lastGridCol: GRID_EXTENT.col,
+    topLiveSpeedKmh: LIVE_LIMITS.topSpeedKmh,
+    oldestFixMs: LIVE_LIMITS.oldestFixMs,
+    goneAfterMs: LIVE_LIMITS.goneAfterMs,
+  });
+});
+
+test("the rules look up nothing but the caller's access document", () => {
+  expect(RULES.match(/\b(get|exists)(After)?\(\/.*/g)).toEqual([
+    expect.stringContaining('/access/$(request.auth.uid))'),
+  ]);
+});
