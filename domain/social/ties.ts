@@ -23,7 +23,9 @@ export function withTieChange(ties: Ties, { riderId, change }: TieChange): Ties 
   if (change === 'unblock') return { ...ties, blocking: without(ties.blocking) };
 
   const parted = { ...ties, following: without(ties.following), friends: without(ties.friends) };
-  return change === 'block' ? { ...parted, blocking: [...without(ties.blocking), riderId] } : parted;
+  return change === 'block'
+    ? { ...parted, blocking: [...without(ties.blocking), riderId] }
+    : parted;
 }
 
 /** From `blocks/{blockerId}_{blockedId}`. It keeps the names, since a block hides the profile. */

@@ -7,6 +7,7 @@ import { createPrivateAreasApi, type PrivateAreasApi } from './privateAreas';
 import { createRidersApi, type RidersApi } from './riders';
 import { createRidesApi, type RidesApi } from './rides';
 import { createSightingsApi, type SightingsApi } from './sightings';
+import { createSocialApi, type SocialApi } from './social';
 
 export interface RiderApi {
   readonly riders: RidersApi;
@@ -15,6 +16,7 @@ export interface RiderApi {
   readonly rides: RidesApi;
   readonly presence: PresenceApi;
   readonly sightings: SightingsApi;
+  readonly social: SocialApi;
 }
 
 export interface Api {
@@ -34,6 +36,7 @@ export function createApi(backend: Backend): Api {
         rides: createRidesApi(connection),
         presence: createPresenceApi(connection),
         sightings: createSightingsApi(connection),
+        social: createSocialApi(connection),
       };
     },
   };

@@ -7,6 +7,7 @@ import type { MapSurface } from '@/lib/ports/MapSurface';
 import type { MotionSensor } from '@/lib/ports/MotionSensor';
 import type { NetworkMonitor } from '@/lib/ports/NetworkMonitor';
 import type { Randomness } from '@/lib/ports/Randomness';
+import type { ShareSheet } from '@/lib/ports/ShareSheet';
 
 export interface Device {
   readonly storage: KeyValueStore;
@@ -22,4 +23,5 @@ export interface Device {
 export interface Services extends Device {
   readonly backend: Backend;
   readonly MapSurface: MapSurface;
+  readonly shareSheet: ShareSheet;
 }

@@ -1,20 +1,28 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Fix } from '@/domain/ride/fix';
 import type { RiderApi } from '@/lib/api';
+import { type MapLook, USUAL_LOOK } from '@/lib/stores/mapLook';
 import type { OnlineStore } from '@/lib/stores/online';
 
 import { restoreAppearance } from './live/appearance';
+import { startAskingAlert } from './live/askingAlert';
+import { startOneRideSharing } from './live/oneRideSharing';
 import { type Publisher, startPublisher } from './live/publisher';
 import { createServerClock } from './live/serverClock';
+import { openStartGuard, type StartGuard } from './live/startGuard';
 import { createNearbyRiders, type NearbyRiders } from './nearby/nearbyRiders';
 import { createCouriers } from './outbox/couriers';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import { openOwnAreas, type OwnAreas } from './ownAreas';
 import { openOwnPreferences, type OwnPreferences } from './ownPreferences';
+import { openOwnTies, type OwnTies } from './ownTies';
 import { createJournals } from './recorder/journal';
 import { openRecorder, type Recorder } from './recorder/recorder';
 import { startRideAlerts } from './recorder/rideAlerts';
 import { startRideSensors } from './recorder/rideSensors';
 import type { Device } from './Services';
+import { openKeptStore } from './storage/keptStore';
 import { openRiderStorage, type RiderStorage } from './storage/riderStorage';
 
 /** Everything that runs for the signed-in rider, with or without a screen. */
@@ -25,7 +33,10 @@ export interface RiderSession {
   readonly outbox: Outbox;
   readonly preferences: OwnPreferences;
   readonly areas: OwnAreas;
+  readonly ties: OwnTies;
+  readonly mapLook: StoreApi<MapLook>;
   readonly recorder: Recorder;
+  readonly startGuard: StartGuard;
   readonly publisher: Publisher;
   readonly nearby: NearbyRiders;
   /** Rejects, leaving no ride, if the system will not deliver fixes. */
@@ -45,24 +56,30 @@ export async function openRiderSession(
   const storage = openRiderStorage(device.storage, riderId);
   const journals = createJournals(storage);
   const outbox = await openOutbox(storage, createCouriers(api, journals), online);
-  const [preferences, areas, recorder, appearance] = await Promise.all([
+  const [preferences, areas, ties, mapLook, recorder, appearance, startGuard] = await Promise.all([
     openOwnPreferences(storage, outbox, api.preferences),
-    openOwnAreas(storage, outbox, api.privateAreas, random),
+    openOwnAreas(storage, outbox, api.privateAreas),
+    openOwnTies(storage, outbox, api.social),
+    openKeptStore(storage, 'mapLook', USUAL_LOOK),
     openRecorder({ storage, journals, outbox, clock, random }),
     restoreAppearance(storage, api.presence, random),
+    openStartGuard(storage),
   ]);
 
   const { ride } = recorder;
   const serverClock = createServerClock(api.presence.serverTime);
   const live = { riderId, serverClock, online };
   const sensors = startRideSensors(recorder, device);
-  const publisher = startPublisher({ ...live, ride, preferences, areas, appearance, clock });
+  const choices = { preferences, areas, outbox, startGuard };
+  const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
+  startAskingAlert(publisher.visibility, device.alerts);
   const nearby = createNearbyRiders({ ...live, api: api.sightings });
 
   const refresh = (): void => [preferences, areas].forEach((mirror) => void mirror.refresh());
   refresh();
   const running = [
     outbox.start(),
+    startOneRideSharing(preferences, ride),
     startRideAlerts(ride, device.alerts),
     online.subscribe((isOnline) => isOnline && refresh()),
   ];
@@ -74,7 +91,10 @@ export async function openRiderSession(
     outbox,
     preferences,
     areas,
+    ties,
+    mapLook,
     recorder,
+    startGuard,
     publisher,
     nearby,
     async startRide() {

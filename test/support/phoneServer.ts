@@ -1,3 +1,4 @@
+import type { LivePosition } from '@/domain/live/position';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { judgeRide } from '@/domain/ride/judge';
 import { unpackFixes } from '@/domain/ride/packedFixes';
@@ -19,6 +20,7 @@ export class ServerAccount {
   readonly areas = new Map<string, PrivateArea>();
   readonly rides = new Map<string, Verdict>();
   positionsPublished = 0;
+  onPublish?: (position: LivePosition, liveId: string, geohash: string | null) => void;
   isLive = false;
   private readonly deleted = new Set<string>();
 
@@ -70,12 +72,14 @@ export function apiOf(account: ServerAccount, line: Line): RiderApi {
       submit: (upload) => line('submitRide', () => account.submit(upload)),
       remove: (id) => line('deleteRide', () => account.delete(id)),
     }),
+    social: partly<'social'>({ changeTie: () => line('changeTie', () => null) }),
     presence: partly<'presence'>({
       serverTime: () => line('tellTime', () => Date.now()),
       open: (appearanceId) => line('openLive', () => `live-${appearanceId}`),
-      publish: () =>
+      publish: (liveId, position, geohash) =>
         line('publish', () => {
           account.positionsPublished++;
+          account.onPublish?.(position, liveId, geohash);
           account.isLive = true;
         }),
       close: () => line('closeLive', () => void (account.isLive = false)),

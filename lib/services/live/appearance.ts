@@ -11,11 +11,12 @@ const NAME = 'appearance';
 
 /** What the server may be showing of this rider. It is remembered across a kill, to take down. */
 export interface Appearance {
-  isOpen(): boolean;
+  /** What it was opened for, or null if it is closed. */
+  occasion(): string | null;
   /** A write without an answer counts, since it may have arrived. */
   mayBeVisible(): boolean;
   /** Gets a live id, unless one is at hand. */
-  open(): Promise<void>;
+  open(occasion: string): Promise<void>;
   publish(position: LivePosition): Promise<void>;
   /** Makes the next `open` ask the server which live id is current. */
   doubt(): void;
@@ -27,18 +28,18 @@ export async function restoreAppearance(
   api: PresenceApi,
   random: Randomness,
 ): Promise<Appearance> {
-  let id = await storage.read<string>(NAME);
-  let writtenAt = id ? Date.now() : -Infinity;
+  let opened = await storage.read<{ id: string; occasion: string }>(NAME);
+  let writtenAt = opened ? Date.now() : -Infinity;
   let live: { id: string; geohash: string | null; beaconAt: number } | null = null;
 
   return {
-    isOpen: () => id !== null,
+    occasion: () => opened?.occasion ?? null,
     mayBeVisible: () => Date.now() - writtenAt < LIVE_LIMITS.goneAfterMs + LIVE_LIMITS.oldestFixMs,
-    async open() {
+    async open(occasion) {
       if (live) return;
-      id ??= random.id();
-      await storage.write(NAME, id);
-      live = { id: await api.open(id), geohash: null, beaconAt: -Infinity };
+      opened ??= { id: random.id(), occasion };
+      await storage.write(NAME, opened);
+      live = { id: await api.open(opened.id), geohash: null, beaconAt: -Infinity };
     },
     async publish(position) {
       if (!live) return;
@@ -53,10 +54,10 @@ export async function restoreAppearance(
       live = null;
     },
     async close() {
-      if (!id) return;
+      if (!opened) return;
       live = null;
-      await api.close(id);
-      id = null;
+      await api.close(opened.id);
+      opened = null;
       writtenAt = -Infinity;
       await storage.remove([NAME]);
     },

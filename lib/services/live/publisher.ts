@@ -8,13 +8,17 @@ import type { Clock } from '@/lib/ports/Clock';
 import type { CurrentRideStore } from '@/lib/stores/currentRide';
 import type { OnlineStore } from '@/lib/stores/online';
 
+import type { Outbox } from '../outbox/outbox';
+import { ofKind } from '../outbox/parcel';
 import type { OwnAreas } from '../ownAreas';
 import type { OwnPreferences } from '../ownPreferences';
 import type { Appearance } from './appearance';
+import { isSharing } from './oneRideSharing';
 import type { ServerClock } from './serverClock';
 import { decideSharing, type HiddenReason, type SharingDecision } from './sharingDecision';
+import type { StartGuard } from './startGuard';
 
-/** `lingering`: the rider should be hidden, but the server has not confirmed it. */
+/** `lingering`: some or all viewers should no longer see the rider, and the server has not confirmed it. */
 export type Visibility =
   HiddenReason | 'visible' | 'connecting' | 'no_signal' | 'offline' | 'lingering';
 
@@ -26,11 +30,13 @@ export interface Publisher {
   stop(): Promise<void>;
 }
 
-interface PublisherParts {
+export interface PublisherParts {
   readonly riderId: string;
   readonly ride: CurrentRideStore;
   readonly preferences: OwnPreferences;
   readonly areas: OwnAreas;
+  readonly outbox: Outbox;
+  readonly startGuard: StartGuard;
   readonly appearance: Appearance;
   readonly serverClock: ServerClock;
   readonly clock: Clock;
@@ -41,60 +47,83 @@ interface PublisherParts {
 const PACE_MS = LIVE_LIMITS.publishEveryMs - SECOND_MS / 10;
 
 export function startPublisher(parts: PublisherParts): Publisher {
-  const { riderId, ride, preferences, areas, appearance, serverClock, clock, online } = parts;
+  const { ride, preferences, areas, outbox, startGuard, appearance, serverClock, online } = parts;
   const visibility = createStore<Visibility>(() => 'off');
   const turn = new Mutex();
-  let tried: { action: SharingDecision['action']; at: number } | null = null;
+  const triedAt = new Map<() => Promise<void>, number>();
   let lastWrite: 'connecting' | 'visible' | 'offline' = 'connecting';
   let stopped = false;
 
-  const decide = (): SharingDecision =>
-    decideSharing({
-      sharing: !stopped && preferences.state.getState().value?.shareLive === true,
-      ride: ride.getState(),
-      areas: areas.state.getState().value,
-      now: clock.now(),
-    });
+  function decide(): SharingDecision {
+    const current = ride.getState();
+    const sharing = !stopped && isSharing(preferences.state.getState().value, current);
+    const { value: own } = areas.state.getState();
+    const place = sharing && current?.status === 'recording' && current.progress.position;
+    const asking = place ? startGuard.check(current.id, place, own) : false;
+    return decideSharing({ sharing, asking, ride: current, areas: own, now: parts.clock.now() });
+  }
 
-  function describe(decision: SharingDecision): Visibility {
-    if (decision.action === 'hide')
-      return appearance.mayBeVisible() ? 'lingering' : decision.reason;
+  /** Another ride or audience gets another live id, so that old viewers keep no thread to pull. */
+  function occasionNow(): string {
+    const audience = preferences.state.getState().value?.audience;
+    return [ride.getState()?.id, audience?.kind, audience?.id].join();
+  }
+
+  const mustClose = (decision: SharingDecision): boolean =>
+    appearance.occasion() !== null &&
+    (decision.action === 'hide' || appearance.occasion() !== occasionNow());
+
+  const isBlockUnsent = (): boolean =>
+    ofKind(outbox.parcels.getState(), 'tie').some(
+      ({ content, failure }) => content.change === 'block' && !failure,
+    );
+
+  function describe(): Visibility {
+    const decision = decide();
+    if ((mustClose(decision) || isBlockUnsent()) && appearance.mayBeVisible()) return 'lingering';
+    if (decision.action === 'hide') return decision.reason;
     if (!online.getState()) return 'offline';
     return decision.action === 'hold' ? decision.reason : lastWrite;
   }
 
   async function show(): Promise<void> {
     // An area or a choice made on another phone must hold before the first position goes out.
-    const checks = appearance.isOpen() && areas.state.getState().fresh ? [] : [areas, preferences];
+    const known = appearance.occasion() !== null && areas.state.getState().fresh;
+    const checks = known ? [] : [areas, preferences];
     await Promise.all([serverClock.sync(), ...checks.map((mirror) => mirror.refresh())]);
     if (checks.some((mirror) => mirror.state.getState().refreshFailed)) {
       lastWrite = 'offline';
       return;
     }
-    await appearance.open();
+    await appearance.open(occasionNow());
 
-    // The rider may have crossed into an area, or switched off, during those requests.
+    // The rider may have crossed into an area, or changed their mind, during those requests.
     const decision = decide();
-    if (decision.action !== 'show') return;
+    const audience = preferences.state.getState().value?.audience;
+    if (decision.action !== 'show' || !audience || mustClose(decision) || isBlockUnsent()) return;
     await appearance.publish({
       ...decision.whereabouts,
-      userId: riderId,
-      audience: 'everyone',
-      audienceId: null,
+      userId: parts.riderId,
+      audience: audience.kind,
+      audienceId: audience.id,
       fixAt: serverClock.now() - decision.ageMs,
     });
     lastWrite = 'visible';
   }
 
-  async function act(): Promise<void> {
-    const { action } = decide();
-    if (action === 'hide') lastWrite = 'connecting';
-    const needed = action === 'show' || (action === 'hide' && appearance.isOpen());
-    const tooSoon = tried?.action === action && Math.abs(Date.now() - tried.at) < PACE_MS;
-    if (!needed || tooSoon || !online.getState()) return;
-    tried = { action, at: Date.now() };
+  async function close(): Promise<void> {
+    await appearance.close();
+    // Only a failed try may delay the next time that the rider must be hidden.
+    triedAt.delete(close);
+    lastWrite = 'connecting';
+  }
+
+  async function attempt(step: () => Promise<void>): Promise<void> {
+    const tooSoon = Math.abs(Date.now() - (triedAt.get(step) ?? 0)) < PACE_MS;
+    if (tooSoon || !online.getState()) return;
+    triedAt.set(step, Date.now());
     try {
-      await (action === 'show' ? show() : appearance.close());
+      await step();
     } catch (error) {
       lastWrite = failureOf(error) === 'unreachable' ? 'offline' : 'connecting';
       if (failureOf(error) !== 'denied') return;
@@ -104,16 +133,27 @@ export function startPublisher(parts: PublisherParts): Publisher {
   }
 
   async function sync(): Promise<void> {
-    visibility.setState(describe(decide()));
-    await turn.runExclusive(act);
-    visibility.setState(describe(decide()));
+    visibility.setState(describe());
+    await turn.runExclusive(async () => {
+      if (mustClose(decide())) await attempt(close);
+      const decision = decide();
+      if (decision.action === 'show' && !mustClose(decision) && !isBlockUnsent())
+        await attempt(show);
+    });
+    visibility.setState(describe());
   }
 
   const wake = (): void => void sync();
   const timer = setInterval(wake, LIVE_LIMITS.publishEveryMs);
-  const subscriptions = [ride, preferences.state, areas.state, online].map((store) =>
-    store.subscribe(wake),
-  );
+  const subscriptions = [
+    ...[ride, preferences.state, areas.state, startGuard.state, online].map((store) =>
+      store.subscribe(wake),
+    ),
+    // The server answers a block by replacing the live id.
+    outbox.onArrival({
+      tie: ({ change }) => (change === 'block' ? appearance.doubt() : undefined),
+    }),
+  ];
   wake();
 
   return {
@@ -121,7 +161,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
     sync,
     stop() {
       stopped = true;
-      tried = null;
+      triedAt.clear();
       clearInterval(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return sync();

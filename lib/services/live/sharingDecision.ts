@@ -4,7 +4,7 @@ import type { LivePosition } from '@/domain/live/position';
 import { isInAnyArea, type PrivateArea } from '@/domain/privacy/privateArea';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 
-export type HiddenReason = 'off' | 'no_ride' | 'paused' | 'idle' | 'private_area';
+export type HiddenReason = 'off' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
 
 export type Whereabouts = Pick<LivePosition, 'row' | 'col' | 'heading' | 'speedKmh'>;
 
@@ -18,6 +18,8 @@ interface Circumstances {
   readonly sharing: boolean;
   readonly ride: CurrentRide | null;
   readonly areas: readonly PrivateArea[];
+  /** The rider has yet to say whether they may be seen where this ride started. */
+  readonly asking: boolean;
   /** On the clock of the fixes. */
   readonly now: number;
 }
@@ -27,11 +29,18 @@ const FRESH_MS = LIVE_LIMITS.oldestFixMs - LIVE_LIMITS.publishEveryMs;
 
 const hide = (reason: HiddenReason): SharingDecision => ({ action: 'hide', reason });
 
-export function decideSharing({ sharing, ride, areas, now }: Circumstances): SharingDecision {
+export function decideSharing({
+  sharing,
+  ride,
+  areas,
+  asking,
+  now,
+}: Circumstances): SharingDecision {
   if (!sharing) return hide('off');
   if (!ride || ride.status === 'finished') return hide('no_ride');
   if (ride.status === 'paused') return hide('paused');
   if (ride.idle) return hide('idle');
+  if (asking) return hide('asking');
 
   const { position, headingDeg, speedKmh } = ride.progress;
   const gridPoint = position && toGrid(position);

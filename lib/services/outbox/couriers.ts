@@ -15,5 +15,6 @@ export function createCouriers(api: RiderApi, journals: Journals): Couriers {
       release: ({ ride }) => journals.erase((id) => id === ride.id),
     },
     rideRemoval: { send: ({ id }) => api.rides.remove(id) },
+    tie: { send: (change) => api.social.changeTie(change) },
   };
 }

@@ -3,6 +3,7 @@ import type { PrivateArea } from '@/domain/privacy/privateArea';
 import type { Leg } from '@/domain/ride/fix';
 import type { Ride } from '@/domain/ride/ride';
 import type { Preferences } from '@/domain/rider/preferences';
+import type { TieChange } from '@/domain/social/ties';
 import type { Failure } from '@/lib/api/errors';
 
 /** Everything that the outbox carries, and what the server answers to each. */
@@ -12,6 +13,7 @@ interface Kinds {
   /** The fixes stay in the ride's journal until it has arrived. */
   ride: { content: { ride: Ride; legs: readonly Leg[] }; reply: CallableOutputs['submitRide'] };
   rideRemoval: { content: { id: string }; reply: CallableOutputs['deleteRide'] };
+  tie: { content: TieChange; reply: unknown };
 }
 
 export type ParcelKind = keyof Kinds;
