@@ -12,6 +12,7 @@ import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
+import { useRiderLinks } from '@/lib/hooks/useRiderLinks';
 import { useSession } from '@/providers/contexts';
 
 import { MapScreen } from '../tabs/MapScreen';
@@ -35,6 +36,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   useEffect(() => {
     if (recorder.ride.getState()) navigation.navigate('CurrentRide');
   }, [navigation, recorder]);
+  useRiderLinks();
 
   return (
     <Navigator

@@ -6,11 +6,13 @@ import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
-import { AreaList } from '@/components/sharing/AreaList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
@@ -21,7 +23,25 @@ export function PrivateAreasScreen({ navigation }: ScreenProps<'PrivateAreas'>):
   const { value, fresh, refreshFailed } = useStore(areas.state);
 
   function content(): ReactElement {
-    if (value.length > 0) return <AreaList areas={value} />;
+    if (value.length > 0) {
+      return (
+        <>
+          <Text color="secondText">{t('areas.body')}</Text>
+          <RowGroup>
+            {[...value]
+              .sort((a, b) => a.name.localeCompare(b.name))
+              .map(({ id, name }) => (
+                <Row
+                  key={id}
+                  icon={ShieldCheckIcon}
+                  title={name}
+                  onPress={() => navigation.navigate('EditArea', { id })}
+                />
+              ))}
+          </RowGroup>
+        </>
+      );
+    }
     if (fresh)
       return <EmptyState icon={ShieldCheckIcon} title={t('areas.none')} body={t('areas.body')} />;
     if (refreshFailed) return <ErrorState title={t('areas.loadFailed')} onRetry={areas.refresh} />;
@@ -36,7 +56,7 @@ export function PrivateAreasScreen({ navigation }: ScreenProps<'PrivateAreas'>):
         <Button
           label={t('areas.add')}
           icon={PlusIcon}
-          onPress={() => navigation.navigate('PickArea', { thenShare: false })}
+          onPress={() => navigation.navigate('EditArea', {})}
         />
       }
     >

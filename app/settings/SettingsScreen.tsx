@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DocumentTextIcon from 'react-native-heroicons/outline/DocumentTextIcon';
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 
 import { Page } from '@/components/layout/Page';
@@ -17,7 +18,7 @@ import { usePreference } from '@/lib/hooks/usePreferences';
 import type { ScreenProps } from '../navigation/Stack';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation(['settings', 'onboarding', 'sharing']);
+  const { t } = useTranslation(['settings', 'onboarding', 'sharing', 'social']);
   const [lang, setLang] = usePreference('lang');
   const [units, setUnits] = usePreference('units');
 
@@ -32,6 +33,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           icon={ShieldCheckIcon}
           title={t('sharing:areas.title')}
           onPress={() => navigation.navigate('PrivateAreas')}
+        />
+        <Row
+          icon={NoSymbolIcon}
+          title={t('social:blocked.title')}
+          onPress={() => navigation.navigate('BlockedRiders')}
         />
         <Row
           icon={DocumentTextIcon}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useEdges } from '@/lib/hooks/useEdges';
 
-import { OfflineBanner } from './OfflineBanner';
+import { Banners } from './Banners';
 
 interface Props {
-  /** Spans the screen, above the two corners. */
+  /** In place of the banners above the two corners. */
   readonly children?: ReactNode;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
@@ -17,8 +17,7 @@ interface Props {
 export function MapTop({ children, leading, trailing }: Props): ReactElement {
   return (
     <View style={[styles.top, { top: useEdges().top }]}>
-      {children}
-      <OfflineBanner />
+      {children ?? <Banners />}
       <View style={styles.corners}>
         <View>{leading}</View>
         {trailing}

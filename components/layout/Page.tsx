@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/layout';
 import { useEdges } from '@/lib/hooks/useEdges';
 import { useColors } from '@/lib/hooks/useTheme';
 
-import { OfflineBanner } from './OfflineBanner';
+import { Banners } from './Banners';
 
 interface Props {
   readonly top?: ReactNode;
@@ -29,7 +29,9 @@ export function Page({ top, footer, grouped, children }: Props): ReactElement {
       style={[styles.page, { backgroundColor, paddingTop: edges.top }]}
     >
       {top}
-      <OfflineBanner style={{ marginHorizontal: gutter }} />
+      <View style={[styles.banners, { paddingHorizontal: gutter }]}>
+        <Banners />
+      </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
@@ -45,6 +47,7 @@ export function Page({ top, footer, grouped, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  banners: { gap: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.xl, paddingVertical: SPACE.md },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
 });

@@ -1,104 +1,100 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTop } from '@/components/layout/MapTop';
+import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { SharingCard } from '@/components/sharing/SharingCard';
-import { SPACE } from '@/constants/layout';
-import type { LatLng } from '@/domain/geo/point';
-import { useFollowingCamera, ZOOM } from '@/lib/hooks/useFollowingCamera';
-import { useNearbyRiders } from '@/lib/hooks/useNearbyRiders';
-import { useOwnRider } from '@/lib/hooks/useRiders';
-import type { MapLine, MapMarker } from '@/lib/ports/MapSurface';
+import { frame } from '@/domain/geo/mercator';
+import { ZOOM } from '@/lib/hooks/useFollowingCamera';
+import type { LiveMapState } from '@/lib/hooks/useLiveMap';
+import type { NearbyRider } from '@/lib/stores/ridersOnMap';
 
-import { CameraControls } from './CameraControls';
-import { Dot } from './Dot';
+import { CrowdSheet } from './CrowdSheet';
+import { KeptInView } from './KeptInView';
+import { LiveControls } from './LiveControls';
 import { MapCanvas } from './MapCanvas';
-import { NearbyPill } from './NearbyPill';
-import { RiderMarker } from './RiderMarker';
 import { RiderSheet } from './RiderSheet';
+import { useRiderMarkers } from './useRiderMarkers';
 
-/** Mapbox's limit for markers that are views. */
-const MOST_MARKERS = 100;
-
-interface Props {
-  /** Without it, the map shows the rider's home city. */
-  readonly place: LatLng | null;
-  /** Fewer and larger controls, for a handlebar. */
-  readonly riding?: boolean;
-  readonly lines?: readonly MapLine[];
+interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail'> {
+  readonly live: LiveMapState;
   readonly leading?: ReactNode;
-  readonly action?: ReactNode;
   /** How much of the bottom edge something else covers. */
   readonly covered: number;
 }
 
-/** The rider and everyone riding near them. */
-export function LiveMap({
-  place,
-  riding = false,
-  lines = [],
-  leading,
-  action,
-  covered,
-}: Props): ReactElement {
-  const { t } = useTranslation('map');
-  const homeCity = useOwnRider().data?.homeCity ?? null;
-  const origin = place ?? homeCity;
-  const closeUp = riding ? ZOOM.riding : ZOOM.streets;
-  const camera = useFollowingCamera(origin, place ? closeUp : ZOOM.city);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [footHeight, setFootHeight] = useState(0);
-  const nearby = useNearbyRiders(origin, camera.view, selectedId);
+/** Here neighbours on the 50 m grid are apart, so a crowd that remains is on one spot. */
+const PARTING_ZOOM = ZOOM.closest - 1.5;
 
-  const markers: MapMarker[] = nearby.riders.slice(0, MOST_MARKERS).map((rider) => ({
-    id: rider.riderId,
-    at: rider.at,
-    view: <RiderMarker {...rider} onPress={setSelectedId} />,
-  }));
-  const own = place && { id: 'own', at: place, view: <Dot label={t('ownPlace')} color="line" /> };
+/** The rider and everyone riding near them. */
+export function LiveMap({ live, trail, leading, covered }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const { camera, focus } = live;
+  const [crowdIds, setCrowdIds] = useState<readonly string[] | null>(null);
+
+  function openProfile(riderId: string): void {
+    setCrowdIds(null);
+    live.focusOn({ riderId, kind: 'profile' });
+  }
+
+  function openCrowd(riders: readonly NearbyRider[]): void {
+    const { view } = camera;
+    const room = { width: view.width / 2, height: view.height / 3 };
+    const closer = frame(
+      riders.map((rider) => rider.at),
+      room,
+      Infinity,
+    );
+    if (closer && closer.zoom < Infinity && view.zoom < PARTING_ZOOM) {
+      const zoom = Math.min(PARTING_ZOOM, Math.max(closer.zoom, view.zoom + 1));
+      camera.moveTo({ centre: closer.centre, zoom, bearing: view.bearing });
+    } else {
+      setCrowdIds(riders.map((rider) => rider.riderId));
+    }
+  }
+
+  const markers = useRiderMarkers(live, openProfile, openCrowd);
 
   return (
-    <View style={styles.map}>
+    <View style={styles.map} onLayout={camera.onLayout}>
       <MapCanvas
         label={t('label')}
         {...camera.mapProps}
-        lines={lines}
-        markers={own ? [...markers, own] : markers}
-        creditInset={covered + footHeight}
+        trail={trail}
+        markers={markers}
+        creditInset={covered}
       />
-      <MapTop leading={leading} trailing={<CameraControls camera={camera} riding={riding} />}>
+      <MapTop leading={leading} trailing={<LiveControls live={live} />}>
         <SharingCard />
+        <OfflineBanner />
+        {focus?.kind === 'kept' && (
+          <KeptInView
+            riderId={focus.riderId}
+            visible={live.focused !== undefined}
+            onStop={() => live.focusOn(null)}
+          />
+        )}
       </MapTop>
-      {!riding && (
-        <View
-          style={[styles.foot, { bottom: covered }]}
-          onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
-        >
-          <NearbyPill nearby={nearby} city={place ? null : homeCity} onChoose={setSelectedId} />
-          {action}
-        </View>
+      {crowdIds && (
+        <CrowdSheet
+          riders={live.riders.filter((rider) => crowdIds.includes(rider.riderId))}
+          located={live.place !== null}
+          onChoose={openProfile}
+          onClose={() => setCrowdIds(null)}
+        />
       )}
-      {selectedId !== null && (
+      {focus?.kind === 'profile' && (
         <RiderSheet
-          riderId={selectedId}
-          live={nearby.riders.find((rider) => rider.riderId === selectedId)}
-          located={place !== null}
-          onClose={() => setSelectedId(null)}
+          riderId={focus.riderId}
+          live={live.focused}
+          located={live.place !== null}
+          onKeep={() => live.focusOn({ ...focus, kind: 'kept' })}
+          onClose={() => live.focusOn(null)}
         />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-  foot: {
-    position: 'absolute',
-    start: SPACE.lg,
-    end: SPACE.lg,
-    gap: SPACE.sm,
-    flexDirection: 'row',
-    paddingBottom: SPACE.sm,
-  },
-});
+const styles = StyleSheet.create({ map: { flex: 1 } });

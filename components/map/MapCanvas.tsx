@@ -1,34 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import type { LatLng } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
+import { SIZE } from '@/constants/layout';
+import { useMapLook } from '@/lib/hooks/useMapLook';
 import { usePrivateAreas } from '@/lib/hooks/usePrivateAreas';
-import { useColors, useScheme } from '@/lib/hooks/useTheme';
-import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
+import { colorsOf, useScheme } from '@/lib/hooks/useTheme';
+import type { MapLine, MapSurfaceProps } from '@/lib/ports/MapSurface';
 import { useServices } from '@/providers/contexts';
 
-type Props = Partial<MapSurfaceProps> & Pick<MapSurfaceProps, 'label' | 'camera'>;
+interface Props
+  extends
+    Pick<MapSurfaceProps, 'label' | 'camera'>,
+    Partial<Omit<MapSurfaceProps, 'label' | 'camera' | 'scheme' | 'lines' | 'fills'>> {
+  /** A ride's line, in pieces. */
+  readonly trail?: readonly MapLine['paths'][];
+  /** Drawn in place of the rider's private areas. */
+  readonly outlines?: readonly (readonly LatLng[])[];
+}
 
 const NONE = [] as const;
 
-/** The map that the entry handed in, in the app's colours and with the rider's private areas. */
-export function MapCanvas(props: Props): ReactElement {
+/** The map that the entry handed in, as the rider likes it, with their private areas. */
+export function MapCanvas({
+  trail = NONE,
+  outlines,
+  interactive = true,
+  ...map
+}: Props): ReactElement {
   const { MapSurface } = useServices();
-  const colors = useColors();
-  const fills = usePrivateAreas().map(({ id, outline }) => ({
-    id,
-    outline: decodePath(outline),
+  const [look] = useMapLook();
+  const appScheme = useScheme();
+  const areas = usePrivateAreas();
+  const onTop = useIsFocused();
+  const scheme = look.style === 'auto' ? appScheme : look.style;
+  const colors = colorsOf(scheme);
+
+  const shown =
+    outlines ?? (look.privateAreas ? areas.map((area) => decodePath(area.outline)) : NONE);
+  const fills = shown.map((outline, index) => ({
+    id: `area-${index}`,
+    outline,
     color: colors.privateArea,
     edgeColor: colors.tint,
   }));
+  const lines = trail.map((paths, index) => ({
+    id: `ride-${index}`,
+    paths,
+    color: colors.line,
+    width: SIZE.line,
+  }));
+
   return (
-    <MapSurface
-      scheme={useScheme()}
-      interactive
-      creditInset={0}
-      fills={fills}
-      lines={NONE}
-      markers={NONE}
-      {...props}
-    />
+    <>
+      <MapSurface
+        creditInset={0}
+        markers={NONE}
+        {...map}
+        {...{ scheme, interactive, fills, lines }}
+      />
+      {interactive && onTop && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+    </>
   );
 }

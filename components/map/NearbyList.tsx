@@ -1,66 +1,63 @@
-import type { ReactElement } from 'react';
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Row } from '@/components/ui/Row';
+import { Segmented } from '@/components/ui/Segmented';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { SIZE, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import { useFormat } from '@/lib/hooks/useFormat';
-import { useRider } from '@/lib/hooks/useRiders';
-import type { NearbyRider, RidersOnMap } from '@/lib/stores/ridersOnMap';
+import { useTies } from '@/lib/hooks/useTies';
+import type { RidersOnMap } from '@/lib/stores/ridersOnMap';
 
-const MOST_LISTED = 50;
+import { type Choosing, NearbyRow } from './NearbyRow';
 
-interface Choosing {
-  /** Distances are from the rider, not from the middle of their city. */
-  readonly located: boolean;
-  onChoose(riderId: string): void;
-}
-
-function NearbyRow({ rider, located, onChoose }: Choosing & { rider: NearbyRider }): ReactElement {
-  const { t } = useTranslation('map');
-  const format = useFormat();
-  const name = useRider(rider.riderId).data?.displayName;
-  return (
-    <Row
-      picture={<Avatar riderId={rider.riderId} name={name ?? ''} size={SIZE.touch} />}
-      title={name ?? t('rider')}
-      detail={
-        rider.quietForS === null
-          ? format.speed(rider.speedKmh).text
-          : t('lastSeen', { seconds: rider.quietForS })
-      }
-      value={located ? format.roughDistance(rider.distanceM / 1000).text : undefined}
-      onPress={() => onChoose(rider.riderId)}
-    />
-  );
-}
+const FILTERS = ['everyone', 'friends', 'clanmates'] as const;
 
 export function NearbyList({ status, riders, ...choosing }: RidersOnMap & Choosing): ReactElement {
   const { t } = useTranslation('map');
-  const range = useFormat().roughDistance(LIVE_LIMITS.rangeM / 1000).text;
+  const ties = useTies();
+  const scrollable = useBottomSheetScrollableCreator();
+  const range = useFormat().gap(LIVE_LIMITS.rangeM);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('everyone');
+  const wanted = filter === 'everyone' ? null : new Set(ties[filter]);
 
-  if (riders.length === 0) {
-    if (status === 'loading') return <Skeleton rows={3} />;
-    return (
-      <Text color="secondText" style={styles.note}>
-        {t(`nearby.${status}.body`, { range })}
-      </Text>
-    );
-  }
   return (
-    <View style={styles.rows}>
-      {riders.slice(0, MOST_LISTED).map((rider) => (
-        <NearbyRow key={rider.riderId} rider={rider} {...choosing} />
-      ))}
-    </View>
+    <>
+      <View style={styles.inset}>
+        <Segmented
+          label={t('nearby.show')}
+          options={FILTERS.map((value) => ({ value, label: t(`nearby.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <FlashList
+        data={wanted ? riders.filter((rider) => wanted.has(rider.riderId)) : riders}
+        keyExtractor={(rider) => rider.riderId}
+        renderItem={({ item }) => <NearbyRow rider={item} {...choosing} />}
+        renderScrollComponent={scrollable}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            {status === 'loading' ? (
+              <Skeleton rows={3} />
+            ) : (
+              <Text color="secondText" centred>
+                {t(`nearby.none.${status === 'failed' ? status : filter}`, { range })}
+              </Text>
+            )}
+          </View>
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -SPACE.md },
-  note: { marginHorizontal: SPACE.xs, marginBottom: SPACE.sm },
+  inset: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  empty: { padding: SPACE.xl },
 });

@@ -2,65 +2,77 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { RiderAvatar } from '@/components/profile/RiderAvatar';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
 import { useRider } from '@/lib/hooks/useRiders';
 import { themedStyles } from '@/lib/hooks/useTheme';
-import type { NearbyRider } from '@/lib/stores/ridersOnMap';
+import { useIsFriend } from '@/lib/hooks/useTies';
 
-interface Props extends Pick<NearbyRider, 'riderId' | 'heading' | 'quietForS'> {
+import { Beak } from './Beak';
+
+interface Props {
+  readonly riderId: string;
+  /** The heading, as it points on screen. */
+  readonly degrees: number | null;
+  readonly quietForS: number | null;
+  readonly named: boolean;
   onPress(riderId: string): void;
 }
 
-export function RiderMarker({ riderId, heading, quietForS, onPress }: Props): ReactElement {
+export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const name = useRider(riderId).data?.displayName;
+  const friend = useIsFriend(riderId);
   const quiet = quietForS !== null;
+  const tag = quiet ? t('age', { seconds: quietForS }) : named && name;
+  const label = [
+    name ?? t('rider'),
+    friend && t('friend'),
+    quiet && t('lastSeen', { seconds: quietForS }),
+  ];
+
   return (
-    <Press label={name ?? t('rider')} style={styles.marker} onPress={() => onPress(riderId)}>
-      {heading !== null && !quiet && (
-        <View style={[styles.compass, { transform: [{ rotate: `${heading}deg` }] }]}>
-          <View style={styles.beak} />
-        </View>
-      )}
-      <View style={[styles.ring, quiet && styles.quiet]}>
-        <Avatar riderId={riderId} name={name ?? ''} size={SIZE.marker} />
+    <Press
+      label={label.filter(Boolean).join(', ')}
+      style={styles.marker}
+      onPress={() => onPress(riderId)}
+    >
+      {degrees !== null && !quiet && <Beak degrees={degrees} />}
+      <View style={[styles.ring, friend && styles.friend, quiet && styles.quiet]}>
+        <RiderAvatar riderId={riderId} name={name} size={SIZE.marker} />
       </View>
-      {quiet && (
-        <View style={styles.age}>
-          <Text type="tiny" allowFontScaling={false}>
-            {t('age', { seconds: quietForS })}
+      {tag ? (
+        <View style={styles.below}>
+          <Text type="tiny" numberOfLines={1} allowFontScaling={false} style={styles.tag}>
+            {tag}
           </Text>
         </View>
-      )}
+      ) : null}
     </Press>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   marker: { width: SIZE.field, height: SIZE.field, alignItems: 'center', justifyContent: 'center' },
-  compass: { position: 'absolute', inset: 0, alignItems: 'center' },
-  beak: {
-    width: SIZE.tinyIcon,
-    height: SIZE.tinyIcon,
-    marginTop: SPACE.hair,
-    borderRadius: SPACE.hair,
-    backgroundColor: colors.line,
-    transform: [{ rotate: '45deg' }],
-  },
   ring: {
     padding: 2.5,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.onFill,
     boxShadow: SHADOW.marker,
   },
+  friend: { backgroundColor: colors.gold },
   quiet: { opacity: OPACITY.faded },
-  age: {
+  below: {
     position: 'absolute',
-    bottom: 0,
+    start: -SPACE.xl,
+    end: -SPACE.xl,
+    bottom: -SPACE.md,
+    alignItems: 'center',
+  },
+  tag: {
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.small,
     backgroundColor: colors.floating,

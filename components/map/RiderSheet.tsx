@@ -4,6 +4,8 @@ import SignalIcon from 'react-native-heroicons/outline/SignalIcon';
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 
 import { RiderProfile } from '@/components/profile/RiderProfile';
+import { RiderActions } from '@/components/social/RiderActions';
+import { Button } from '@/components/ui/Button';
 import { Point } from '@/components/ui/Point';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/lib/hooks/useFormat';
@@ -14,6 +16,7 @@ interface Props {
   /** Missing once the rider has left the map. */
   readonly live: NearbyRider | undefined;
   readonly located: boolean;
+  onKeep(): void;
   onClose(): void;
 }
 
@@ -24,23 +27,32 @@ function Whereabouts({ live, located }: Pick<Props, 'live' | 'located'>): ReactE
 
   const { quietForS } = live;
   const speed = format.speed(live.speedKmh).text;
-  const distance = format.roughDistance(live.distanceM / 1000).text;
   return (
     <Point
       icon={SignalIcon}
       tone={quietForS === null ? 'live' : 'warning'}
       title={quietForS === null ? t('ridingNow') : t('lastSeen', { seconds: quietForS })}
-      body={located ? t('awayAtSpeed', { distance, speed }) : speed}
+      body={located ? t('awayAtSpeed', { distance: format.gap(live.distanceM), speed }) : speed}
     />
   );
 }
 
-export function RiderSheet({ riderId, onClose, ...whereabouts }: Props): ReactElement {
+export function RiderSheet({ riderId, onKeep, onClose, ...whereabouts }: Props): ReactElement {
   const { t } = useTranslation('map');
   return (
-    <Sheet title={t('profile')} onClose={onClose}>
-      <RiderProfile riderId={riderId} />
-      <Whereabouts {...whereabouts} />
+    <Sheet
+      title={t('profile')}
+      heading={<Whereabouts {...whereabouts} />}
+      overMap
+      onClose={onClose}
+    >
+      <RiderProfile riderId={riderId}>
+        {(rider) => (
+          <RiderActions rider={rider} onLeave={onClose} onBlocked={onClose}>
+            {whereabouts.live && <Button label={t('keep.action')} look="tonal" onPress={onKeep} />}
+          </RiderActions>
+        )}
+      </RiderProfile>
     </Sheet>
   );
 }

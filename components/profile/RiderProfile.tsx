@@ -1,25 +1,39 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { rankAt } from '@/domain/rider/ranks';
+import type { Rider } from '@/domain/rider/rider';
+import { failureOf } from '@/lib/api/errors';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useRider } from '@/lib/hooks/useRiders';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
-export function RiderProfile({ riderId }: { readonly riderId: string }): ReactElement {
+interface Props {
+  readonly riderId: string;
+  /** What follows the totals. */
+  children(rider: Rider): ReactNode;
+}
+
+export function RiderProfile({ riderId, children }: Props): ReactElement {
   const { t } = useTranslation('profile');
   const styles = useStyles();
   const format = useFormat();
-  const query = useRider(riderId);
+  const query = useRider(riderId, { fresh: true });
   const rider = query.data;
+  // Blocked, hidden and deleted all look the same, and an old copy of the profile is not shown.
+  if (failureOf(query.error) === 'denied') {
+    return <EmptyState icon={UserIcon} {...t('unavailable', { returnObjects: true })} />;
+  }
   if (!rider) return <Unloaded query={query} failedTitle={t('loadFailed')} rows={2} />;
 
   return (
@@ -47,6 +61,7 @@ export function RiderProfile({ riderId }: { readonly riderId: string }): ReactEl
         />
         <Figure centred style={styles.total} label={t('rides')} value={String(rider.rideCount)} />
       </View>
+      {children(rider)}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 import PauseIcon from 'react-native-heroicons/solid/PauseIcon';
 import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
@@ -9,10 +9,11 @@ import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
 import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { LiveMap } from '@/components/map/LiveMap';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
-import { SIZE, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
+import { useLiveMap } from '@/lib/hooks/useLiveMap';
 import { useOwnPlace } from '@/lib/hooks/useLocation';
-import { useColors } from '@/lib/hooks/useTheme';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
 
@@ -28,24 +29,22 @@ interface Props {
 export function Recorder({ ride, onMinimise }: Props): ReactElement {
   const { t } = useTranslation('ride');
   const { recorder } = useSession();
-  const color = useColors().line;
   const roughPlace = useOwnPlace();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const recording = ride.status === 'recording';
-  const trusted = recording && ride.signal === 'good' ? ride.progress.position : null;
+  const { position, headingDeg } = ride.progress;
+  const tracked = position && { ...position, heading: headingDeg };
+  const live = useLiveMap(
+    recording && ride.signal === 'good' ? (tracked ?? roughPlace) : (roughPlace ?? tracked),
+    true,
+  );
 
   return (
     <>
       <LiveMap
-        riding
-        place={trusted ?? roughPlace ?? ride.progress.position}
-        lines={ride.trail.map((paths, piece) => ({
-          id: `ride-${piece}`,
-          paths,
-          color,
-          width: SIZE.line,
-        }))}
+        live={live}
+        trail={ride.trail}
         covered={PANEL_OVERLAP}
         leading={
           <IconButton
@@ -62,20 +61,16 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
           <RideNotice ride={ride} />
           <Dashboard ride={ride} />
         </ScrollView>
-        <View style={styles.controls}>
-          <View style={styles.half}>
-            <Button
-              size="glove"
-              label={t(recording ? 'pause' : 'resume')}
-              icon={recording ? PauseIcon : PlayIcon}
-              look={recording ? 'tonal' : 'go'}
-              onPress={recording ? recorder.pause : recorder.resume}
-            />
-          </View>
-          <View style={styles.half}>
-            <HoldButton label={t('holdToFinish')} onHeld={recorder.finish} />
-          </View>
-        </View>
+        <Columns>
+          <Button
+            size="glove"
+            label={t(recording ? 'pause' : 'resume')}
+            icon={recording ? PauseIcon : PlayIcon}
+            look={recording ? 'tonal' : 'go'}
+            onPress={recording ? recorder.pause : recorder.resume}
+          />
+          <HoldButton label={t('holdToFinish')} onHeld={recorder.finish} />
+        </Columns>
       </MapPanel>
     </>
   );
@@ -83,6 +78,4 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   readings: { gap: SPACE.md },
-  controls: { flexDirection: 'row', gap: SPACE.md },
-  half: { flex: 1 },
 });

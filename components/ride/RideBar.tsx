@@ -16,12 +16,12 @@ import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 /** Leads back to the ride from every tab, and says who can see it. */
 export function RideBar(): ReactElement | null {
-  const { t } = useTranslation(['ride', 'sharing']);
+  const { t } = useTranslation('ride');
   const styles = useStyles();
   const colors = useColors();
   const navigation = useNavigation();
   const format = useFormat();
-  const visibility = useVisibility();
+  const { visibility, told } = useVisibility();
   const ride = useCurrentRide();
   if (!ride) return null;
 
@@ -44,7 +44,7 @@ export function RideBar(): ReactElement | null {
           {summary}
         </Text>
         <Text type="small" color="onFill" numberOfLines={1}>
-          {awaitsSaving ? t('bar.unsaved') : t(`sharing:visibility.${visibility}`)}
+          {awaitsSaving ? t('bar.unsaved') : told}
         </Text>
       </View>
       <ChevronUpIcon size={SIZE.icon} color={colors.onFill} />

@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { Dot } from '@/components/map/Dot';
 import { FramedMap } from '@/components/map/FramedMap';
-import { SIZE } from '@/constants/layout';
 import { decodePath } from '@/domain/geo/polyline';
 import type { RideFigures } from '@/domain/ride/ride';
-import { useColors } from '@/lib/hooks/useTheme';
 
 export function RideMap({ line }: Pick<RideFigures, 'line'>): ReactElement {
   const { t } = useTranslation('ride');
-  const color = useColors().line;
   const paths = line.map(decodePath);
   const places = paths.flat();
   const [start, finish] = [places[0], places.at(-1)];
@@ -24,7 +21,7 @@ export function RideMap({ line }: Pick<RideFigures, 'line'>): ReactElement {
     <FramedMap
       label={t('map.label')}
       places={places}
-      lines={[{ id: 'ride', paths, color, width: SIZE.line }]}
+      trail={[paths]}
       markers={markers}
       creditInset={PANEL_OVERLAP}
     />

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MapPanel } from '@/components/layout/MapPanel';
 import { MapTop } from '@/components/layout/MapTop';
 import { Callout } from '@/components/ui/Callout';
+import { Columns } from '@/components/ui/Columns';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
@@ -46,32 +47,24 @@ export function RideReport({ title, ride, leading, notice, children }: Props): R
             <Callout title={t('flags.title')} body={t(`flags.${ride.flag}`, { limit })} />
           )}
           {notice}
-          <View style={styles.row}>
+          <Columns>
             <Figure
               type="largeFigure"
-              style={styles.half}
+
               label={t('figures.distance')}
               {...format.distance(ride.distanceKm)}
             />
             <Figure
               type="largeFigure"
-              style={styles.half}
+
               label={t('figures.time')}
               value={format.duration(ride.durationS)}
             />
-          </View>
-          <View style={styles.row}>
-            <Figure
-              style={styles.half}
-              label={t('figures.average')}
-              {...format.speed(averageKmh)}
-            />
-            <Figure
-              style={styles.half}
-              label={t('figures.top')}
-              {...format.speed(ride.maxSpeedKmh)}
-            />
-          </View>
+          </Columns>
+          <Columns>
+            <Figure label={t('figures.average')} {...format.speed(averageKmh)} />
+            <Figure label={t('figures.top')} {...format.speed(ride.maxSpeedKmh)} />
+          </Columns>
         </ScrollView>
         <View style={styles.actions}>{children}</View>
       </MapPanel>
@@ -81,7 +74,5 @@ export function RideReport({ title, ride, leading, notice, children }: Props): R
 
 const styles = StyleSheet.create({
   report: { gap: SPACE.lg },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  half: { flex: 1 },
   actions: { gap: SPACE.xs, marginTop: SPACE.xs },
 });

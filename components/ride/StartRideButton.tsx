@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 
 import { Button } from '@/components/ui/Button';
-import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
+import { RADIUS } from '@/constants/layout';
 import { useRideStatus } from '@/lib/hooks/useCurrentRide';
 import { useStartRide } from '@/lib/hooks/useStartRide';
 
@@ -26,10 +26,5 @@ export function StartRideButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    maxWidth: '60%',
-    paddingHorizontal: SPACE.xl,
-    borderRadius: RADIUS.pill,
-    boxShadow: SHADOW.floating,
-  },
+  button: { maxWidth: '60%', borderRadius: RADIUS.pill },
 });

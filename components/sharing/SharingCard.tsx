@@ -1,41 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import ChevronDownIcon from 'react-native-heroicons/mini/ChevronDownIcon';
 
 import { Floating } from '@/components/ui/Floating';
-import { Point } from '@/components/ui/Point';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { usePreference } from '@/lib/hooks/usePreferences';
 import { useVisibility } from '@/lib/hooks/useSharing';
+import { useColors } from '@/lib/hooks/useTheme';
 
+import { AudienceSheet } from './AudienceSheet';
 import { FirstShareSheet } from './FirstShareSheet';
+import { SameStartSheet } from './SameStartSheet';
 import { VISIBILITY_LOOKS } from './visibilityLooks';
 
 /** The sharing switch, with what other riders can see right now. */
 export function SharingCard(): ReactElement {
   const { t } = useTranslation('sharing');
-  const visibility = useVisibility();
+  const colors = useColors();
+  const onTop = useIsFocused();
+  const { visibility, told } = useVisibility();
   const [sharing, setSharing] = usePreference('shareLive');
   const [explained] = usePreference('sharingExplained');
-  const [explaining, setExplaining] = useState(false);
+  const [sheet, setSheet] = useState<'first' | 'audience' | null>(null);
+  const close = (): void => setSheet(null);
 
   return (
     <Floating radius={RADIUS.sheet} style={styles.card}>
-      <Point
-        {...VISIBILITY_LOOKS[visibility]}
-        title={t('toggle')}
-        body={t(`visibility.${visibility}`)}
+      <Press
+        label={t('audience.open', { told })}
+        style={styles.summary}
+        onPress={() => setSheet('audience')}
       >
-        <Toggle
-          label={t('toggle')}
-          value={sharing}
-          onChange={(on) => (on && !explained ? setExplaining(true) : setSharing(on))}
-        />
-      </Point>
-      {explaining && <FirstShareSheet onClose={() => setExplaining(false)} />}
+        <IconDisc {...VISIBILITY_LOOKS[visibility]} />
+        <View style={styles.words}>
+          <View style={styles.title}>
+            <Text type="label" style={styles.shrinking}>
+              {t('toggle')}
+            </Text>
+            <ChevronDownIcon size={SIZE.icon} color={colors.secondText} />
+          </View>
+          <Text type="note" color="secondText" aria-live="polite">
+            {told}
+          </Text>
+        </View>
+      </Press>
+      <Toggle
+        label={t('toggle')}
+        value={sharing}
+        onChange={(on) => (on && !explained ? setSheet('first') : setSharing(on))}
+      />
+      {sheet === 'first' && <FirstShareSheet onClose={close} />}
+      {sheet === 'audience' && <AudienceSheet onClose={close} />}
+      {visibility === 'asking' && onTop && <SameStartSheet />}
     </Floating>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACE.sm, paddingEnd: SPACE.md } });
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    paddingEnd: SPACE.md,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  words: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'center' },
+  shrinking: { flexShrink: 1 },
+});

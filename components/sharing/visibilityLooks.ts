@@ -14,6 +14,7 @@ export const VISIBILITY_LOOKS: Record<Visibility, { icon: Icon; tone: Tone }> = 
   paused: { icon: EyeSlashIcon, tone: 'tint' },
   idle: { icon: EyeSlashIcon, tone: 'tint' },
   private_area: { icon: ShieldCheckIcon, tone: 'tint' },
+  asking: { icon: EyeSlashIcon, tone: 'warning' },
   connecting: { icon: EyeIcon, tone: 'tint' },
   visible: { icon: EyeIcon, tone: 'live' },
   no_signal: { icon: SignalSlashIcon, tone: 'warning' },

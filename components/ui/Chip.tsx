@@ -12,15 +12,25 @@ interface Props {
   readonly icon: Icon;
   readonly label: string;
   readonly tone: Tone;
+  /** A strip across the top of a screen, which screen readers announce. */
+  readonly banner?: boolean;
 }
 
-export function Chip({ icon: Glyph, label, tone }: Props): ReactElement {
-  const { ground, ink } = TONES[tone];
+export function Chip({ icon: Glyph, label, tone, banner }: Props): ReactElement {
   const colors = useColors();
+  const { ground, ink } = TONES[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: colors[ground] }]}>
-      <Glyph size={SIZE.tinyIcon} color={colors[ink]} />
-      <Text type="tiny" color={ink} style={styles.label}>
+    <View
+      role={banner ? 'status' : undefined}
+      aria-live={banner ? 'polite' : undefined}
+      style={[
+        styles.row,
+        banner ? styles.banner : styles.chip,
+        { backgroundColor: colors[ground] },
+      ]}
+    >
+      <Glyph size={banner ? SIZE.smallIcon : SIZE.tinyIcon} color={colors[ink]} />
+      <Text type={banner ? 'smallLabel' : 'tiny'} color={ink} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -28,14 +38,13 @@ export function Chip({ icon: Glyph, label, tone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
   },
+  chip: { alignSelf: 'flex-start', gap: SPACE.xs, paddingVertical: SPACE.xs },
+  banner: { justifyContent: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
   label: { flexShrink: 1 },
 });

@@ -76,6 +76,7 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
+    paddingVertical: SPACE.md,
     // No line height: with one, iOS pushes the text of an input off centre.
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,

@@ -7,11 +7,15 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AREA_LIMITS } from '@/domain/privacy/limits';
 import { NAME_LIMITS } from '@/domain/rider/names';
 import { SIGN_IN_LIMITS } from '@/domain/signIn/signIn';
+import { SOCIAL_LIMITS } from '@/domain/social/limits';
 import type { english } from '@/locales/en';
 
 import { Field, type FieldProps } from './Field';
+
+const LIMITS = { ...AREA_LIMITS, ...NAME_LIMITS, ...SIGN_IN_LIMITS, ...SOCIAL_LIMITS };
 
 type Problem = keyof typeof english.common.problems;
 
@@ -38,7 +42,7 @@ export function FormField<Values extends FieldValues>(props: Props<Values>): Rea
         onChange(typed);
         onChangeText?.(typed);
       }}
-      error={problem ? t(`problems.${problem}`, { ...NAME_LIMITS, ...SIGN_IN_LIMITS }) : error}
+      error={problem ? t(`problems.${problem}`, LIMITS) : error}
       {...rest}
     />
   );

@@ -7,14 +7,14 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 import { Press } from './Press';
 import { Text } from './Text';
 
-interface Props<Value extends string> {
+interface Props<Value extends string | number> {
   readonly label: string;
   readonly options: readonly { value: Value; label: string }[];
   readonly value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
-export function Segmented<Value extends string>(props: Props<Value>): ReactElement {
+export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: SIZE.touch,
     minWidth: SIZE.field,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
   },
   chosen: { backgroundColor: colors.fill },

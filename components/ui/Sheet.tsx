@@ -11,23 +11,30 @@ import { View } from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
 import { useBackButton } from '@/lib/hooks/useBackButton';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
+import { Grabber } from './Grabber';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface Props {
   readonly title: string;
+  /** Shown in place of the title. */
+  readonly heading?: ReactNode;
+  /** Leaves what is behind it undimmed. */
+  readonly overMap?: boolean;
   readonly children: ReactNode;
   onClose(): void;
 }
 
 const MOST_HEIGHT = 0.85;
+/** iOS gives no touches to a view that is any fainter. */
+const FAINTEST_TOUCHABLE = 0.02;
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }): ReactElement {
   // Screen readers use the Close button; the library's own labels are in English only.
   return (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
@@ -38,12 +45,12 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().ground]} />;
 }
 
-function Grabber(): ReactElement {
-  return <View style={useStyles().grabber} />;
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={FAINTEST_TOUCHABLE} />;
 }
 
 /** Slides up when it is mounted and away when it is unmounted. */
-export function Sheet({ title, children, onClose }: Props): ReactElement {
+export function Sheet({ title, heading, overMap, children, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef<BottomSheetModal>(null);
@@ -71,12 +78,12 @@ export function Sheet({ title, children, onClose }: Props): ReactElement {
       animationConfigs={SPRING.settle}
       style={styles.sheet}
       backgroundComponent={Ground}
-      backdropComponent={Backdrop}
+      backdropComponent={overMap ? ClearBackdrop : Backdrop}
       handleComponent={Grabber}
       // Once unmounted, another sheet may be open, and it must not be the one to close.
       onDismiss={() => mounted.current && onClose()}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView style={styles.clip}>
         <View
           role="dialog"
           aria-modal
@@ -85,9 +92,13 @@ export function Sheet({ title, children, onClose }: Props): ReactElement {
           style={styles.content}
         >
           <View style={styles.top}>
-            <Text type="title" role="heading" style={styles.title}>
-              {title}
-            </Text>
+            <View style={styles.title}>
+              {heading ?? (
+                <Text type="title" role="heading">
+                  {title}
+                </Text>
+              )}
+            </View>
             <IconButton label={t('close')} icon={XMarkIcon} onPress={onClose} />
           </View>
           {children}
@@ -101,16 +112,14 @@ const useStyles = themedStyles((colors) => ({
   sheet: {
     marginHorizontal: SPACE.sm,
   },
-  grabber: {
-    alignSelf: 'center',
-    width: 36,
-    height: 5,
-    marginTop: SPACE.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.outline,
-  },
+  clip: { borderBottomStartRadius: RADIUS.sheet, borderBottomEndRadius: RADIUS.sheet },
   content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  title: { flex: 1, marginStart: SPACE.xs },
-  ground: { borderRadius: RADIUS.sheet, backgroundColor: colors.card, pointerEvents: 'none' },
+  title: { flex: 1 },
+  ground: {
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    boxShadow: SHADOW.floating,
+    pointerEvents: 'none',
+  },
 }));
