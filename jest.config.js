@@ -6,7 +6,8 @@ const shared = {
 const inNode = {
   ...shared,
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+  transformIgnorePatterns: ['node_modules/(?!supercluster|kdbush)'],
 };
 
 module.exports = {

@@ -30,6 +30,7 @@ export const TYPE = {
   label: bold(16, 22),
   small: medium(14, 20),
   smallLabel: bold(14, 20),
+  note: medium(13, 18),
   tiny: bold(12, 16),
   caption: bold(12, 16, { letterSpacing: 0.8, textTransform: 'uppercase' }),
 } satisfies Record<string, TextStyle>;

@@ -14,7 +14,11 @@ declare namespace ReactNavigation {
     You: undefined;
     CurrentRide: undefined;
     PastRide: { id: string };
-    PickArea: { thenShare: boolean };
+    Rider: { id: string };
+    FindRiders: undefined;
+    Report: { riderId: string; name: string };
+    BlockedRiders: undefined;
+    EditArea: { id?: string; thenShare?: boolean };
     PrivateAreas: undefined;
     Settings: undefined;
     Terms: undefined;

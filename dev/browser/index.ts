@@ -31,6 +31,8 @@ mountPanel({ phone, simulator });
 startApp({
   backend,
   MapSurface: BrowserMap,
+  // Desktop browsers have no share sheet, so the message is offered for copying.
+  shareSheet: { share: async ({ message }) => window.prompt('Share', message) },
   storage: AsyncStorage,
   random: cryptoRandomness,
   clock,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Share } from 'react-native';
 
 import type { Backend } from '@/lib/api/backend';
 import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
@@ -20,6 +21,7 @@ export function createPhoneServices({ connect, mapboxToken }: PhoneSettings): Se
   return {
     backend: connect(persistSignInTo(AsyncStorage)),
     MapSurface: createMapboxSurface(mapboxToken),
+    shareSheet: Share,
     storage: AsyncStorage,
     clock: Date,
     random: cryptoRandomness,

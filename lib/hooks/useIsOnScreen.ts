@@ -7,8 +7,12 @@ function onAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** The screen is on top, and the app is in the foreground. */
+export function useIsInFront(): boolean {
+  return useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
+}
+
+/** The screen is on top, and the app is in front. */
 export function useIsOnScreen(): boolean {
-  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
+  const inFront = useIsInFront();
   return useIsFocused() && inFront;
 }

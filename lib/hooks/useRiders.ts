@@ -1,5 +1,4 @@
 import {
-  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -9,6 +8,7 @@ import {
 
 import type { CallableInput } from '@/domain/callables';
 import type { Rider } from '@/domain/rider/rider';
+import { DAY_MS } from '@/domain/time';
 import { useSession } from '@/providers/contexts';
 
 export const riderKeys = {
@@ -16,15 +16,18 @@ export const riderKeys = {
   profile: (id: string) => [...riderKeys.root, 'profile', id] as const,
 };
 
-export function useRider(id: string): UseQueryResult<Rider> {
+/** Names seldom change, so a marker or a row makes do with an old copy. A profile asks for `fresh`. */
+export function useRider(
+  id: string,
+  { fresh = false }: { fresh?: boolean } = {},
+): UseQueryResult<Rider> {
   const { api, riderId } = useSession();
-  return useQuery(
-    queryOptions({
-      queryKey: riderKeys.profile(id),
-      queryFn: () => api.riders.get(id),
-      meta: { own: id === riderId },
-    }),
-  );
+  return useQuery({
+    queryKey: riderKeys.profile(id),
+    queryFn: () => api.riders.get(id),
+    staleTime: fresh ? 0 : DAY_MS,
+    meta: { own: id === riderId },
+  });
 }
 
 export function useOwnRider(): UseQueryResult<Rider> {

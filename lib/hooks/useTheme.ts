@@ -9,8 +9,12 @@ export function useScheme(): ColorScheme {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
+export function colorsOf(scheme: ColorScheme): Palette {
+  return palettes[scheme];
+}
+
 export function useColors(): Palette {
-  return palettes[useScheme()];
+  return colorsOf(useScheme());
 }
 
 /** Makes a hook for styles that depend on the colours. */

@@ -17,10 +17,15 @@ export interface Format {
   /** Always two decimals, so that a running figure keeps its width. */
   runningDistance(km: number): Measure;
   roughDistance(km: number): Measure;
+  /** How far apart two places are, no finer than live positions are: "150 m", "2.4 km". */
+  gap(metres: number): string;
   speed(kmh: number): Measure;
   duration(seconds: number): string;
   moment(at: number): string;
 }
+
+/** Metres and feet: how many make the long unit, and how they are rounded. */
+const SHORT_UNITS = { km: { per: 1000, step: 50 }, mi: { per: 5280, step: 150 } } as const;
 
 export function createFormat(t: TFunction, locale: string, units: Units): Format {
   function measure(km: number, unit: string, fewest: number, most: number): Measure {
@@ -36,6 +41,12 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
     distance: (km) => measure(km, lengthUnit, 1, 2),
     runningDistance: (km) => measure(km, lengthUnit, 2, 2),
     roughDistance: (km) => measure(km, lengthUnit, 0, 1),
+    gap(metres) {
+      const { per, step } = SHORT_UNITS[units];
+      const value = Math.max(1, Math.round((inUnits(metres / 1000, units) * per) / step)) * step;
+      if (value >= 1000) return measure(metres / 1000, lengthUnit, 0, 1).text;
+      return t('formats.measure', { value, unit: t(`units.${units}.short`) });
+    },
     speed: (kmh) => measure(kmh, t(`units.${units}.speed`), 0, 0),
     duration(seconds) {
       const hours = Math.floor(seconds / 3600);

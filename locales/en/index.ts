@@ -6,5 +6,6 @@ import profile from './profile.json';
 import ride from './ride.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import social from './social.json';
 
-export const english = { auth, common, map, onboarding, profile, ride, settings, sharing };
+export const english = { auth, common, map, onboarding, profile, ride, settings, sharing, social };

@@ -40,8 +40,8 @@ export function BrowserMap(props: MapSurfaceProps) {
     <div role="region" aria-label={label} className="map" style={{ background: colors.ground }}>
       <div ref={container} className="map-canvas" />
       {streetMap &&
-        markers.map(({ id, at, view }, order) => (
-          <PortalMarker key={id} map={streetMap.map} at={at} view={view} order={order} />
+        markers.map(({ id, ...marker }, order) => (
+          <PortalMarker key={id} map={streetMap.map} {...marker} order={order} />
         ))}
       <small
         className="map-credit"

@@ -18,13 +18,14 @@ function createMarker(): Marker {
   return new Marker({ element, subpixelPositioning: true });
 }
 
-export function PortalMarker({ map, at, view, order }: Props) {
+export function PortalMarker({ map, at, view, passive, order }: Props) {
   const [marker] = useState(createMarker);
 
   useLayoutEffect(() => {
     marker.setLngLat([at.lng, at.lat]);
     marker.getElement().style.setProperty('z-index', String(order));
-  }, [marker, at.lat, at.lng, order]);
+    marker.getElement().style.setProperty('pointer-events', passive ? 'none' : 'auto');
+  }, [marker, at.lat, at.lng, passive, order]);
 
   useLayoutEffect(() => {
     marker.addTo(map);

@@ -78,8 +78,13 @@ function MapboxSurface(props: MapSurfaceProps): ReactElement {
       {props.lines.map((line) => (
         <MapboxLine key={line.id} {...line} />
       ))}
-      {props.markers.map(({ id, at, view }) => (
-        <MarkerView key={id} coordinate={toPosition(at)} allowOverlap>
+      {props.markers.map(({ id, at, view, passive }) => (
+        <MarkerView
+          key={id}
+          coordinate={toPosition(at)}
+          allowOverlap
+          pointerEvents={passive ? 'none' : 'auto'}
+        >
           {view}
         </MarkerView>
       ))}

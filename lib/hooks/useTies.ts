@@ -1,0 +1,93 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { CallableInput } from '@/domain/callables';
+import type { Rider } from '@/domain/rider/rider';
+import type { TieChange, Ties } from '@/domain/social/ties';
+import type { BlockPage } from '@/lib/api/social';
+import { useSession } from '@/providers/contexts';
+
+import { useAttempt } from './useAttempt';
+import { useIsInFront } from './useIsOnScreen';
+
+export const tieKeys = {
+  root: ['ties'] as const,
+  blocks: () => [...tieKeys.root, 'blocks'] as const,
+  follower: (riderId: string) => [...tieKeys.root, 'follower', riderId] as const,
+  search: (prefix: string) => [...tieKeys.root, 'search', prefix] as const,
+};
+
+export function useTies(): Ties {
+  return useStore(useSession().ties.state, (ties) => ties.value);
+}
+
+export function useIsFriend(riderId: string): boolean {
+  return useStore(useSession().ties.state, (ties) => ties.value.friends.includes(riderId));
+}
+
+/** Applies at once, offline too. */
+export function useChangeTie(riderId: string): (change: TieChange['change']) => Promise<boolean> {
+  const { ties } = useSession();
+  const attempt = useAttempt();
+  return (change) => attempt(ties.change({ riderId, change }));
+}
+
+/** Keeps ties, and the queries that depend on them, up to date while the app is in front. */
+export function useLiveTies(): void {
+  const { api, outbox, ties } = useSession();
+  const client = useQueryClient();
+  const inFront = useIsInFront();
+  useEffect(() => (inFront ? api.social.watchTies(ties.adopt) : undefined), [api, inFront, ties]);
+  useEffect(
+    () =>
+      outbox.onArrival({ tie: () => void client.invalidateQueries({ queryKey: tieKeys.root }) }),
+    [client, outbox],
+  );
+}
+
+export function useFollowsMe(riderId: string): boolean {
+  const { api } = useSession();
+  const queryKey = tieKeys.follower(riderId);
+  return (
+    useQuery({ queryKey, queryFn: () => api.social.isFollowedBy(riderId), staleTime: 0 }).data ??
+    false
+  );
+}
+
+export function useBlocks(): UseInfiniteQueryResult<InfiniteData<BlockPage>> {
+  const { api } = useSession();
+  return useInfiniteQuery({
+    queryKey: tieKeys.blocks(),
+    queryFn: ({ pageParam }) => api.social.blocks(pageParam),
+    initialPageParam: null as BlockPage['next'],
+    getNextPageParam: (page) => page.next,
+    meta: { own: true },
+  });
+}
+
+export function useRiderSearch(prefix: string): UseQueryResult<readonly Rider[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: tieKeys.search(prefix),
+    queryFn: () => api.social.search(prefix),
+    enabled: prefix !== '',
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useReport(): UseMutationResult<unknown, Error, CallableInput<'report'>> {
+  const { api } = useSession();
+  return useMutation({ mutationFn: (report) => api.social.report(report) });
+}
