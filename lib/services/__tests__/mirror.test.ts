@@ -1,4 +1,5 @@
 import { START } from '@/domain/ride/__tests__/route';
+import { postHomeArea } from '@/test/support/phoneArea';
 
 import { delayReplies, failing, open, parcels, phone, sent, wait } from './story';
 
@@ -25,7 +26,7 @@ test('a stale answer does not undo a change that has arrived since', async () =>
   const { areas } = phone.session;
   const reply = delayReplies('listAreas');
   void areas.refresh();
-  await areas.hideAround(START, 'Home');
+  await postHomeArea(phone.session, START);
   await wait();
   expect(parcels()).toEqual([]);
   await reply();

@@ -2,6 +2,7 @@ import { START } from '@/domain/ride/__tests__/route';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { ApiError } from '@/lib/api/errors';
 import { clearLine } from '@/test/support/phone';
+import { postHomeArea } from '@/test/support/phoneArea';
 
 import { rideSubject } from '../outbox/parcel';
 import {
@@ -19,7 +20,7 @@ import {
 
 const deleteRide = (id: string) =>
   phone.session.outbox.post(rideSubject(id), 'rideRemoval', { id });
-const hideHome = () => phone.session.areas.hideAround(START, 'Home');
+const hideHome = () => postHomeArea(phone.session, START);
 const totalKm = () => phone.server().totals().totalKm;
 
 function reconnect(line = clearLine) {

@@ -1,4 +1,5 @@
 import { START } from '@/domain/ride/__tests__/route';
+import { postHomeArea } from '@/test/support/phoneArea';
 
 import { cacheKeyOf } from '../storage/riderStorage';
 import {
@@ -49,7 +50,7 @@ describe('signing out', () => {
 
   test('loses no ride, and the next rider sees nothing of it', async () => {
     phone.setOnline(false);
-    await phone.session.areas.hideAround(START, 'Home');
+    await postHomeArea(phone.session, START);
     await saveRideOf(300);
     await startAndRide(500);
     await phone.runtime.signOut();
