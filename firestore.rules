@@ -35,7 +35,7 @@ service cloud.firestore {
       return signedIn() && documentId.matches(request.auth.uid + '_' + idPattern());
     }
 
-    // The only look-up in this file. Without an access document it fails, which denies.
+    // The one look-up that most rules make. Without an access document it fails, which denies.
     function callerAccess() {
       return get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
     }
@@ -44,9 +44,15 @@ service cloud.firestore {
       return signedIn() && callerAccess().status == 'active';
     }
 
+    // A second look-up, made only for a rider whom more have blocked than `blockedBy` holds.
+    function isUnlistedBlocker(uid) {
+      return callerAccess().get('unlistedBlockers', 0) > 0
+        && exists(/databases/$(database)/documents/blocks/$(uid + '_' + request.auth.uid));
+    }
+
     function noBlockWith(uid) {
       let access = callerAccess();
-      return !(uid in access.blocking) && !(uid in access.blockedBy);
+      return !(uid in access.blocking) && !(uid in access.blockedBy) && !isUnlistedBlocker(uid);
     }
 
     function callerHolds(liveId) {
@@ -101,6 +107,19 @@ service cloud.firestore {
       // Finding none is how the app learns that onboarding is due.
       allow get: if isCaller(uid);
       allow update: if isCaller(uid) && arePreferences(request.resource.data) && callerIsActive();
+    }
+
+    match /ties/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    // Goes by the name `{followerId}_{followeeId}`, so that both can also learn that there is none.
+    match /follows/{documentId} {
+      allow get: if signedIn() && request.auth.uid in documentId.split('_');
+    }
+
+    match /blocks/{documentId} {
+      allow list: if isCaller(resource.data.blockerId);
     }
 
     match /rides/{documentId} {
@@ -179,6 +198,7 @@ service cloud.firestore {
     // The server's own.
     match /access/{uid} { allow read, write: if false; }
     match /handles/{handle} { allow read, write: if false; }
+    match /reports/{reportId} { allow read, write: if false; }
     match /signInCodes/{addressHash} { allow read, write: if false; }
     match /rateLimits/{holderHash} { allow read, write: if false; }
   }

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { idSchema } from './id';
 import type { Verdict } from './ride/ride';
 import { rideUploadSchema } from './ride/upload';
-import { handleSchema } from './rider/names';
+import { handlePrefixSchema, handleSchema } from './rider/names';
 import type { Preferences } from './rider/preferences';
 import { newRiderSchema, type Rider } from './rider/rider';
 import { codeSchema, emailSchema } from './signIn/signIn';
+import { reportSchema } from './social/report';
+import { TIE_CHANGES } from './social/ties';
 
 /** What each callable takes. The app's calls and the server's checks are both typed from this. */
 export const CALLABLE_INPUTS = {
@@ -24,6 +26,9 @@ export const CALLABLE_INPUTS = {
   /** Deletes what that appearance published, and refuses its late writes. */
   closeLive: z.strictObject({ appearanceId: idSchema }),
   tellTime: z.strictObject({}),
+  changeTie: z.strictObject({ riderId: idSchema, change: z.enum(TIE_CHANGES) }),
+  searchRiders: z.strictObject({ prefix: handlePrefixSchema }),
+  report: reportSchema,
 } as const;
 
 export type RiderTotals = Pick<Rider, 'totalKm' | 'rankLevel' | 'rideCount'>;
@@ -38,6 +43,9 @@ export interface CallableOutputs {
   openLive: { liveId: string };
   closeLive: null;
   tellTime: { now: number };
+  changeTie: null;
+  searchRiders: { riders: Rider[] };
+  report: null;
 }
 
 export type CallableName = keyof typeof CALLABLE_INPUTS;

@@ -18,6 +18,8 @@ export const QUERIES = {
   },
   beaconsByGeohash: { collection: 'beacons', where: {}, orderBy: { geohash: 'asc' } },
   privateAreasOfRider: { collection: 'privateAreas', where: { userId: '==' }, orderBy: {} },
+  blocksByRider: { collection: 'blocks', where: { blockerId: '==' }, orderBy: { handle: 'asc' } },
+  ridersByHandle: { collection: 'users', where: { status: '==' }, orderBy: { handle: 'asc' } },
   overlappingRides: {
     collection: 'rides',
     where: { userId: '==', endedAt: '>', startedAt: '<' },

@@ -12,6 +12,10 @@ export const REFUSALS = [
   'mail_failed',
   'handle_taken',
   'ride_in_future',
+  /** Missing, hidden, or blocked either way, so that a block is not announced. */
+  'rider_unavailable',
+  'too_many_follows',
+  'too_many_blocks',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

@@ -15,6 +15,9 @@ import { deleteRide } from './rides/deleteRide';
 import { submitRide } from './rides/submitRide';
 import { requestSignInCode } from './signIn/requestSignInCode';
 import { verifySignInCode } from './signIn/verifySignInCode';
+import { changeTie } from './social/changeTie';
+import { report } from './social/report';
+import { searchRiders } from './social/searchRiders';
 
 export const JOB_NAMES = ['sweepExpired'] as const;
 
@@ -37,6 +40,9 @@ export function createFunctions(services: Services): Functions {
     openLive: callable(server, 'openLive', openLive),
     closeLive: callable(server, 'closeLive', closeLive),
     tellTime: callable(server, 'tellTime', async () => ({ now: clock.now() })),
+    changeTie: callable(server, 'changeTie', changeTie),
+    searchRiders: callable(server, 'searchRiders', searchRiders),
+    report: callable(server, 'report', report),
 
     sweepExpired: onSchedule('every 1 minutes', () => sweepExpired(db, clock.now())),
   };

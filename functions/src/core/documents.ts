@@ -7,17 +7,21 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
+import type { CheckedInput } from '@/domain/callables';
 import type { CollectionName } from '@/domain/collections';
 import type { LivePosition } from '@/domain/live/position';
 import type { Ride } from '@/domain/ride/ride';
 import type { Preferences } from '@/domain/rider/preferences';
 import type { Rider, RiderStatus } from '@/domain/rider/rider';
+import type { Block, Ties } from '@/domain/social/ties';
 
 /** All that the rules need to know about a rider, so that a rule costs one look-up. */
 export interface AccessDocument {
   readonly status: RiderStatus;
   readonly blocking: readonly string[];
   readonly blockedBy: readonly string[];
+  /** How many blockers found `blockedBy` full. While there are any, the rules look in `blocks` too. */
+  readonly unlistedBlockers?: number;
   readonly friends: readonly string[];
   readonly clanId: string | null;
   readonly meetupIds: readonly string[];
@@ -43,11 +47,22 @@ interface DiscardedRide {
   readonly status: 'discarded';
 }
 
+interface ReportDocument extends CheckedInput<'report'> {
+  readonly id: string;
+  readonly reporterId: string;
+  readonly status: 'open' | 'actioned' | 'dismissed';
+  readonly createdAt: Timestamp;
+}
+
 export interface Documents {
   users: UserDocument;
   preferences: Preferences;
   handles: { userId: string };
   access: AccessDocument;
+  ties: Ties;
+  follows: { followerId: string; followeeId: string; createdAt: Timestamp };
+  blocks: Block & { blockerId: string; createdAt: Timestamp };
+  reports: ReportDocument;
   rides: FinishedRide | DiscardedRide;
   privateAreas: { userId: string; id: string; name: string; outline: string };
   beacons: { geohash: string; updatedAt: Timestamp };

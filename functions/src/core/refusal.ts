@@ -13,6 +13,9 @@ const CODES: Record<Refusal, FunctionsErrorCode> = {
   mail_failed: 'unavailable',
   handle_taken: 'already-exists',
   ride_in_future: 'out-of-range',
+  rider_unavailable: 'not-found',
+  too_many_follows: 'failed-precondition',
+  too_many_blocks: 'failed-precondition',
 };
 
 /** The app words a refusal from its reason; `message` is for developers. */

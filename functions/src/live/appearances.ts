@@ -5,7 +5,9 @@ import type { Handler } from '../core/callable';
 import { requireActive, requireSignedIn } from '../core/caller';
 import { collection } from '../core/documents';
 
-function takeOffMap(db: Firestore, transaction: Transaction, liveId: string | null): void {
+export const NOT_LIVE = { liveId: null, appearanceId: null } as const;
+
+export function takeOffMap(db: Firestore, transaction: Transaction, liveId: string | null): void {
   if (liveId === null) return;
   transaction
     .delete(collection(db, 'beacons').doc(liveId))
@@ -35,7 +37,7 @@ export const closeLive: Handler<'closeLive'> = async ({ db }, { appearanceId }, 
     const access = (await transaction.get(accessRef)).data();
     if (access?.appearanceId !== appearanceId) return;
     takeOffMap(db, transaction, access.liveId);
-    transaction.update(accessRef, { liveId: null, appearanceId: null });
+    transaction.update(accessRef, NOT_LIVE);
   });
   return null;
 };

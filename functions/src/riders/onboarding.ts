@@ -13,7 +13,7 @@ import { refusal } from '../core/refusal';
 // Firestore reserves ids like `__ann__`, which is a valid handle; the @ makes it a valid id too.
 const claimOn = (db: Firestore, handle: string) => collection(db, 'handles').doc(`@${handle}`);
 
-const toRider = (id: string, { createdAt, ...profile }: UserDocument): Rider => ({
+export const toRider = (id: string, { createdAt, ...profile }: UserDocument): Rider => ({
   id,
   ...profile,
 });

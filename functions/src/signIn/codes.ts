@@ -7,7 +7,7 @@ import { SIGN_IN_LIMITS } from '@/domain/signIn/signIn';
 import { collection } from '../core/documents';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
-import { keyedHash } from './keyedHash';
+import { keyedHash } from '../core/keyedHash';
 
 const { codeDigits, codeLifeMs, triesPerCode } = SIGN_IN_LIMITS;
 

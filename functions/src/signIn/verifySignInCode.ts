@@ -1,7 +1,7 @@
 import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
 
 import type { Handler } from '../core/callable';
-import { spend } from './allowances';
+import { spend } from '../core/allowances';
 import { redeemCode } from './codes';
 
 async function accountFor(auth: Auth, email: string): Promise<UserRecord> {

@@ -2,7 +2,10 @@ import { type TieChange, type Ties, withTieChange } from '@/domain/social/ties';
 
 export type BothTies = readonly [own: Ties, theirs: Ties];
 
-export function isAlreadySo({ following, blocking }: Ties, { riderId, change }: TieChange): boolean {
+export function isAlreadySo(
+  { following, blocking }: Ties,
+  { riderId, change }: TieChange,
+): boolean {
   const follows = following.includes(riderId);
   const blocks = blocking.includes(riderId);
   return { follow: follows, unfollow: !follows, block: blocks, unblock: !blocks }[change];

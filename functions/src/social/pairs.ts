@@ -1,6 +1,6 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import { collection } from '../core/documents';
+import { collection, type Documents } from '../core/documents';
 
 /** The record that one rider follows, or blocks, another. */
 export const pairRef = <Name extends 'follows' | 'blocks'>(
@@ -8,4 +8,4 @@ export const pairRef = <Name extends 'follows' | 'blocks'>(
   name: Name,
   fromId: string,
   toId: string,
-) => collection(db, name).doc(`${fromId}_${toId}`);
+): DocumentReference<Documents[Name]> => collection(db, name).doc(`${fromId}_${toId}`);

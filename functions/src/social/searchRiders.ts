@@ -26,7 +26,9 @@ export const searchRiders: Handler<'searchRiders'> = async (server, { prefix }, 
     .get();
 
   const others = docs.filter(({ id }) => id !== uid);
-  const isShown = await Promise.all(others.map(({ id }) => hasNoBlockWith(db, { uid, access }, id)));
+  const isShown = await Promise.all(
+    others.map(({ id }) => hasNoBlockWith(db, { uid, access }, id)),
+  );
   const riders = others
     .filter((_, index) => isShown[index])
     .slice(0, SOCIAL_LIMITS.mostSearchResults)

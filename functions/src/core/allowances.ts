@@ -1,15 +1,18 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { RATE_LIMITS, type RateLimitName } from '@/domain/signIn/rateLimits';
+import { RATE_LIMITS } from '@/domain/signIn/rateLimits';
 
-import { collection, readAll } from '../core/documents';
-import { refusal } from '../core/refusal';
-import type { Server } from '../core/services';
+import { SOCIAL_RATE_LIMITS } from '../social/limits';
+import { collection, readAll } from './documents';
+import { refusal } from './refusal';
+import type { Server } from './services';
 import { keyedHash } from './keyedHash';
 
+const LIMITS = { ...RATE_LIMITS, ...SOCIAL_RATE_LIMITS };
+
 export interface Allowance {
-  readonly limit: RateLimitName;
-  /** The e-mail address or network that is being counted. */
+  readonly limit: keyof typeof LIMITS;
+  /** The e-mail address, network or rider that is being counted. */
   readonly holder: string;
 }
 
@@ -21,7 +24,7 @@ export async function spend(server: Server, allowances: readonly Allowance[]): P
   const now = server.clock.now();
   const counters = allowances.map((one) => ({
     ref: counterOf(server, one),
-    ...RATE_LIMITS[one.limit],
+    ...LIMITS[one.limit],
   }));
   await server.db.runTransaction(async (transaction) => {
     const counts = await readAll(transaction, ...counters.map(({ ref }) => ref));
