@@ -1,4 +1,4 @@
-import { type LatLng, RADIANS_PER_DEGREE, wrapLng } from './point';
+import { type LatLng, METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLng } from './point';
 
 export interface Size {
   readonly width: number;
@@ -39,6 +39,22 @@ export function unproject({ x, y }: Spot, { centre, zoom }: Framing): LatLng {
   return {
     lat: Math.atan(Math.sinh(-south * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lng: wrapLng(centre.lng + (x / world) * 360),
+  };
+}
+
+/** Measures how far a place lies beyond the edge of a view that has `bearing` up; 0 inside it. */
+export function metresOutside(
+  view: Framing & Size & { readonly bearing: number },
+): (place: LatLng) => number {
+  const cos = Math.cos(view.bearing * RADIANS_PER_DEGREE);
+  const sin = Math.sin(view.bearing * RADIANS_PER_DEGREE);
+  const parallelM = 360 * METRES_PER_DEGREE * Math.cos(view.centre.lat * RADIANS_PER_DEGREE);
+  const metresPerPoint = parallelM / (WORLD_POINTS * 2 ** view.zoom);
+  return (place) => {
+    const { x, y } = project(place, view);
+    const sideways = Math.max(0, Math.abs(x * cos + y * sin) - view.width / 2);
+    const lengthways = Math.max(0, Math.abs(y * cos - x * sin) - view.height / 2);
+    return Math.sqrt(sideways ** 2 + lengthways ** 2) * metresPerPoint;
   };
 }
 

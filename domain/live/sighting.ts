@@ -1,5 +1,7 @@
 import type { LatLng } from '../geo/point';
 import { SECOND_MS } from '../time';
+import { fromGrid } from './grid';
+import type { LivePosition } from './position';
 
 /** Another rider's live position, as a viewer gets it. */
 export interface Sighting {
@@ -11,7 +13,14 @@ export interface Sighting {
   readonly seenAt: number;
 }
 
+export function toSighting(position: Omit<LivePosition, 'fixAt'>, seenAt: number): Sighting {
+  const { userId, heading, speedKmh } = position;
+  return { riderId: userId, at: fromGrid(position), heading, speedKmh, seenAt };
+}
+
 /** A rider without a listener is only read once a minute, so silence means less there. */
+export const QUIET_AFTER_MS = { listenedTo: 30 * SECOND_MS, read: 75 * SECOND_MS } as const;
+
 export function isQuiet(ageMs: number, listenedTo: boolean): boolean {
-  return ageMs >= (listenedTo ? 30 : 75) * SECOND_MS;
+  return ageMs >= (listenedTo ? QUIET_AFTER_MS.listenedTo : QUIET_AFTER_MS.read);
 }

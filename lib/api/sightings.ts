@@ -2,9 +2,8 @@ import { doc, endAt, onSnapshot, startAt, type Timestamp } from 'firebase/firest
 import { getDoc } from 'firebase/firestore/lite';
 
 import type { GeohashRange } from '@/domain/geo/cover';
-import { fromGrid } from '@/domain/live/grid';
 import type { LivePosition } from '@/domain/live/position';
-import type { Sighting } from '@/domain/live/sighting';
+import { type Sighting, toSighting } from '@/domain/live/sighting';
 
 import { queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
@@ -16,36 +15,48 @@ export interface BeaconChange {
   readonly updatedAt: number | null;
 }
 
-/** Seeing others on the live map. A position that the viewer may not see is null. */
-export interface SightingsApi {
-  /** Reports only what the server has confirmed, starting with all beacons in the range. */
-  watchBeacons(
-    range: GeohashRange,
-    onChanges: (changes: BeaconChange[]) => void,
-    onFailure: () => void,
-  ): () => void;
-  get(liveId: string): Promise<Sighting | null>;
-  /** Nothing follows a null. */
-  watch(liveId: string, listener: (sighting: Sighting | null) => void): () => void;
+export interface BeaconObserver {
+  /** Only what the server has confirmed, starting with all beacons in the range. */
+  onChanges(changes: BeaconChange[]): void;
+  /** The server is out of touch. The listener reconnects by itself, and `onChanges` follows. */
+  onUnconfirmed(): void;
+  /** Nothing follows. */
+  onFailure(): void;
 }
 
-function toSighting(stored: object | undefined): Sighting | null {
+export interface PositionObserver {
+  /** Null when the position is gone or the viewer may not see it. Expect nothing after that. */
+  onSighting(sighting: Sighting | null): void;
+  /** Says nothing about the rider. Nothing follows. */
+  onFailure(): void;
+}
+
+/** Seeing others on the live map. */
+export interface SightingsApi {
+  watchBeacons(range: GeohashRange, observer: BeaconObserver): () => void;
+  /** By live id. Leaves out what is gone and what the viewer may not see. */
+  read(liveIds: readonly string[]): Promise<ReadonlyMap<string, Sighting>>;
+  watch(liveId: string, observer: PositionObserver): () => void;
+}
+
+function fromStored(stored: object | undefined): Sighting | null {
   if (!stored) return null;
   const position = stored as Omit<LivePosition, 'fixAt'> & { updatedAt: Timestamp };
-  return {
-    riderId: position.userId,
-    at: fromGrid(position),
-    heading: position.heading,
-    speedKmh: position.speedKmh,
-    seenAt: position.updatedAt.toMillis(),
-  };
+  return toSighting(position, position.updatedAt.toMillis());
 }
 
 export function createSightingsApi({ backend, document, request }: Connection): SightingsApi {
   // Without this, a listener that starts from the cache stays silent when the server agrees.
   const withMetadata = { includeMetadataChanges: true };
+
+  const get = (liveId: string): Promise<Sighting | null> =>
+    request(() => getDoc(document('livePositions', liveId))).then(
+      (position) => fromStored(position.data()),
+      (error: unknown) => (failureOf(error) === 'denied' ? null : Promise.reject(error)),
+    );
+
   return {
-    watchBeacons({ first, last }, onChanges, onFailure) {
+    watchBeacons({ first, last }, { onChanges, onUnconfirmed, onFailure }) {
       const beacons = queryToWatch(backend, 'beaconsByGeohash', {}, startAt(first), endAt(last));
       const unconfirmed = new Map<string, BeaconChange>();
       return onSnapshot(beacons, withMetadata, {
@@ -55,24 +66,28 @@ export function createSightingsApi({ backend, document, request }: Connection): 
             const updatedAt = type === 'removed' ? null : time.toMillis();
             unconfirmed.set(beacon.id, { liveId: beacon.id, updatedAt });
           }
-          if (snapshot.metadata.fromCache) return;
+          if (snapshot.metadata.fromCache) return onUnconfirmed();
           onChanges([...unconfirmed.values()]);
           unconfirmed.clear();
         },
         error: onFailure,
       });
     },
-    get: (liveId) =>
-      request(() => getDoc(document('livePositions', liveId))).then(
-        (position) => toSighting(position.data()),
-        (error: unknown) => (failureOf(error) === 'denied' ? null : Promise.reject(error)),
-      ),
-    watch: (liveId, listener) =>
+    async read(liveIds) {
+      const found = new Map<string, Sighting>();
+      const getOne = async (liveId: string): Promise<void> => {
+        const sighting = await get(liveId);
+        if (sighting) found.set(liveId, sighting);
+      };
+      await Promise.all(liveIds.map(getOne));
+      return found;
+    },
+    watch: (liveId, { onSighting, onFailure }) =>
       onSnapshot(doc(backend.listenDb, 'livePositions', liveId), withMetadata, {
         next(position) {
-          if (!position.metadata.fromCache) listener(toSighting(position.data()));
+          if (!position.metadata.fromCache) onSighting(fromStored(position.data()));
         },
-        error: () => listener(null),
+        error: ({ code }) => (code === 'permission-denied' ? onSighting(null) : onFailure()),
       }),
   };
 }

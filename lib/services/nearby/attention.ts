@@ -1,33 +1,54 @@
-import { type Framing, project, type Size } from '@/domain/geo/mercator';
+import { type Framing, metresOutside, type Size } from '@/domain/geo/mercator';
 import type { LatLng } from '@/domain/geo/point';
+import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { Sighting } from '@/domain/live/sighting';
+import { HOUR_MS } from '@/domain/time';
 
 const NEAREST = 5;
-const MOST_LISTENERS = 12;
+const FEW = { riders: 100, listeners: 12 };
+const MANY = { riders: 500, listeners: 30 };
 /** Further out, five seconds of riding is too few points on screen to notice. */
 const STREET_ZOOM = 13.5;
+/** Keeps a listener from being closed and reopened while its rider skirts the screen. */
+const HOLD_M = 3 * LIVE_LIMITS.gridM;
 
 export interface Viewpoint {
   /** The middle of the 10 km circle. */
   readonly origin: LatLng;
-  readonly view: Framing & Size;
+  /** `bearing` is the compass direction that is up. */
+  readonly view: Framing & Size & { readonly bearing: number };
   readonly selectedId: string | null;
 }
 
-function isOnScreen(place: LatLng, view: Viewpoint['view']): boolean {
-  const { x, y } = project(place, view);
-  return Math.abs(x) <= view.width / 2 && Math.abs(y) <= view.height / 2;
+/** The more riders there are to read anyway, the smaller the listeners' share of the bill. */
+export function mostListeners(ridersInRange: number): number {
+  const crowding = (ridersInRange - FEW.riders) / (MANY.riders - FEW.riders);
+  const extra = (MANY.listeners - FEW.listeners) * Math.max(0, Math.min(1, crowding));
+  return FEW.listeners + Math.floor(extra);
 }
 
-/** A listener costs twelve times a read per minute, so it goes only where movement can be seen. */
-export function worthListeningTo<Rider extends { sighting: Sighting }>(
-  nearestFirst: readonly Rider[],
+/** A listener costs a read every five seconds, so it goes only where movement can be seen. */
+export function worthListeningTo(
+  nearestFirst: readonly Sighting[],
   { view, selectedId }: Viewpoint,
-): Rider[] {
-  const selected = nearestFirst.filter(({ sighting }) => sighting.riderId === selectedId);
-  const onScreen = nearestFirst.filter(
-    ({ sighting }) => view.zoom >= STREET_ZOOM && isOnScreen(sighting.at, view),
-  );
-  const wanted = new Set([...selected, ...nearestFirst.slice(0, NEAREST), ...onScreen]);
-  return [...wanted].slice(0, MOST_LISTENERS);
+  listenedTo: ReadonlySet<string>,
+  now: number,
+): Set<string> {
+  const outsideView = metresOutside(view);
+  const maybeOnScreen: { riderId: string; outsideM: number }[] = [];
+  for (const { riderId, at, speedKmh, seenAt } of view.zoom >= STREET_ZOOM ? nearestFirst : []) {
+    const outsideM = outsideView(at);
+    // A position can be a minute old, and its rider well into the view by now.
+    const riddenM = (speedKmh * 1000 * Math.max(0, now - seenAt)) / HOUR_MS;
+    if (outsideM <= riddenM + (listenedTo.has(riderId) ? HOLD_M : 0)) {
+      maybeOnScreen.push({ riderId, outsideM });
+    }
+  }
+  const byClaim = [
+    ...nearestFirst.filter(({ riderId }) => riderId === selectedId),
+    ...nearestFirst.slice(0, NEAREST),
+    ...maybeOnScreen.sort((a, b) => a.outsideM - b.outsideM),
+  ];
+  const wanted = new Set(byClaim.map(({ riderId }) => riderId));
+  return new Set([...wanted].slice(0, mostListeners(nearestFirst.length)));
 }

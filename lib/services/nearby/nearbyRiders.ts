@@ -1,26 +1,24 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
-import { metresBetween } from '@/domain/geo/point';
-import { LIVE_LIMITS } from '@/domain/live/limits';
-import { isQuiet } from '@/domain/live/sighting';
+import { type LatLng, metresBetween } from '@/domain/geo/point';
 import { SECOND_MS } from '@/domain/time';
 import type { SightingsApi } from '@/lib/api/sightings';
 import type { OnlineStore } from '@/lib/stores/online';
-import {
-  createRidersOnMapStore,
-  type NearbyRider,
-  type RidersOnMap,
-} from '@/lib/stores/ridersOnMap';
+import { createRidersOnMapStore, type RidersOnMap } from '@/lib/stores/ridersOnMap';
 
 import type { ServerClock } from '../live/serverClock';
 import { type Viewpoint, worthListeningTo } from './attention';
 import { createBeaconWatch } from './beaconWatch';
-import { createPositionWatch, type Spotted } from './positionWatch';
+import { createPositionListeners } from './positionListeners';
+import { createPositionReader } from './positionReader';
+import { createRoster } from './roster';
+import { RETRY_MS, type Status, worstOf } from './status';
+import { matchBeacons, type Trace } from './trace';
 
 /** Reopening the query bills every beacon again, so it outlasts a hop between two maps. */
 const LINGER_MS = 3 * SECOND_MS;
-const CLOCK_RETRY_MS = 5 * SECOND_MS;
+/** After a leap this long, as from the home city to the first fix, what was found says nothing. */
+const ELSEWHERE_M = 1000;
 
 export interface NearbyRiders {
   readonly state: StoreApi<RidersOnMap>;
@@ -37,102 +35,90 @@ interface NearbyParts {
   readonly online: OnlineStore;
 }
 
-type InRange = Spotted & { readonly distanceM: number };
-
-export function createNearbyRiders({
-  riderId,
-  api,
-  serverClock,
-  online,
-}: NearbyParts): NearbyRiders {
+/** Only what a listener hears is shown at once. All else waits for a review, once a second. */
+export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
+  const { riderId, api, serverClock, online } = parts;
   const state = createRidersOnMapStore();
-  const beacons = createBeaconWatch(api, updateSoon);
-  const positions = createPositionWatch(api, updateSoon);
+  const traces = new Map<string, Trace>();
+  const beacons = createBeaconWatch(api, reviewSoon);
+  const reader = createPositionReader(traces, api, serverClock, reviewSoon);
+  const listeners = createPositionListeners(api, serverClock, showMove);
+  const roster = createRoster(traces, riderId);
+  const clock: { status: Status; askedAt: number } = { status: 'loading', askedAt: 0 };
   let viewpoint: Viewpoint | null = null;
+  let readyAround: LatLng | null = null;
+  let listenedTo = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let updateIsDue = false;
-  let clock: { status: RidersOnMap['status']; askedAt: number } = { status: 'loading', askedAt: 0 };
+  let reviewIsDue = false;
 
   function schedule(act: () => void, delayMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(act, delayMs);
-    updateIsDue = delayMs === 0;
+    reviewIsDue = delayMs === 0;
   }
 
-  /** Answers that come together are handled together. */
-  function updateSoon(): void {
-    if (viewpoint && !updateIsDue) schedule(update, 0);
+  function reviewSoon(): void {
+    if (viewpoint && !reviewIsDue) schedule(review, 0);
   }
 
   async function syncClock(): Promise<void> {
-    if (!online.getState() || Math.abs(Date.now() - clock.askedAt) < CLOCK_RETRY_MS) return;
+    if (!online.getState() || Math.abs(Date.now() - clock.askedAt) < RETRY_MS) return;
     clock.askedAt = Date.now();
-    const wasReady = clock.status === 'ready';
     const status = await serverClock.sync().then(
       () => 'ready' as const,
       () => 'failed' as const,
     );
-    if (wasReady) return;
-    clock = { ...clock, status };
-    updateSoon();
+    if (clock.status === 'ready') return;
+    clock.status = status;
+    reviewSoon();
   }
 
-  function inRange({ origin }: Viewpoint, now: number): InRange[] {
-    const newest = new Map<string, InRange>();
-    for (const spotted of positions.spotted()) {
-      const { riderId: id, at, seenAt } = spotted.sighting;
-      if (id === riderId || now - seenAt >= LIVE_LIMITS.goneAfterMs) continue;
-      // For a moment, a rider whose live id was replaced is there twice.
-      if (seenAt < (newest.get(id)?.sighting.seenAt ?? 0)) continue;
-      newest.set(id, { ...spotted, distanceM: metresBetween(origin, at) });
-    }
-    return [...newest.values()]
-      .filter(({ distanceM }) => distanceM <= LIVE_LIMITS.rangeM)
-      .sort((a, b) => a.distanceM - b.distanceM);
-  }
-
-  function statusNow(): RidersOnMap['status'] {
-    const parts = [clock.status, beacons.status(), positions.isReading() ? 'loading' : 'ready'];
-    if (parts.includes('failed')) return 'failed';
-    return parts.includes('loading') && state.getState().status !== 'ready' ? 'loading' : 'ready';
-  }
-
-  function show(found: readonly InRange[], now: number): void {
+  function show(status: Status): void {
     const before = state.getState();
-    const known = new Map(before.riders.map((rider) => [rider.riderId, rider]));
-    const riders = found.map(({ sighting, heard, distanceM }): NearbyRider => {
-      const ageMs = now - sighting.seenAt;
-      const quietForS = isQuiet(ageMs, heard) ? Math.floor(ageMs / SECOND_MS) : null;
-      const rider = { ...sighting, distanceM, quietForS };
-      const same = known.get(rider.riderId);
-      return same && shallow(same, rider) ? same : rider;
-    });
-    const status = statusNow();
-    if (status !== before.status || !shallow(riders, before.riders))
-      state.setState({ status, riders });
+    const riders = roster.riders();
+    if (status !== before.status || riders !== before.riders) state.setState({ status, riders });
   }
 
-  function update(): void {
+  function showMove(trace: Trace): void {
     if (!viewpoint) return;
-    schedule(update, SECOND_MS);
+    roster.move(trace, viewpoint.origin, serverClock.now());
+    show(state.getState().status);
+  }
+
+  /** Riding on brings new cells and new beacons all the time, and that is not "loading" again. */
+  function settle(status: Status, origin: LatLng): Status {
+    const isNearby = readyAround !== null && metresBetween(readyAround, origin) < ELSEWHERE_M;
+    const settled = status === 'loading' && isNearby ? 'ready' : status;
+    readyAround = settled === 'ready' ? origin : null;
+    return settled;
+  }
+
+  function review(): void {
+    if (!viewpoint) return;
+    const { origin } = viewpoint;
+    schedule(review, SECOND_MS);
     void syncClock();
-    beacons.follow(viewpoint.origin);
+    beacons.follow(origin);
     const now = serverClock.now();
+    const query = online.getState() ? beacons.status() : 'failed';
     if (clock.status === 'ready' && online.getState()) {
-      positions.match(beacons.beacons(), beacons.status() === 'ready', now);
+      matchBeacons(traces, beacons.byRange(), query === 'ready', now);
+      reader.readWhatIsDue();
     }
-    const found = inRange(viewpoint, now);
-    positions.listenTo(new Set(worthListeningTo(found, viewpoint).map(({ liveId }) => liveId)));
-    show(found, now);
+    const reading = reader.status();
+    roster.review(origin, reading === 'loading', now);
+    listenedTo = worthListeningTo(roster.riders(), viewpoint, listenedTo, now);
+    listeners.listenTo([...listenedTo].flatMap((id) => roster.traceOf(id) ?? []));
+    show(settle(worstOf([clock.status, query, reading]), origin));
   }
 
   function stop(): void {
-    viewpoint = null;
-    updateIsDue = false;
+    viewpoint = readyAround = null;
+    reviewIsDue = false;
     clearTimeout(timer);
     beacons.stop();
-    positions.listenTo(new Set());
-    state.setState({ status: 'loading' });
+    listeners.listenTo([]);
+    show('loading');
   }
 
   return {
@@ -140,7 +126,7 @@ export function createNearbyRiders({
     stop,
     lookFrom(next) {
       viewpoint = next;
-      updateSoon();
+      reviewSoon();
       return () => {
         if (viewpoint !== next) return;
         viewpoint = null;
