@@ -5,10 +5,12 @@ import { type Inbox, startInbox } from '@/dev/mailbox/inbox';
 import { PROJECT_ID } from '@/dev/ports';
 import { LOOPBACK } from '@/dev/stack/addresses';
 import type { Refusal } from '@/domain/refusals';
+import { spend } from '@/functions/src/core/allowances';
 import type { Caller } from '@/functions/src/core/caller';
 import type { Server } from '@/functions/src/core/services';
 import { smtpMailer, type SmtpSettings } from '@/functions/src/mail/smtpMailer';
 import { createRider } from '@/functions/src/riders/onboarding';
+import { SOCIAL_RATE_LIMITS } from '@/functions/src/social/limits';
 
 import { adminApp, adminAuth, riderForm, uniqueName } from '../support/backend';
 
@@ -56,11 +58,17 @@ export function setUpServer() {
     pass(ms: number) {
       now += ms;
     },
-    async onboard(): Promise<SignedIn> {
+    async onboard(form?: { handle: string }): Promise<SignedIn> {
       const caller = newCaller();
-      await createRider(server, riderForm(), caller);
+      await createRider(server, riderForm(form), caller);
       return caller;
     },
+    hide: ({ uid }: SignedIn) =>
+      Promise.all(
+        ['users', 'access'].map((name) => db.doc(`${name}/${uid}`).update({ status: 'hidden' })),
+      ),
+    exhaust: (limit: keyof typeof SOCIAL_RATE_LIMITS, { uid }: SignedIn) =>
+      inTurn(SOCIAL_RATE_LIMITS[limit].most, () => spend(server, [{ limit, holder: uid }])),
   };
 }
 

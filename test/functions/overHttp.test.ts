@@ -1,6 +1,7 @@
 import { functionUrl, localUrl, pageUrl } from '@/dev/stack/addresses';
 import { CALLABLE_INPUTS, type CallableInput, type CallableName } from '@/domain/callables';
 import type { Refusal } from '@/domain/refusals';
+import { SOCIAL_LIMITS } from '@/domain/social/limits';
 
 import {
   adminDb,
@@ -16,6 +17,9 @@ import {
 import { mailsTo, newestCode } from '../support/mailbox';
 import { answerTo } from './harness';
 import { upload } from './uploads';
+
+// Packed before any request: it can take long enough for the server to close an idle connection.
+const WHOLE_DAY = upload({ seconds: 86_400, fixEveryS: 0.5 });
 
 type Answer = Refusal | 'ok';
 type Guards = {
@@ -33,6 +37,13 @@ const GUARDS: Guards = {
   openLive: [{ appearanceId: 'morning' }, 'signed_out', 'not_active'],
   closeLive: [{ appearanceId: 'morning' }, 'signed_out', 'ok'],
   tellTime: [{}, 'ok', 'ok'],
+  changeTie: [{ riderId: 'ann', change: 'follow' }, 'signed_out', 'not_active'],
+  searchRiders: [{ prefix: ' @Ann' }, 'signed_out', 'not_active'],
+  report: [
+    { targetType: 'rider', targetId: 'ann', reason: 'spam', note: '' },
+    'signed_out',
+    'not_active',
+  ],
 };
 
 describe.each(Object.keys(CALLABLE_INPUTS) as CallableName[])('%s', (name) => {
@@ -55,6 +66,19 @@ describe.each(Object.keys(CALLABLE_INPUTS) as CallableName[])('%s', (name) => {
   });
 });
 
+test.each([
+  ['changeTie', { riderId: 'ann/bob' }],
+  ['changeTie', { change: 'mute' }],
+  ['searchRiders', { prefix: '@' }],
+  ['searchRiders', { prefix: 'a~' }],
+  ['report', { reason: 'slow' }],
+  ['report', { note: 'x'.repeat(SOCIAL_LIMITS.longestReportNote + 1) }],
+] as const)('%s refuses bad value %#', async (name, wrong) => {
+  expect(await answerTo(call(name, { ...GUARDS[name][0], ...wrong } as never))).toBe(
+    'invalid_input',
+  );
+});
+
 test('a rider signs in with an untidy address and code, onboards, and uploads a whole day', async () => {
   const name = uniqueName();
   const email = ` Ann.${name}@Example.com `;
@@ -68,7 +92,7 @@ test('a rider signs in with an untidy address and code, onboards, and uploads a 
   const { rider } = await ann.call('createRider', riderForm({ handle: `@${name.toUpperCase()}` }));
   expect(rider).toMatchObject({ id: ann.uid, handle: name, homeCity: { name: 'Chicago' } });
 
-  const { totals } = await ann.call('submitRide', upload({ seconds: 86_400, fixEveryS: 0.5 }));
+  const { totals } = await ann.call('submitRide', WHOLE_DAY);
   expect(totals).toEqual({ totalKm: expect.closeTo(432, 0), rideCount: 1, rankLevel: 2 });
 });
 

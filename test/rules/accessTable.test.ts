@@ -13,8 +13,20 @@ import {
 } from 'firebase/firestore';
 
 import { type CollectionName, COLLECTIONS } from '@/domain/collections';
+import { NO_TIES } from '@/domain/social/ties';
 
-import { access, area, beacon, liveIdOf, position, preferences, profile, ride } from './documents';
+import {
+  access,
+  area,
+  beacon,
+  block,
+  follow,
+  liveIdOf,
+  position,
+  preferences,
+  profile,
+  ride,
+} from './documents';
 import { isAllowed, RULES, setUpRules } from './harness';
 
 const { clientOf, seed } = setUpRules();
@@ -43,6 +55,8 @@ const ONLOOKERS: Role[] = ['friend', 'stranger', 'moderator'];
 interface Row {
   id(owner: string): string;
   data(owner: string): DocumentData;
+  /** The field that names the owner, if it is not `userId`. */
+  ownerField?: string;
   /** Whoever is not named is denied. */
   allowed: Partial<Record<Operation, Role[]>>;
 }
@@ -60,6 +74,25 @@ const TABLE: Record<CollectionName, Row> = {
   },
   handles: { id: (owner) => `@${owner}`, data: (userId) => ({ userId }), allowed: {} },
   access: { id: (owner) => owner, data: access, allowed: {} },
+  ties: { id: (owner) => owner, data: () => NO_TIES, allowed: { get: OWNERS } },
+  follows: {
+    id: (owner) => `${owner}_friend`,
+    data: (owner) => follow(owner, 'friend'),
+    ownerField: 'followerId',
+    allowed: { get: [...OWNERS, 'friend'] },
+  },
+  blocks: {
+    id: (owner) => `${owner}_blocked`,
+    data: (owner) => block(owner, 'blocked'),
+    ownerField: 'blockerId',
+    allowed: { list: OWNERS },
+  },
+  reports: {
+    id: (owner) => owner,
+    data: (reporterId) => ({ reporterId, targetId: 'blocked', reason: 'spam', status: 'open' }),
+    ownerField: 'reporterId',
+    allowed: {},
+  },
   rides: { id: (owner) => `${owner}_ride-1`, data: ride, allowed: { get: OWNERS, list: OWNERS } },
   privateAreas: {
     id: (owner) => `${owner}_home`,
@@ -101,7 +134,8 @@ async function allowedOperations(db: Firestore, name: CollectionName, owner: str
   const target = doc(db, name, TABLE[name].id(owner));
   const data = () => TABLE[name].data(owner);
   // The narrowest query that could list the owner's documents.
-  const filters = 'userId' in data() ? [where('userId', '==', owner)] : [];
+  const { ownerField = 'userId' } = TABLE[name];
+  const filters = ownerField in data() ? [where(ownerField, '==', owner)] : [];
 
   await seed({ ...CAST, [target.path]: null });
   const create = await isAllowed(setDoc(target, data()));

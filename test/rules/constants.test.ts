@@ -34,8 +34,9 @@ test('every constant in the rules equals its source in domain/', () => {
   });
 });
 
-test("the rules look up nothing but the caller's access document", () => {
+test("the rules look up nothing but the caller's access document and blocks of the caller", () => {
   expect(RULES.match(/\b(get|exists)(After)?\(\/.*/g)).toEqual([
     expect.stringContaining('/access/$(request.auth.uid))'),
+    expect.stringContaining("/blocks/$(uid + '_' + request.auth.uid))"),
   ]);
 });

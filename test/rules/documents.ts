@@ -38,6 +38,20 @@ export const profile = (changes?: DocumentData): DocumentData => ({
 
 export const preferences = (): DocumentData => ({ lang: 'en', units: 'km', ...PRIVATE_BY_DEFAULT });
 
+export const follow = (followerId: string, followeeId: string): DocumentData => ({
+  followerId,
+  followeeId,
+  createdAt: new Date(),
+});
+
+export const block = (blockerId: string, blockedId: string): DocumentData => ({
+  blockerId,
+  blockedId,
+  handle: blockedId,
+  displayName: 'Blocked Rider',
+  createdAt: new Date(),
+});
+
 export const ride = (userId: string): DocumentData => ({
   userId,
   id: 'ride-1',

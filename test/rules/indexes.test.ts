@@ -17,6 +17,11 @@ test('firestore.indexes.json serves every query', () => {
   expect(unindexedWith(deployed)).toEqual([]);
 });
 
+// A document may have 40,000 index entries, and each id in an indexed list takes some.
+test.each(['access', 'ties'])('the long lists in %s are not indexed', (collectionGroup) => {
+  expect(deployed.fieldOverrides).toContainEqual({ collectionGroup, fieldPath: '*', indexes: [] });
+});
+
 describe('the check', () => {
   test.each(deployed.indexes)('fails without index %# on $collectionGroup', (removed) => {
     const indexes = deployed.indexes.filter((index) => index !== removed);

@@ -1,5 +1,4 @@
-import { doc, getDocFromServer, onSnapshot } from 'firebase/firestore';
-import { EventEmitter, on } from 'node:events';
+import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import { type Audience, AUDIENCES } from '@/domain/live/position';
@@ -8,6 +7,7 @@ import { SECOND_MS } from '@/domain/time';
 import { uniqueName } from '../support/backend';
 import { access, position } from './documents';
 import { isAllowed, setUpRules } from './harness';
+import { watchPosition } from './watchPosition';
 
 const { clientOf, seed } = setUpRules();
 
@@ -43,18 +43,6 @@ beforeEach(() => {
 const publish = (changes: object) => seed({ [path]: position('ann', changes) });
 const isSeenBy = (uid: string) => isAllowed(getDocFromServer(doc(clientOf(uid), path)));
 
-/** Yields each row that reaches the viewer, then 'left' or the code that ends the listener. */
-function watchAs(uid: string) {
-  const sightings = new EventEmitter();
-  const queue = on(sightings, 'sighting');
-  const stop = onSnapshot(
-    doc(clientOf(uid), path),
-    (found) => sightings.emit('sighting', found.data()?.row ?? 'left'),
-    (error) => sightings.emit('sighting', error.code),
-  );
-  return { stop, next: async () => (await queue.next()).value[0] };
-}
-
 test.each(AUDIENCES)('the audience "%s" reaches its members and nobody else', async (audience) => {
   await publish({ audience, audienceId: SHOWN[audience].audienceId });
   const seenBy = [];
@@ -76,11 +64,11 @@ test.each([
 });
 
 describe('a listener that is already open', () => {
-  let watcher: ReturnType<typeof watchAs>;
+  let watcher: ReturnType<typeof watchPosition>;
 
   beforeEach(async () => {
     await publish({ row: 1 });
-    watcher = watchAs('stranger');
+    watcher = watchPosition(clientOf('stranger'), path);
     await watcher.next();
   });
   afterEach(() => watcher.stop());
@@ -102,4 +90,18 @@ describe('a listener that is already open', () => {
     await publish({ row: 2, audience: 'friends' });
     expect(await watcher.next()).toBe('permission-denied');
   });
+});
+
+test.each([
+  ['clan', 'clanmate'],
+  ['meetup', 'attendee'],
+] as const)('an open listener ends when its rider leaves the %s', async (audience, uid) => {
+  const shown = { audience, audienceId: SHOWN[audience].audienceId };
+  await publish({ ...shown, row: 1 });
+  const watcher = watchPosition(clientOf(uid), path);
+  expect(await watcher.next()).toBe(1);
+
+  await seed({ [`access/${uid}`]: access(uid) });
+  await publish({ ...shown, row: 2 });
+  expect(await watcher.next()).toBe('permission-denied');
 });
