@@ -4,6 +4,7 @@ import { geohashOf } from '@/domain/geo/geohash';
 import { toGrid, fromGrid } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
+import type { Preferences } from '@/domain/rider/preferences';
 
 import { metresIn, type PathFollower } from '../city/pathFollower';
 import type { RestAccount, Write } from './RestAccount';
@@ -18,6 +19,7 @@ export class LiveRide {
   constructor(
     private readonly account: RestAccount,
     private readonly follower: PathFollower,
+    private readonly audience: Preferences['audience'] = { kind: 'everyone', id: null },
   ) {}
 
   /** Rides on for the time since the last call, and publishes the new position. */
@@ -30,8 +32,8 @@ export class LiveRide {
       userId: account.uid,
       heading: Math.round(follower.heading) % 360,
       speedKmh: Math.round(kmh),
-      audience: 'everyone',
-      audienceId: null,
+      audience: this.audience.kind,
+      audienceId: this.audience.id,
       fixAt: now,
     };
     this.movedAt = now;

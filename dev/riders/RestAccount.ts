@@ -1,4 +1,3 @@
-import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 
 import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
@@ -7,9 +6,9 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { EMULATOR_API_KEY } from '../emulatedBackend';
 import { type Ports, PROJECT_ID } from '../ports';
-import { functionUrl, localUrl, LOOPBACK } from '../stack/addresses';
+import { functionUrl, localUrl } from '../stack/addresses';
+import { adminApp } from './adminApp';
 
-const ADMIN_APP = 'sample-riders';
 const DOCUMENTS = `projects/${PROJECT_ID}/databases/(default)/documents`;
 /** An ID token lasts an hour. */
 const RENEW_AFTER_MS = 45 * MINUTE_MS;
@@ -21,16 +20,6 @@ export interface Write {
   readonly collection: CollectionName;
   readonly id: string;
   readonly data: Readonly<Record<string, Value>>;
-}
-
-function customToken(ports: Ports, uid: string): Promise<string> {
-  // With these the Admin SDK makes unsigned tokens, and looks for no credentials.
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
-  process.env.METADATA_SERVER_DETECTION = 'none';
-  const app =
-    getApps().find(({ name }) => name === ADMIN_APP) ??
-    initializeApp({ projectId: PROJECT_ID }, ADMIN_APP);
-  return getAuth(app).createCustomToken(uid);
 }
 
 function toRestValue(value: Value): object {
@@ -83,7 +72,7 @@ export class RestAccount {
     if (!this.session || Date.now() - this.session.since > RENEW_AFTER_MS) {
       const path = `/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${EMULATOR_API_KEY}`;
       const { idToken } = await this.post<{ idToken: string }>(localUrl(this.ports.auth, path), {
-        token: await customToken(this.ports, this.uid),
+        token: await getAuth(adminApp(this.ports)).createCustomToken(this.uid),
         returnSecureToken: true,
       });
       this.session = { idToken, since: Date.now() };

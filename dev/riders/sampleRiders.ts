@@ -12,6 +12,7 @@ import { streetsWithin } from '../city/streetGraph';
 import type { Ports } from '../ports';
 import type { Running } from '../stack/running';
 import { CAST, type SampleRider } from './cast';
+import { followBack } from './followBack';
 import { LiveRide } from './LiveRide';
 import { pastRide, pastRideCount } from './pastRides';
 import { RestAccount } from './RestAccount';
@@ -24,7 +25,7 @@ interface Riding {
 }
 
 async function setOff(ports: Ports, sample: SampleRider): Promise<Riding> {
-  const { handle, name, patch, seed, kmh } = sample;
+  const { handle, name, patch, seed, kmh, audience } = sample;
   const account = new RestAccount(ports, `sample-${handle.replaceAll('_', '-')}`);
   const { rider } = await account.call('createRider', {
     handle,
@@ -38,7 +39,7 @@ async function setOff(ports: Ports, sample: SampleRider): Promise<Riding> {
   const follower = new PathFollower(wander(streets, patch.centre, seed));
   // A head start spreads out the riders whose patches overlap.
   follower.advance(patch.radiusM);
-  const ride = new LiveRide(account, follower);
+  const ride = new LiveRide(account, follower, audience);
   await ride.publish(kmh);
   return { sample, account, ride, ridesKept: rider.rideCount };
 }
@@ -75,7 +76,7 @@ async function sendPastRides(riders: readonly Riding[], signal: AbortSignal): Pr
   }
 }
 
-/** Resolves once every sample rider is on the live map. They ride until stopped. */
+/** Resolves once every sample rider is on the live map. They ride, and follow back, until stopped. */
 export async function startSampleRiders({ ports }: { ports: Ports }): Promise<Running> {
   const riders: Riding[] = [];
   // In turn, since the emulator starts a new process for each call that overlaps another.
@@ -85,10 +86,14 @@ export async function startSampleRiders({ ports }: { ports: Ports }): Promise<Ru
   const { signal } = stopping;
   setMaxListeners(riders.length, signal);
   const work = [sendPastRides(riders, signal), ...riders.map((rider) => rideOn(rider, signal))];
+  const following = followBack(
+    ports,
+    riders.map(({ account }) => account.uid),
+  );
   return {
     async stop() {
       stopping.abort();
-      await Promise.all(work);
+      await Promise.all([...work, following.stop()]);
     },
   };
 }
