@@ -64,7 +64,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: APP.map((folder) => `${folder}/**`),
+    files: ['index.ts', ...APP.map((folder) => `${folder}/**`)],
     ignores: [...TESTS, 'lib/api/**'],
     rules: forbid(firebase),
   },

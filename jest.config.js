@@ -6,6 +6,8 @@ const shared = {
 const inNode = {
   ...shared,
   testEnvironment: 'node',
+  // Looking Math up through Jest's sandbox makes day-long rides eight times slower.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
   transformIgnorePatterns: ['node_modules/(?!supercluster|kdbush)'],
 };

@@ -18,6 +18,8 @@ export interface Palette {
   onFill: string;
   highlight: string;
   floating: string;
+  /** Around what floats. */
+  edge: string;
   scrim: string;
   danger: string;
   dangerFill: string;
@@ -58,6 +60,7 @@ const glass: Record<ColorScheme, Palette> = {
     fill: BRAND.teal,
     highlight: 'rgba(0, 0, 0, 0.07)',
     floating: '#FFFFFF',
+    edge: 'rgba(0, 0, 0, 0.04)',
     scrim: 'rgba(0, 0, 0, 0.4)',
     danger: '#BF2222',
     warning: '#7A4A00',
@@ -81,6 +84,7 @@ const glass: Record<ColorScheme, Palette> = {
     fill: '#1A7F9C',
     highlight: 'rgba(255, 255, 255, 0.12)',
     floating: '#26292B',
+    edge: 'rgba(255, 255, 255, 0.16)',
     scrim: 'rgba(0, 0, 0, 0.6)',
     danger: '#FF8A80',
     warning: '#FFCB70',

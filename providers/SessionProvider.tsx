@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { RiderSession } from '@/lib/services/riderSession';
 
@@ -17,6 +17,7 @@ export function SessionProvider({ session, children }: Props): ReactElement {
   const { storage } = useServices();
   const [client] = useState(createQueryClient);
   const [persister] = useState(() => createPersister(storage, session.riderId));
+  useEffect(() => () => client.clear(), [client]);
 
   return (
     <SessionContext value={session}>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE } from '@/constants/layout';
 import { useEdges } from '@/lib/hooks/useEdges';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { raised, themedStyles } from '@/lib/hooks/useTheme';
 
 /** How much of the map above it the panel covers. */
 export const PANEL_OVERLAP = RADIUS.sheet;
@@ -24,6 +24,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
     backgroundColor: colors.card,
-    boxShadow: SHADOW.floating,
+    ...raised(colors),
   },
 }));

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import UserGroupIcon from 'react-native-heroicons/solid/UserGroupIcon';
 
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SHADOW, SIZE } from '@/constants/layout';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
+import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 interface Props {
   readonly count: number;
@@ -12,6 +14,7 @@ interface Props {
   onPress(): void;
 }
 
+/** The count sits on the rim, where the rider's own dot does not cover it. */
 export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
@@ -21,9 +24,12 @@ export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement 
       style={[styles.crowd, hasFriend && styles.friend]}
       onPress={onPress}
     >
-      <Text type="label" color="onFill" allowFontScaling={false}>
-        {count}
-      </Text>
+      <UserGroupIcon size={SIZE.tabIcon} color={useColors().onFill} />
+      <View style={styles.count}>
+        <Text type="tiny" color="onBright" allowFontScaling={false}>
+          {count}
+        </Text>
+      </View>
     </Press>
   );
 }
@@ -34,11 +40,24 @@ const useStyles = themedStyles((colors) => ({
     height: SIZE.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.field,
+    borderRadius: RADIUS.pill,
     borderWidth: 2.5,
     borderColor: colors.onFill,
     backgroundColor: colors.fill,
     boxShadow: SHADOW.marker,
   },
   friend: { borderColor: colors.gold },
+  count: {
+    position: 'absolute',
+    top: -SPACE.md,
+    end: -SPACE.md,
+    minWidth: SIZE.icon,
+    height: SIZE.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onFill,
+    boxShadow: SHADOW.marker,
+  },
 }));

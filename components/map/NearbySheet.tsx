@@ -6,13 +6,13 @@ import { Pressable, View } from 'react-native';
 import { StartRideButton } from '@/components/ride/StartRideButton';
 import { Grabber } from '@/components/ui/Grabber';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
 import { useBackButton } from '@/lib/hooks/useBackButton';
 import { useIsOnScreen } from '@/lib/hooks/useIsOnScreen';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import { useOwnRider } from '@/lib/hooks/useRiders';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { raised, themedStyles } from '@/lib/hooks/useTheme';
 
 import { FindCompany } from './FindCompany';
 import { NearbyList } from './NearbyList';
@@ -43,67 +43,73 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
   const counted = t(located ? 'nearby.count' : 'nearby.countInCity', { count, city });
 
   return (
-    <BottomSheet
-      ref={sheet}
-      accessible={false}
-      snapPoints={[peek, '78%']}
-      bottomInset={lift}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      animateOnMount={false}
-      animationConfigs={SPRING.settle}
-      handleComponent={null}
-      backgroundComponent={null}
-      containerStyle={styles.frame}
-      style={styles.sheet}
-      onAnimate={(_from, to) => to > 0 && setOpen(true)}
-      onChange={(index) => setOpen(index > 0)}
-    >
-      <View onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onPeek(layout.height)}>
-        <Grabber />
-        <View style={styles.head}>
-          <Pressable
-            role="button"
-            aria-expanded={open}
-            style={styles.summary}
-            onPress={open ? close : () => sheet.current?.expand()}
-          >
-            <Text type="heading" numberOfLines={2}>
-              {count > 0 && status !== 'failed' ? counted : t(`nearby.status.${status}`)}
-            </Text>
-          </Pressable>
-          <StartRideButton />
+    <>
+      {/* The frame clips the sheet to its round foot, and would clip a shadow too. */}
+      <View style={[styles.frame, styles.shadow, { bottom: lift, height: peek }]} />
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        snapPoints={[peek, '78%']}
+        bottomInset={lift}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        animateOnMount={false}
+        animationConfigs={SPRING.settle}
+        handleComponent={null}
+        backgroundComponent={null}
+        containerStyle={styles.frame}
+        style={styles.sheet}
+        onAnimate={(_from, to) => to > 0 && setOpen(true)}
+        onChange={(index) => setOpen(index > 0)}
+      >
+        <View
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onPeek(layout.height)}
+        >
+          <Grabber />
+          <View style={styles.head}>
+            <Pressable
+              role="button"
+              aria-expanded={open}
+              style={styles.summary}
+              onPress={open ? close : () => sheet.current?.expand()}
+            >
+              <Text type="heading" numberOfLines={2}>
+                {count > 0 && status !== 'failed' ? counted : t(`nearby.status.${status}`)}
+              </Text>
+            </Pressable>
+            <StartRideButton />
+          </View>
+          {alone && <FindCompany />}
         </View>
-        {alone && <FindCompany />}
-      </View>
-      {open && (
-        <>
-          <NearbyList
-            status={status}
-            riders={riders}
-            located={located}
-            onChoose={(riderId) => {
-              close();
-              live.focusOn({ riderId, kind: 'profile' });
-            }}
-          />
-          {!alone && (
-            <View style={styles.foot}>
-              <FindCompany />
-            </View>
-          )}
-        </>
-      )}
-    </BottomSheet>
+        {open && (
+          <>
+            <NearbyList
+              status={status}
+              riders={riders}
+              located={located}
+              onChoose={(riderId) => {
+                close();
+                live.focusOn({ riderId, kind: 'profile' });
+              }}
+            />
+            {!alone && (
+              <View style={styles.foot}>
+                <FindCompany />
+              </View>
+            )}
+          </>
+        )}
+      </BottomSheet>
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   frame: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.sheet },
+  shadow: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none', ...raised(colors) },
   sheet: {
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.floating,
-    boxShadow: SHADOW.floating,
   },
   head: {
     flexDirection: 'row',

@@ -3,8 +3,8 @@ import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'ex
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RADIUS, SHADOW } from '@/constants/layout';
-import { useColors } from '@/lib/hooks/useTheme';
+import { RADIUS } from '@/constants/layout';
+import { raised, useColors } from '@/lib/hooks/useTheme';
 
 interface Props extends ViewProps {
   readonly radius?: number;
@@ -19,7 +19,7 @@ export function Floating({ radius = RADIUS.card, style, children, ...rest }: Pro
   const backdrop = [styles.backdrop, { borderRadius: radius }];
   const backgroundColor = SEE_THROUGH ? undefined : colors.floating;
   return (
-    <View style={[styles.surface, { borderRadius: radius, backgroundColor }, style]} {...rest}>
+    <View style={[raised(colors), { borderRadius: radius, backgroundColor }, style]} {...rest}>
       {HAS_GLASS && <GlassView style={backdrop} />}
       {SEE_THROUGH && !HAS_GLASS && (
         <BlurView tint="systemThickMaterial" intensity={100} style={backdrop} />
@@ -30,6 +30,5 @@ export function Floating({ radius = RADIUS.card, style, children, ...rest }: Pro
 }
 
 const styles = StyleSheet.create({
-  surface: { boxShadow: SHADOW.floating },
   backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -11,10 +11,10 @@ import { View } from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
 import { useBackButton } from '@/lib/hooks/useBackButton';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { raised, themedStyles } from '@/lib/hooks/useTheme';
 
 import { Grabber } from './Grabber';
 import { IconButton } from './IconButton';
@@ -119,7 +119,7 @@ const useStyles = themedStyles((colors) => ({
   ground: {
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
-    boxShadow: SHADOW.floating,
+    ...raised(colors),
     pointerEvents: 'none',
   },
 }));

@@ -23,6 +23,7 @@ export interface FollowingCamera {
   onLayout(event: LayoutChangeEvent): void;
   /** What is on screen. */
   readonly view: MapCamera & Size;
+  /** Neither panned nor zoomed away from where it aims. */
   readonly following: boolean;
   follow(): void;
   /** Stops following, as a pan does. */
@@ -46,7 +47,7 @@ export function useFollowingCamera(aim: ((size: Size) => MapCamera) | null): Fol
   return {
     view,
     moveTo,
-    following: free === null,
+    following: free === null && chosen.zoom === undefined,
     mapProps: {
       camera: free?.ordered ?? onTarget,
       onGesture: () => setFree((current) => current ?? { ordered: onTarget, settled: onTarget }),

@@ -1,7 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
 import { type ColorScheme, type Palette, PALETTES } from '@/constants/colors';
-import { IS_TONAL } from '@/constants/layout';
+import { IS_TONAL, SHADOW } from '@/constants/layout';
 
 const palettes = IS_TONAL ? PALETTES.tonal : PALETTES.glass;
 
@@ -28,4 +28,9 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return sheets[useScheme()];
   };
+}
+
+/** Lifts a surface off a map. In the dark a shadow alone cannot be seen, so it has an edge too. */
+export function raised(colors: Palette): ViewStyle {
+  return { boxShadow: `0 0 0 1px ${colors.edge}, ${SHADOW.floating}` };
 }
