@@ -24,8 +24,11 @@ export class Phone {
   figure = (name: string | RegExp) => this.page.getByRole('group', { name, exact: true });
   text = (text: string | RegExp) =>
     this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
-  sharingSwitch = () => this.page.getByRole('switch', { name: 'Share live location' });
-  marker = (name: string) =>
+  sharingSwitch = () => this.toggle('Share live location');
+  choice = (name: string) => this.page.getByRole('radio', { name, exact: true });
+  toggle = (name: string) => this.page.getByRole('switch', { name });
+  ownMarker = () => this.page.getByRole('img', { name: 'Your position' });
+  marker = (name: string | RegExp) =>
     this.page.getByRole('region', { name: 'Live map' }).getByRole('button', { name, exact: true });
 
   async open() {
@@ -69,6 +72,11 @@ export class Phone {
     await expect(this.button('Continue with email')).toBeVisible();
   }
 
+  async closeSheet() {
+    await this.button('Close').click();
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
   async confirm(action: string) {
     await this.page.getByRole('alertdialog').getByRole('button', { name: action }).click();
   }
@@ -77,6 +85,7 @@ export class Phone {
     await this.sharingSwitch().click();
     await this.button(choice).click();
     await expect(this.sharingSwitch()).toBeChecked();
+    await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
   async startRide(speed = 1) {

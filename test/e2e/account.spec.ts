@@ -96,8 +96,8 @@ test('a signed-in rider opens the app offline, with their data and their changes
 
   await ann.world('setOffline', true);
   await ann.button('Settings').click();
-  await ann.page.getByRole('radio', { name: 'mi' }).click();
-  await expect(ann.page.getByRole('radio', { name: 'mi' })).toBeChecked();
+  await ann.choice('mi').click();
+  await expect(ann.choice('mi')).toBeChecked();
   await ann.open();
 
   await expect(ann.text('Offline')).toBeVisible();

@@ -20,6 +20,7 @@ test("a real scooter track moves on another rider's map and raises its rider's k
   const [ann, ben] = await Promise.all([newRider('Ann'), newRider('Ben')]);
   await ben.shareForFirstTime('Show me here');
   await ben.startRide(12);
+  await ann.button('Zoom out').click();
   await expect(ann.marker('Ben')).toBeVisible();
 
   const replaying = ben.world('replay', track);
@@ -191,7 +192,7 @@ test('without precise location the map shows the home city, and Start Ride leads
   for (const [access, reason] of reasons) {
     await ann.world('setLocationAccess', access);
     await expect(ann.marker('Ben')).toBeInViewport();
-    await expect(ann.page.getByRole('img', { name: 'Your position' })).toBeHidden();
+    await expect(ann.ownMarker()).toBeHidden();
     await ann.button('Start Ride').click();
     await expect(ann.text(reason)).toBeVisible();
     await ann.button('Open Settings').click();
