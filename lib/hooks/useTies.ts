@@ -45,10 +45,13 @@ export function useChangeTie(riderId: string): (change: TieChange['change']) => 
 
 /** Keeps ties, and the queries that depend on them, up to date while the app is in front. */
 export function useLiveTies(): void {
-  const { api, outbox, ties } = useSession();
+  const { api, nearby, outbox, ties } = useSession();
   const client = useQueryClient();
   const inFront = useIsInFront();
-  useEffect(() => (inFront ? api.social.watchTies(ties.adopt) : undefined), [api, inFront, ties]);
+  useEffect(() => {
+    if (inFront)
+      return api.social.watchTies((latest) => ties.adopt(latest).then(nearby.retryDenied));
+  }, [api, inFront, nearby, ties]);
   useEffect(
     () =>
       outbox.onArrival({ tie: () => void client.invalidateQueries({ queryKey: tieKeys.root }) }),

@@ -51,7 +51,7 @@ test.describe('being seen', { tag: '@live' }, () => {
     await expect(ann.text('No other riders nearby')).toBeVisible();
 
     await befriend(ann, ben);
-    await expect(ann.marker('Ben, friend')).toBeVisible({ timeout: 80_000 });
+    await expect(ann.marker('Ben, friend')).toBeVisible();
   });
 
   for (const [kind, field, member, told] of [

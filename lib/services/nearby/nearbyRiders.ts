@@ -24,6 +24,8 @@ export interface NearbyRiders {
   readonly state: StoreApi<RidersOnMap>;
   /** Watches from here until the returned function is called or a newer viewpoint is given. */
   lookFrom(viewpoint: Viewpoint): () => void;
+  /** Asks again for the positions that were denied, as a new friend's may have been. */
+  retryDenied(): void;
   /** Closes all listeners at once. */
   stop(): void;
 }
@@ -124,6 +126,9 @@ export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
   return {
     state,
     stop,
+    retryDenied() {
+      for (const trace of traces.values()) if (trace.lostAt !== null) trace.readFor = null;
+    },
     lookFrom(next) {
       viewpoint = next;
       reviewSoon();
