@@ -133,7 +133,7 @@ test.describe('seeing', { tag: '@live' }, () => {
     await expect.poll(() => middleOf(ann.ownMarker())).toEqual(MIDDLE);
     expect((await middleOf(ann.marker('East'))).x).toBeGreaterThan(MIDDLE.x + 50);
 
-    await ann.button('Following you, north up').click();
+    await ann.button('Centred on you, north up').click();
     await expect
       .poll(async () => (await middleOf(ann.marker('East'))).y)
       .toBeLessThan(MIDDLE.y - 50);
