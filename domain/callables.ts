@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { idSchema } from './id';
+import { LIVE_LIMITS } from './live/limits';
+import type { Sighting } from './live/sighting';
 import type { Verdict } from './ride/ride';
 import { rideUploadSchema } from './ride/upload';
 import { handlePrefixSchema, handleSchema } from './rider/names';
@@ -25,6 +27,10 @@ export const CALLABLE_INPUTS = {
   openLive: z.strictObject({ appearanceId: idSchema }),
   /** Deletes what that appearance published, and refuses its late writes. */
   closeLive: z.strictObject({ appearanceId: idSchema }),
+  /** Leaves out what is gone and what the caller may not see, without saying which. */
+  readPositions: z.strictObject({
+    liveIds: z.array(idSchema).min(1).max(LIVE_LIMITS.mostReadAtOnce),
+  }),
   tellTime: z.strictObject({}),
   changeTie: z.strictObject({ riderId: idSchema, change: z.enum(TIE_CHANGES) }),
   searchRiders: z.strictObject({ prefix: handlePrefixSchema }),
@@ -42,6 +48,7 @@ export interface CallableOutputs {
   deleteRide: { totals: RiderTotals };
   openLive: { liveId: string };
   closeLive: null;
+  readPositions: { shown: { liveId: string; sighting: Sighting }[] };
   tellTime: { now: number };
   changeTie: null;
   searchRiders: { riders: Rider[] };

@@ -10,4 +10,7 @@ export const LIVE_LIMITS = {
   oldestFixMs: 15 * SECOND_MS,
   goneAfterMs: 120 * SECOND_MS,
   topSpeedKmh: 200,
+  /** A newcomer or two are got straight from Firestore, where no cold start can delay them. */
+  mostGotSingly: 3,
+  mostReadAtOnce: 500,
 } as const;

@@ -15,7 +15,8 @@ export interface Sighting {
 
 export function toSighting(position: Omit<LivePosition, 'fixAt'>, seenAt: number): Sighting {
   const { userId, heading, speedKmh } = position;
-  return { riderId: userId, at: fromGrid(position), heading, speedKmh, seenAt };
+  // The server's SDK gives whole milliseconds and the app's does not, and the two are compared.
+  return { riderId: userId, at: fromGrid(position), heading, speedKmh, seenAt: Math.floor(seenAt) };
 }
 
 /** A rider without a listener is only read once a minute, so silence means less there. */

@@ -10,6 +10,7 @@ import { callable } from './core/callable';
 import type { Server, Services } from './core/services';
 import { sweepExpired } from './jobs/sweepExpired';
 import { closeLive, openLive } from './live/appearances';
+import { readPositions } from './live/readPositions';
 import { checkHandle, createRider } from './riders/onboarding';
 import { deleteRide } from './rides/deleteRide';
 import { submitRide } from './rides/submitRide';
@@ -39,6 +40,7 @@ export function createFunctions(services: Services): Functions {
     deleteRide: callable(server, 'deleteRide', deleteRide),
     openLive: callable(server, 'openLive', openLive),
     closeLive: callable(server, 'closeLive', closeLive),
+    readPositions: callable(server, 'readPositions', readPositions),
     tellTime: callable(server, 'tellTime', async () => ({ now: clock.now() })),
     changeTie: callable(server, 'changeTie', changeTie),
     searchRiders: callable(server, 'searchRiders', searchRiders),

@@ -1,13 +1,17 @@
 import { doc, endAt, onSnapshot, startAt, type Timestamp } from 'firebase/firestore';
 import { getDoc } from 'firebase/firestore/lite';
 
+import type { CallableOutputs } from '@/domain/callables';
 import type { GeohashRange } from '@/domain/geo/cover';
+import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
 import { type Sighting, toSighting } from '@/domain/live/sighting';
 
 import { queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
 import { failureOf } from './errors';
+
+type Shown = CallableOutputs['readPositions']['shown'];
 
 export interface BeaconChange {
   readonly liveId: string;
@@ -45,15 +49,26 @@ function fromStored(stored: object | undefined): Sighting | null {
   return toSighting(position, position.updatedAt.toMillis());
 }
 
-export function createSightingsApi({ backend, document, request }: Connection): SightingsApi {
+export function createSightingsApi({ backend, call, document, request }: Connection): SightingsApi {
   // Without this, a listener that starts from the cache stays silent when the server agrees.
   const withMetadata = { includeMetadataChanges: true };
 
-  const get = (liveId: string): Promise<Sighting | null> =>
+  const getOne = (liveId: string): Promise<Shown> =>
     request(() => getDoc(document('livePositions', liveId))).then(
-      (position) => fromStored(position.data()),
-      (error: unknown) => (failureOf(error) === 'denied' ? null : Promise.reject(error)),
+      (position) => {
+        const sighting = fromStored(position.data());
+        return sighting ? [{ liveId, sighting }] : [];
+      },
+      (error: unknown) => (failureOf(error) === 'denied' ? [] : Promise.reject(error)),
     );
+
+  function askServer(liveIds: readonly string[]): Promise<Shown>[] {
+    const size = LIVE_LIMITS.mostReadAtOnce;
+    return Array.from({ length: Math.ceil(liveIds.length / size) }, async (_, part) => {
+      const some = liveIds.slice(part * size, (part + 1) * size);
+      return (await call('readPositions', { liveIds: some })).shown;
+    });
+  }
 
   return {
     watchBeacons({ first, last }, { onChanges, onUnconfirmed, onFailure }) {
@@ -63,7 +78,7 @@ export function createSightingsApi({ backend, document, request }: Connection): 
         next(snapshot) {
           for (const { type, doc: beacon } of snapshot.docChanges()) {
             const time = beacon.get('updatedAt') as Timestamp;
-            const updatedAt = type === 'removed' ? null : time.toMillis();
+            const updatedAt = type === 'removed' ? null : Math.floor(time.toMillis());
             unconfirmed.set(beacon.id, { liveId: beacon.id, updatedAt });
           }
           if (snapshot.metadata.fromCache) return onUnconfirmed();
@@ -74,13 +89,10 @@ export function createSightingsApi({ backend, document, request }: Connection): 
       });
     },
     async read(liveIds) {
-      const found = new Map<string, Sighting>();
-      const getOne = async (liveId: string): Promise<void> => {
-        const sighting = await get(liveId);
-        if (sighting) found.set(liveId, sighting);
-      };
-      await Promise.all(liveIds.map(getOne));
-      return found;
+      const requests =
+        liveIds.length <= LIVE_LIMITS.mostGotSingly ? liveIds.map(getOne) : askServer(liveIds);
+      const shown = (await Promise.all(requests)).flat();
+      return new Map(shown.map(({ liveId, sighting }) => [liveId, sighting]));
     },
     watch: (liveId, { onSighting, onFailure }) =>
       onSnapshot(doc(backend.listenDb, 'livePositions', liveId), withMetadata, {

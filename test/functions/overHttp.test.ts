@@ -36,6 +36,7 @@ const GUARDS: Guards = {
   deleteRide: [{ id: 'ride-1' }, 'signed_out', 'not_active'],
   openLive: [{ appearanceId: 'morning' }, 'signed_out', 'not_active'],
   closeLive: [{ appearanceId: 'morning' }, 'signed_out', 'ok'],
+  readPositions: [{ liveIds: ['any'] }, 'signed_out', 'not_active'],
   tellTime: [{}, 'ok', 'ok'],
   changeTie: [{ riderId: 'ann', change: 'follow' }, 'signed_out', 'not_active'],
   searchRiders: [{ prefix: ' @Ann' }, 'signed_out', 'not_active'],

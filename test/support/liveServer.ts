@@ -85,7 +85,10 @@ export class LiveServer implements SightingsApi {
     await new Promise((resolve) => setTimeout(resolve, 2 * this.delayMs));
     if (fails) throw new Error('unreachable');
     this.billed.positions += liveIds.length;
-    this.billed.lookUps += liveIds.length;
+    const { mostGotSingly, mostReadAtOnce } = LIVE_LIMITS;
+    this.billed.lookUps += Math.ceil(
+      liveIds.length / (liveIds.length > mostGotSingly ? mostReadAtOnce : 1),
+    );
     return new Map(found);
   }
 
