@@ -30,12 +30,12 @@ const PARTING_ZOOM = ZOOM.closest - 1.5;
 /** The rider and everyone riding near them. */
 export function LiveMap({ live, trail, leading, covered }: Props): ReactElement {
   const { t } = useTranslation('map');
-  const { camera, focus } = live;
+  const { camera, focus, focusOn } = live;
   const [crowdIds, setCrowdIds] = useState<readonly string[] | null>(null);
 
   function openProfile(riderId: string): void {
     setCrowdIds(null);
-    live.focusOn({ riderId, kind: 'profile' });
+    focusOn({ riderId, kind: 'profile' });
   }
 
   function openCrowd(riders: readonly NearbyRider[]): void {
@@ -72,7 +72,7 @@ export function LiveMap({ live, trail, leading, covered }: Props): ReactElement 
           <KeptInView
             riderId={focus.riderId}
             visible={live.focused !== undefined}
-            onStop={() => live.focusOn(null)}
+            onStop={() => focusOn(null)}
           />
         )}
       </MapTop>
@@ -89,8 +89,8 @@ export function LiveMap({ live, trail, leading, covered }: Props): ReactElement 
           riderId={focus.riderId}
           live={live.focused}
           located={live.place !== null}
-          onKeep={() => live.focusOn({ ...focus, kind: 'kept' })}
-          onClose={() => live.focusOn(null)}
+          onKeep={() => focusOn({ ...focus, kind: 'kept' })}
+          onClose={() => focusOn(null)}
         />
       )}
     </View>
