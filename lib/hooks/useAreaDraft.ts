@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { LatLng } from '@/domain/geo/point';
+import { centreToHide, circleOf, cornersOf, drawShift } from '@/domain/privacy/circle';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
-import { circleAround, drawShift } from '@/domain/privacy/privateArea';
 import { useServices } from '@/providers/contexts';
 
 export const SHAPES = ['circle', 'drawn'] as const;
@@ -25,25 +25,26 @@ export interface AreaDraft {
 
 export function useAreaDraft(saved: readonly LatLng[]): AreaDraft {
   const { random } = useServices();
-  const wasDrawn = saved.length > 0 && saved.length <= AREA_LIMITS.mostDrawnCorners;
+  const savedCircle = circleOf(saved);
+  const wasDrawn = saved.length > 0 && !savedCircle;
   const [shift] = useState(() => drawShift(random.fraction));
   const [shape, setShape] = useState<Shape>(wasDrawn ? 'drawn' : 'circle');
   const [place, setPlace] = useState<LatLng | null>(null);
-  const [radiusM, setRadiusM] = useState<number>(AREA_LIMITS.radiiM[0]);
+  const [radiusM, setRadiusM] = useState(savedCircle?.radiusM ?? AREA_LIMITS.radiiM[0]);
   // After a corner is removed, the next tap takes its turn in the outline, which is how one moves.
   const [drawing, setDrawing] = useState<{ corners: readonly LatLng[]; next: number } | null>(null);
 
   const { corners: drawn, next } =
     drawing ?? (wasDrawn ? { corners: saved, next: saved.length } : { corners: [], next: 0 });
-  const savedCircle = wasDrawn ? [] : saved;
-  const circle = place ? circleAround(place, radiusM, shift) : savedCircle;
+  const centre = place ? centreToHide(place, shift, savedCircle?.centre) : savedCircle?.centre;
+  const circle = centre ? cornersOf({ centre, radiusM }) : [];
 
   return {
     shape,
     place,
     radiusM,
     corners: shape === 'circle' ? circle : drawn,
-    changed: place !== null || drawing !== null,
+    changed: place !== null || drawing !== null || radiusM !== (savedCircle?.radiusM ?? radiusM),
     setShape,
     setRadiusM,
     press(at) {

@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 
 import type { LatLng } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
+import { centreToHide, cornersOf, drawShift } from '@/domain/privacy/circle';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
-import { circleAround, drawShift, type PrivateArea } from '@/domain/privacy/privateArea';
+import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { useServices, useSession } from '@/providers/contexts';
 
 import { useAttempt } from './useAttempt';
@@ -38,8 +39,10 @@ export function useAreaChanges(): AreaChanges {
   return {
     freeName,
     save,
-    hideAround: (place) =>
-      save(freeName, circleAround(place, AREA_LIMITS.radiiM[0], drawShift(random.fraction))),
+    hideAround(place) {
+      const centre = centreToHide(place, drawShift(random.fraction));
+      return save(freeName, cornersOf({ centre, radiusM: AREA_LIMITS.radiiM[0] }));
+    },
     remove: (id) => attempt(areas.remove(id)),
   };
 }

@@ -27,6 +27,7 @@ export async function openOwnTies(
     empty: NO_TIES,
     fetch: api.ties,
     apply: withTieChange,
+    isVoidIfRefused: ({ change }) => change === 'follow',
   });
   return {
     ...mirror,

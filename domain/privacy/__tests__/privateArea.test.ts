@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
 import { type LatLng, metresBetween, travel } from '../../geo/point';
-import { encodePath } from '../../geo/polyline';
+import { decodePath, encodePath } from '../../geo/polyline';
+import { centreToHide, circleOf, cornersOf, drawShift } from '../circle';
 import { AREA_LIMITS } from '../limits';
 import { faultInOutline } from '../outline';
-import { circleAround, drawShift, isInAnyArea } from '../privateArea';
+import { isInAnyArea } from '../privateArea';
 import { needsAsking, withStart } from '../starts';
 
 const SEEDED = { seed: 7, numRuns: 200 };
@@ -24,7 +25,12 @@ const circles = fc
   .map(({ place, radiusM, draws }) => {
     const left = [...draws];
     const shift = drawShift(() => left.pop()!);
-    return { place, radiusM, shift, corners: circleAround(place, radiusM, shift) };
+    return {
+      place,
+      radiusM,
+      shift,
+      corners: cornersOf({ centre: centreToHide(place, shift), radiusM }),
+    };
   });
 const areaOf = (corners: LatLng[]) => ({ id: 'a', name: 'Home', outline: encodePath(corners) });
 const around = (metres: number, ...bearings: number[]) =>
@@ -52,6 +58,22 @@ test('a circle lies 125 to 275 m off the place, and its size does not tell how f
       expect((furthest - nearest) / 2).toBeGreaterThan(124);
       expect((furthest - nearest) / 2).toBeLessThan(276);
       expect(metresBetween(corners[0]!, corners[24]!) / 2).toBeCloseTo(radiusM + 280, 1);
+    }),
+    SEEDED,
+  );
+});
+
+test('a stored circle keeps its centre when its place is chosen again', () => {
+  fc.assert(
+    fc.property(circles, ({ place, radiusM, shift, corners }) => {
+      fc.pre(shift.metres < 273);
+      const stored = circleOf(decodePath(encodePath(corners)))!;
+      const opposite = { ...shift, bearing: shift.bearing + 180 };
+      expect(stored.radiusM).toBe(radiusM);
+      expect(
+        metresBetween(centreToHide(place, opposite, stored.centre), centreToHide(place, shift)),
+      ).toBeLessThan(1);
+      expect(centreToHide(travel(place, 0, 600), shift, stored.centre)).not.toBe(stored.centre);
     }),
     SEEDED,
   );

@@ -183,18 +183,65 @@ test('narrowing the audience takes the old position down at once, even without G
   expect(written[0]!.liveId).not.toBe(before!.liveId);
 });
 
-test('no position goes out while a block has not arrived', async () => {
-  await startAndRide(100);
-  written = [];
-  phone.line = failing('changeTie', 'unreachable');
-  await phone.session.ties.change({ riderId: 'bo', change: 'block' });
-  await ride(100);
-  expect([written, visibility()]).toEqual([[], 'lingering']);
+test.each([
+  ['block', 'everyone'],
+  ['unfollow', 'friends'],
+] as const)(
+  'no position goes out while a %s has not arrived, shared with %s',
+  async (change, kind) => {
+    await preferences().set('audience', { kind, id: null });
+    await startAndRide(100);
+    written = [];
+    phone.line = failing('changeTie', 'unreachable');
+    await phone.session.ties.change({ riderId: 'bo', change });
+    await ride(100);
+    expect(visibility()).toBe('lingering');
+    await ride(700);
+    expect([written, visibility()]).toEqual([[], 'offline']);
 
-  phone.line = clearLine;
-  await wait(5 * SECOND_MS);
-  await ride(25);
+    phone.line = clearLine;
+    await wait(5 * SECOND_MS);
+    await ride(25);
+    expect(visibility()).toBe('visible');
+  },
+);
+
+test('a block that arrives during a slow write gets a new live id', async () => {
+  const answer = delayReplies('publish');
+  await phone.session.startRide();
+  void phone.deliver(move(5));
+  await wait();
+  await phone.session.ties.change({ riderId: 'bo', change: 'block' });
+  await wait();
+  await answer();
+  await ride(50);
   expect([sent('openLive'), visibility()]).toEqual([2, 'visible']);
+});
+
+test('a refused follow is not shown as made', async () => {
+  phone.line = failing('changeTie', 'rider_unavailable');
+  await phone.session.ties.change({ riderId: 'bo', change: 'follow' });
+  await wait();
+  expect(phone.session.ties.state.getState().value.following).toEqual([]);
+});
+
+test.each([
+  ['switch off', () => preferences().set('shareLive', false)],
+  ['add an area', () => phone.session.areas.save(squareAt(100))],
+])('a rider whose phone is full can still %s', async (_, hide) => {
+  await startAndRide(100);
+  phone.storage.capacity = phone.storage.used;
+  await expect(hide()).rejects.toThrow('full');
+  written = [];
+  await ride(100);
+  expect([written, isLive()]).toEqual([[], false]);
+});
+
+test('switching off on another phone ends a shared ride within about a minute', async () => {
+  await startAndRide(100);
+  phone.server().preferences = { ...phone.server().preferences!, shareLive: false };
+  await ride(325);
+  expect([isLive(), visibility()]).toEqual([false, 'off']);
 });
 
 test('"this ride only" ends with the ride, even if the app dies as it finishes', async () => {

@@ -48,7 +48,8 @@ export async function restoreAppearance(
         geohash !== live.geohash || position.fixAt - live.beaconAt >= LIVE_LIMITS.beaconEveryMs;
       writtenAt = Date.now();
       await api.publish(live.id, position, beaconDue ? geohash : null);
-      if (beaconDue) live = { ...live, geohash, beaconAt: position.fixAt };
+      // It may have been doubted during the write.
+      if (beaconDue) live &&= { ...live, geohash, beaconAt: position.fixAt };
     },
     doubt() {
       live = null;

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { LIVE_LIMITS } from '@/domain/live/limits';
-import { SECOND_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { failureOf } from '@/lib/api/errors';
 import type { Clock } from '@/lib/ports/Clock';
 import type { CurrentRideStore } from '@/lib/stores/currentRide';
@@ -52,6 +52,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
   const turn = new Mutex();
   const triedAt = new Map<() => Promise<void>, number>();
   let lastWrite: 'connecting' | 'visible' | 'offline' = 'connecting';
+  let checkedAt = -Infinity;
   let stopped = false;
 
   function decide(): SharingDecision {
@@ -73,34 +74,39 @@ export function startPublisher(parts: PublisherParts): Publisher {
     appearance.occasion() !== null &&
     (decision.action === 'hide' || appearance.occasion() !== occasionNow());
 
-  const isBlockUnsent = (): boolean =>
-    ofKind(outbox.parcels.getState(), 'tie').some(
-      ({ content, failure }) => content.change === 'block' && !failure,
+  /** Someone has been shut out of the audience, and the server does not know it yet. */
+  function isPartingUnsent(): boolean {
+    const friendsOnly = preferences.state.getState().value?.audience.kind === 'friends';
+    return ofKind(outbox.parcels.getState(), 'tie').some(
+      ({ content: { change }, failure }) =>
+        !failure && (change === 'block' || (change === 'unfollow' && friendsOnly)),
     );
+  }
 
   function describe(): Visibility {
     const decision = decide();
-    if ((mustClose(decision) || isBlockUnsent()) && appearance.mayBeVisible()) return 'lingering';
+    if ((mustClose(decision) || isPartingUnsent()) && appearance.mayBeVisible()) return 'lingering';
     if (decision.action === 'hide') return decision.reason;
-    if (!online.getState()) return 'offline';
+    if (!online.getState() || isPartingUnsent()) return 'offline';
     return decision.action === 'hold' ? decision.reason : lastWrite;
   }
 
   async function show(): Promise<void> {
-    // An area or a choice made on another phone must hold before the first position goes out.
-    const known = appearance.occasion() !== null && areas.state.getState().fresh;
+    // An area or a choice made on another phone holds from the first position, or within a minute.
+    const known = appearance.occasion() !== null && Math.abs(Date.now() - checkedAt) < MINUTE_MS;
     const checks = known ? [] : [areas, preferences];
     await Promise.all([serverClock.sync(), ...checks.map((mirror) => mirror.refresh())]);
     if (checks.some((mirror) => mirror.state.getState().refreshFailed)) {
       lastWrite = 'offline';
       return;
     }
+    if (!known) checkedAt = Date.now();
     await appearance.open(occasionNow());
 
     // The rider may have crossed into an area, or changed their mind, during those requests.
     const decision = decide();
     const audience = preferences.state.getState().value?.audience;
-    if (decision.action !== 'show' || !audience || mustClose(decision) || isBlockUnsent()) return;
+    if (decision.action !== 'show' || !audience || mustClose(decision) || isPartingUnsent()) return;
     await appearance.publish({
       ...decision.whereabouts,
       userId: parts.riderId,
@@ -137,7 +143,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
     await turn.runExclusive(async () => {
       if (mustClose(decide())) await attempt(close);
       const decision = decide();
-      if (decision.action === 'show' && !mustClose(decision) && !isBlockUnsent())
+      if (decision.action === 'show' && !mustClose(decision) && !isPartingUnsent())
         await attempt(show);
     });
     visibility.setState(describe());

@@ -28,12 +28,14 @@ interface MirrorPlan<Value, Kind extends ParcelKind> {
   fetch(): Promise<Value>;
   /** Applying a change twice must equal applying it once. */
   apply(value: Value, change: Content<Kind>): Value;
+  /** Unless this says so, a change that the server refused still holds on this phone. */
+  isVoidIfRefused?(change: Content<Kind>): boolean;
 }
 
 export async function openMirror<Value, Kind extends ParcelKind>(
   storage: RiderStorage,
   outbox: Outbox,
-  { kind, empty, fetch, apply }: MirrorPlan<Value, Kind>,
+  { kind, empty, fetch, apply, isVoidIfRefused }: MirrorPlan<Value, Kind>,
 ): Promise<Mirror<Value>> {
   const name = `mirrors/${kind}`;
   let confirmed = (await storage.read<Value>(name)) ?? empty;
@@ -42,6 +44,7 @@ export async function openMirror<Value, Kind extends ParcelKind>(
 
   const withUnsent = (): Value =>
     ofKind(outbox.parcels.getState(), kind)
+      .filter(({ content, failure }) => !(failure && isVoidIfRefused?.(content)))
       .map((parcel) => parcel.content)
       .reduce(apply, confirmed);
   const state = createStore<Mirrored<Value>>(() => ({

@@ -58,17 +58,26 @@ export async function openOutbox(
     await couriers[kind].release?.(content);
   }
 
+  function swap(current: Parcel | undefined, next: Parcel | null): void {
+    const others = parcels.getState().filter((parcel) => parcel !== current);
+    parcels.setState(next ? [...others, next].sort(inPostingOrder) : others, true);
+    if (current) forgetSetback(current);
+    if (next) drain();
+  }
+
   /** Does nothing if `expected` has been replaced meanwhile. */
   function replace(subject: string, next: Parcel | null, expected?: Parcel): Promise<void> {
     return editing.runExclusive(async () => {
       const current = parcels.getState().find((parcel) => parcel.subject === subject);
       if (expected && current !== expected) return;
-      await (next ? storage.write(FOLDER + subject, next) : storage.remove([FOLDER + subject]));
-      const others = parcels.getState().filter((parcel) => parcel !== current);
-      parcels.setState(next ? [...others, next].sort(inPostingOrder) : others, true);
-      if (current) forgetSetback(current);
+      try {
+        await (next ? storage.write(FOLDER + subject, next) : storage.remove([FOLDER + subject]));
+      } catch (error) {
+        if (next && couriers[next.kind].urgent) swap(current, next);
+        throw error;
+      }
+      swap(current, next);
       if (current && current.kind !== next?.kind) await release(current).catch(reportError);
-      if (next) drain();
     });
   }
 

@@ -31,6 +31,8 @@ export interface Parcel<Kind extends ParcelKind = ParcelKind> {
 }
 
 export interface Courier<Kind extends ParcelKind> {
+  /** May hide the rider, so it holds and is sent even when the phone is too full to store it. */
+  readonly urgent?: boolean;
   /** Must be safe to repeat: a reply can be lost. */
   send(content: Content<Kind>): Promise<Reply<Kind>>;
   /** Frees what the parcel held on to, once it has left the outbox for any reason. */

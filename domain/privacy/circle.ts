@@ -1,0 +1,50 @@
+import { bearingBetween, type LatLng, metresBetween, travel } from '../geo/point';
+
+export interface Circle {
+  readonly centre: LatLng;
+  /** How far it promises to reach around the place that it hides. It is drawn larger. */
+  readonly radiusM: number;
+}
+
+/** How a circle's centre is moved off the place that it hides. */
+export interface Shift {
+  readonly bearing: number;
+  readonly metres: number;
+}
+
+const OFF_CENTRE_M = { least: 125, most: 275 } as const;
+const CORNERS = 48;
+/**
+ * The same for every shift, which would otherwise show in the size. The extra makes up for straight
+ * edges between the corners, and for their rounding to a metre.
+ */
+const GROWTH_M = OFF_CENTRE_M.most + 5;
+
+export function drawShift(random: () => number): Shift {
+  const { least, most } = OFF_CENTRE_M;
+  return { bearing: random() * 360, metres: least + random() * (most - least) };
+}
+
+/**
+ * Watchers can find a circle's centre from where a rider vanishes, so it must not be their door.
+ * An earlier centre is kept while it serves, since each new one would narrow the search.
+ */
+export function centreToHide(place: LatLng, shift: Shift, earlier?: LatLng): LatLng {
+  if (earlier && metresBetween(earlier, place) <= OFF_CENTRE_M.most) return earlier;
+  return travel(place, shift.bearing, shift.metres);
+}
+
+export function cornersOf({ centre, radiusM }: Circle): LatLng[] {
+  return Array.from({ length: CORNERS }, (_, corner) =>
+    travel(centre, (corner * 360) / CORNERS, radiusM + GROWTH_M),
+  );
+}
+
+/** Undoes `cornersOf`. Null for a drawn area. */
+export function circleOf(corners: readonly LatLng[]): Circle | null {
+  const [north, south] = [corners[0], corners[CORNERS / 2]];
+  if (corners.length !== CORNERS || !north || !south) return null;
+  const reachM = metresBetween(north, south) / 2;
+  const centre = travel(north, bearingBetween(north, south), reachM);
+  return { centre, radiusM: Math.round((reachM - GROWTH_M) / 10) * 10 };
+}
