@@ -9,14 +9,15 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Unloaded } from '@/components/ui/Unloaded';
-import { useBlocks, useTies } from '@/lib/hooks/useTies';
+import { useBlocks, useTies, useUnsentBlocks } from '@/lib/hooks/useTies';
 
 export function BlockedRidersScreen(): ReactElement {
   const { t } = useTranslation('social');
   const blocked = new Set(useTies().blocking);
   const query = useBlocks();
   const loaded = query.data?.pages.flatMap((page) => page.blocks) ?? [];
-  const blocks = loaded.filter((block) => blocked.has(block.blockedId));
+  const known = new Map([...useUnsentBlocks(), ...loaded].map((block) => [block.blockedId, block]));
+  const blocks = [...known.values()].filter((block) => blocked.has(block.blockedId));
 
   function rest(): ReactElement | null {
     if (blocked.size === 0 && query.data) {

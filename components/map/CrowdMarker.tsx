@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UserGroupIcon from 'react-native-heroicons/solid/UserGroupIcon';
 
-import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+
+import { MarkerPress } from './MarkerPress';
 
 interface Props {
   readonly count: number;
@@ -19,7 +20,7 @@ export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement 
   const { t } = useTranslation('map');
   const styles = useStyles();
   return (
-    <Press
+    <MarkerPress
       label={t('crowd', { count })}
       style={[styles.crowd, hasFriend && styles.friend]}
       onPress={onPress}
@@ -30,7 +31,7 @@ export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement 
           {count}
         </Text>
       </View>
-    </Press>
+    </MarkerPress>
   );
 }
 

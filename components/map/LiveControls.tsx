@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Square3Stack3DIcon from 'react-native-heroicons/outline/Square3Stack3DIcon';
 
+import { LocationNeededSheet } from '@/components/ride/LocationNeededSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/layout';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
+import { useLocationAccess } from '@/lib/hooks/useLocation';
 import { useMapLook } from '@/lib/hooks/useMapLook';
 
 import { LayersSheet } from './LayersSheet';
@@ -16,13 +18,17 @@ import { ZoomButtons } from './ZoomButtons';
 export function LiveControls({ live }: { readonly live: LiveMapState }): ReactElement {
   const { t } = useTranslation('map');
   const [{ headingUp }, changeLook] = useMapLook();
-  const [layersOpen, setLayersOpen] = useState(false);
+  const [sheet, setSheet] = useState<'layers' | 'location' | null>(null);
+  const access = useLocationAccess() ?? 'precise';
   const { camera, riding } = live;
   const turned = headingUp ? 'headingUp' : 'northUp';
-  const mode = camera.following && !live.focus ? turned : 'away';
+  const centred = camera.following && !live.focus;
+  const mode = centred && live.place ? turned : 'away';
+  const close = (): void => setSheet(null);
 
   function locate(): void {
     if (mode !== 'away') changeLook({ headingUp: !headingUp });
+    else if (centred && access !== 'precise') setSheet('location');
     live.focusOn(null);
     camera.follow();
   }
@@ -42,12 +48,15 @@ export function LiveControls({ live }: { readonly live: LiveMapState }): ReactEl
             label={t('layers.title')}
             icon={Square3Stack3DIcon}
             look="floating"
-            onPress={() => setLayersOpen(true)}
+            onPress={() => setSheet('layers')}
           />
           <ZoomButtons onZoom={camera.zoomBy} />
         </>
       )}
-      {layersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}
+      {sheet === 'layers' && <LayersSheet onClose={close} />}
+      {sheet === 'location' && access !== 'precise' && (
+        <LocationNeededSheet access={access} onClose={close} />
+      )}
     </View>
   );
 }

@@ -62,7 +62,7 @@ export function LiveMap({ live, trail, leading, covered }: Props): ReactElement 
         label={t('label')}
         {...camera.mapProps}
         trail={trail}
-        markers={markers}
+        {...markers}
         creditInset={covered}
       />
       <MapTop leading={leading} trailing={<LiveControls live={live} />}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADIUS, SIZE } from '@/constants/layout';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 import { Beak } from './Beak';
@@ -10,20 +10,27 @@ import { Dot } from './Dot';
 
 export function OwnMarker({ degrees }: { readonly degrees: number | null }): ReactElement {
   const { t } = useTranslation('map');
+  const styles = useStyles();
   return (
-    <View style={useStyles().halo}>
-      {degrees !== null && <Beak degrees={degrees} />}
-      <Dot label={t('ownPlace')} color="line" />
+    <View style={styles.halo}>
+      <View style={styles.middle}>
+        {degrees !== null && <Beak degrees={degrees} />}
+        <Dot label={t('ownPlace')} color="line" />
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  halo: {
+  middle: {
     width: SIZE.marker,
     height: SIZE.marker,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  // Wide enough to show around an avatar on the same spot.
+  halo: {
+    padding: SPACE.lg,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.privateArea,
   },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RiderAvatar } from '@/components/profile/RiderAvatar';
-import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
 import { useRider } from '@/lib/hooks/useRiders';
@@ -11,6 +10,7 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 import { useIsFriend } from '@/lib/hooks/useTies';
 
 import { Beak } from './Beak';
+import { MarkerPress } from './MarkerPress';
 
 interface Props {
   readonly riderId: string;
@@ -35,7 +35,7 @@ export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Pro
   ];
 
   return (
-    <Press
+    <MarkerPress
       label={label.filter(Boolean).join(', ')}
       style={styles.marker}
       onPress={() => onPress(riderId)}
@@ -51,7 +51,7 @@ export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Pro
           </Text>
         </View>
       ) : null}
-    </Press>
+    </MarkerPress>
   );
 }
 

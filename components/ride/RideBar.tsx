@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ChevronUpIcon from 'react-native-heroicons/outline/ChevronUpIcon';
 
+import { VisibilityBanner } from '@/components/sharing/VisibilityBanner';
 import { VISIBILITY_LOOKS } from '@/components/sharing/visibilityLooks';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Press } from '@/components/ui/Press';
@@ -15,7 +16,7 @@ import { useVisibility } from '@/lib/hooks/useSharing';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 /** Leads back to the ride from every tab, and says who can see it. */
-export function RideBar(): ReactElement | null {
+export function RideBar(): ReactElement {
   const { t } = useTranslation('ride');
   const styles = useStyles();
   const colors = useColors();
@@ -23,7 +24,8 @@ export function RideBar(): ReactElement | null {
   const format = useFormat();
   const { visibility, told } = useVisibility();
   const ride = useCurrentRide();
-  if (!ride) return null;
+  // The last position may outlast the ride, as when it ends offline.
+  if (!ride) return <VisibilityBanner />;
 
   const summary = t('bar.summary', {
     status: t(`status.${ride.status}`),

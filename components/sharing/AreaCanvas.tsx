@@ -8,10 +8,9 @@ import { PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { MapTop } from '@/components/layout/MapTop';
 import { Dot } from '@/components/map/Dot';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { OwnMarker } from '@/components/map/OwnMarker';
+import { MarkerPress } from '@/components/map/MarkerPress';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Press } from '@/components/ui/Press';
 import { SIZE } from '@/constants/layout';
 import { frame, type Size } from '@/domain/geo/mercator';
 import type { LatLng } from '@/domain/geo/point';
@@ -29,7 +28,7 @@ interface Props {
 
 /** The map that a private area is dropped or drawn on. */
 export function AreaCanvas({ draft, saved }: Props): ReactElement {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'map']);
   const here = useOwnPlace();
   const homeCity = useOwnRider().data?.homeCity;
   const start = saved[0] ?? here ?? homeCity;
@@ -46,14 +45,22 @@ export function AreaCanvas({ draft, saved }: Props): ReactElement {
   }, [saved, start, zoom]);
   const camera = useFollowingCamera(aim);
 
-  const markers: MapMarker[] = here
-    ? [{ id: 'own', at: here, passive: true, view: <OwnMarker degrees={null} /> }]
-    : [];
+  const markers: MapMarker[] = [];
+  if (here) {
+    // A marker keeps taps from the map, and one's own dot is the likeliest place to tap.
+    const label = t('map:ownPlace');
+    const view = (
+      <MarkerPress label={label} onPress={() => draft.press(here)}>
+        <Dot label={label} color="line" />
+      </MarkerPress>
+    );
+    markers.push({ id: 'own', at: here, view });
+  }
   if (draft.shape === 'circle' && draft.place) {
     markers.push({
       id: 'place',
       at: draft.place,
-      passive: true,
+
       view: <IconDisc icon={HomeIcon} tone="gold" />,
     });
   }
@@ -61,9 +68,9 @@ export function AreaCanvas({ draft, saved }: Props): ReactElement {
     draft.corners.forEach((at, index) => {
       const label = t('edit.removeCorner', { number: index + 1 });
       const view = (
-        <Press label={label} style={styles.corner} onPress={() => draft.removeCorner(index)}>
+        <MarkerPress label={label} style={styles.corner} onPress={() => draft.removeCorner(index)}>
           <Dot label={label} color="gold" />
-        </Press>
+        </MarkerPress>
       );
       markers.push({ id: `corner-${index}`, at, view });
     });

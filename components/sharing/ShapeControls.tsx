@@ -17,8 +17,6 @@ export function ShapeControls({ draft, fault }: Props): ReactElement {
   const { t } = useTranslation('sharing');
   const format = useFormat();
   const wrong = fault !== null && fault !== 'few_corners';
-  const resizable =
-    draft.shape === 'circle' && (draft.place !== null || draft.corners.length === 0);
   return (
     <>
       <Segmented
@@ -30,7 +28,7 @@ export function ShapeControls({ draft, fault }: Props): ReactElement {
       <Text type="small" color={wrong ? 'danger' : 'secondText'} aria-live="polite">
         {t(`edit.hints.${wrong ? fault : draft.shape}`, { most: AREA_LIMITS.mostDrawnCorners })}
       </Text>
-      {resizable && (
+      {draft.shape === 'circle' && (
         <Segmented
           label={t('edit.size')}
           options={AREA_LIMITS.radiiM.map((value: number) => ({ value, label: format.gap(value) }))}

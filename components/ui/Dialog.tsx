@@ -43,7 +43,8 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
 
   return (
     <ConfirmContext value={confirm}>
-      <View style={styles.app} aria-hidden={open !== null}>
+      {/* Left to collapse, this view would come and go natively, and remount the whole app. */}
+      <View collapsable={false} style={styles.app} aria-hidden={open !== null}>
         {children}
       </View>
       {open && (

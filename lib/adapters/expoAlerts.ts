@@ -15,7 +15,6 @@ export function createExpoAlerts(): DeviceAlerts {
   });
 
   return {
-    isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
     async ask(channelName) {
       // Android 13 shows no prompt until the app has a channel.
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -13,7 +13,7 @@ export function useStartRide(
   onStarted: () => void,
 ): UseMutationResult<LackingAccess | null, Error, void> {
   const { t } = useTranslation('ride');
-  const { location } = useServices();
+  const { alerts, location } = useServices();
   const { permissions } = useRuntime();
   const session = useSession();
   return useMutation({
@@ -23,6 +23,8 @@ export function useStartRide(
       if (access !== 'precise') return access;
       await session.startRide();
       onStarted();
+      // For a rider who put this off. The system shows no prompt to one who has answered for good.
+      alerts.ask(t('notices.channel')).catch(reportError);
       return null;
     },
     onError(error) {

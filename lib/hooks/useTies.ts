@@ -14,12 +14,14 @@ import { useStore } from 'zustand';
 
 import type { CallableInput } from '@/domain/callables';
 import type { Rider } from '@/domain/rider/rider';
-import type { TieChange, Ties } from '@/domain/social/ties';
+import type { Block, TieChange, Ties } from '@/domain/social/ties';
 import type { BlockPage } from '@/lib/api/social';
+import { ofKind } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
 import { useAttempt } from './useAttempt';
 import { useIsInFront } from './useIsOnScreen';
+import { riderKeys } from './useRiders';
 
 export const tieKeys = {
   root: ['ties'] as const,
@@ -75,7 +77,16 @@ export function useBlocks(): UseInfiniteQueryResult<InfiniteData<BlockPage>> {
     queryFn: ({ pageParam }) => api.social.blocks(pageParam),
     initialPageParam: null as BlockPage['next'],
     getNextPageParam: (page) => page.next,
-    meta: { own: true },
+    staleTime: 0,
+  });
+}
+
+/** A rider is blocked from their profile, so the cache has their names. */
+export function useUnsentBlocks(): Block[] {
+  const client = useQueryClient();
+  return ofKind(useStore(useSession().outbox.parcels), 'tie').flatMap(({ content }) => {
+    const rider = client.getQueryData<Rider>(riderKeys.profile(content.riderId));
+    return rider && content.change === 'block' ? { ...rider, blockedId: rider.id } : [];
   });
 }
 

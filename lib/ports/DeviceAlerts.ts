@@ -2,7 +2,6 @@ import type { Notice } from './LocationSource';
 
 /** Notifications that the phone raises by itself. */
 export interface DeviceAlerts {
-  isAllowed(): Promise<boolean>;
   /** `channelName` is what Android's settings call these notifications. */
   ask(channelName: string): Promise<void>;
   /** Replaces any notice with the same id. */

@@ -15,8 +15,6 @@ export interface MapMarker {
   readonly id: string;
   readonly at: LatLng;
   readonly view: ReactElement;
-  /** Presses go through it, to whatever lies under it. */
-  readonly passive?: boolean;
 }
 
 /** Redrawn only when `paths` is a new array. */

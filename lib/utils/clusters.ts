@@ -21,6 +21,23 @@ const REACH = 48;
 const MARGIN = 120;
 /** Mapbox's limit for markers that are views. */
 const MOST_MARKERS = 100;
+/** About one step of the 50 m grid at the closest zoom that riders use. */
+const NEAR_MISS = 64;
+
+function pointsFromMiddle(at: LatLng, view: Framing): number {
+  const { x, y } = project(at, view);
+  return Math.hypot(x, y);
+}
+
+/** The marker that a tap at the middle of `tap` was meant for, if any. */
+export function clusterNear<Rider extends Placed>(
+  clusters: readonly Cluster<Rider>[],
+  tap: Framing,
+): Cluster<Rider> | undefined {
+  return clusters
+    .filter(({ at }) => pointsFromMiddle(at, tap) <= NEAR_MISS)
+    .sort((a, b) => pointsFromMiddle(a.at, tap) - pointsFromMiddle(b.at, tap))[0];
+}
 
 /** What to draw for a view. The rider with `apartId` is never merged with others. */
 export function clustersInView<Rider extends Placed>(
@@ -28,10 +45,7 @@ export function clustersInView<Rider extends Placed>(
   view: Framing & Size,
   apartId: string | null,
 ): Cluster<Rider>[] {
-  const fromMiddle = ({ at }: { at: LatLng }): number => {
-    const { x, y } = project(at, view);
-    return Math.hypot(x, y);
-  };
+  const fromMiddle = ({ at }: { at: LatLng }): number => pointsFromMiddle(at, view);
   // A circle round the screen, so that it holds however the map is turned.
   const radius = Math.hypot(view.width, view.height) / 2 + MARGIN;
   // In a fixed order, or clusters would regroup whenever two riders swap places in the list.

@@ -133,3 +133,18 @@ test('signing out loses no unsent ride, and the next rider sees none of it', asy
   await phone.tab('You').click();
   await expect(phone.figure('Total 1 km')).toBeVisible();
 });
+
+test('the chosen language holds at once and after an offline restart', async ({ newRider }) => {
+  const ann = await newRider('Ann');
+  await ann.recordAndSave(1.2);
+  await ann.button('Settings').click();
+  await ann.button('Language English').click();
+  await ann.choice('Deutsch').click();
+  await expect(ann.heading('Einstellungen')).toBeVisible();
+  await ann.button('Zurück').click();
+  await expect(ann.button(/ 1,2 km/)).toBeVisible();
+
+  await ann.world('setOffline', true);
+  await ann.open();
+  await expect(ann.tab('Karte')).toBeVisible();
+});

@@ -117,6 +117,27 @@ test.describe('being seen', { tag: '@live' }, () => {
     }).toPass();
   });
 
+  test('a block made offline holds at once, is listed, and can be lifted', async ({
+    newRider,
+    town,
+  }) => {
+    const ann = await newRider('Ann');
+    await passerby('Ben', travel(town, 0, 200));
+    await ann.marker('Ben').click();
+    await ann.world('setOffline', true);
+    await ann.button('Block').click();
+    await ann.confirm('Block');
+    await expect(ann.marker(/^Ben/)).toBeHidden();
+
+    await ann.tab('You').click();
+    await ann.button('Settings').click();
+    await ann.button('Blocked riders').click();
+    await ann.button('Unblock').click();
+    await ann.confirm('Unblock');
+    await ann.world('setOffline', false);
+    await expect(ann.heading('Nobody is blocked')).toBeVisible();
+  });
+
   test('a report keeps its note through an outage, and can block too', async ({
     newRider,
     town,

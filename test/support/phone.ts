@@ -149,7 +149,6 @@ export class MemoryPhone {
         },
       },
       alerts: {
-        isAllowed: async () => true,
         ask: never,
         show: (id, notice) => run.act(() => void this.notices.set(id, notice)),
         dismiss: (id) => run.act(() => void this.notices.delete(id)),

@@ -18,14 +18,13 @@ function createMarker(): Marker {
   return new Marker({ element, subpixelPositioning: true });
 }
 
-export function PortalMarker({ map, at, view, passive, order }: Props) {
+export function PortalMarker({ map, at, view, order }: Props) {
   const [marker] = useState(createMarker);
 
   useLayoutEffect(() => {
     marker.setLngLat([at.lng, at.lat]);
     marker.getElement().style.setProperty('z-index', String(order));
-    marker.getElement().style.setProperty('pointer-events', passive ? 'none' : 'auto');
-  }, [marker, at.lat, at.lng, passive, order]);
+  }, [marker, at.lat, at.lng, order]);
 
   useLayoutEffect(() => {
     marker.addTo(map);

@@ -6,7 +6,6 @@ export function simulatedAlerts(phone: PhoneStore): DeviceAlerts {
   const isAllowed = (): boolean => phone.getState().alertAccess === 'allowed';
   const allBut = (id: string) => phone.getState().alerts.filter((alert) => alert.id !== id);
   return {
-    isAllowed: async () => isAllowed(),
     async ask() {
       if (phone.getState().alertAccess === 'unasked') phone.setState({ alertAccess: 'allowed' });
     },

@@ -1,26 +1,18 @@
-import {
-  Camera,
-  type CameraStop,
-  MapView,
-  MarkerView,
-  setAccessToken,
-  setTelemetryEnabled,
-} from '@rnmapbox/maps';
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { MapView, MarkerView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapCamera, MapSurface, MapSurfaceProps } from '@/lib/ports/MapSurface';
+import type { MapSurface, MapSurfaceProps } from '@/lib/ports/MapSurface';
 import { fromPosition, toPosition } from '@/lib/utils/geoJson';
 import { reportError } from '@/lib/utils/reportError';
 
+import { MapboxCamera } from './MapboxCamera';
 import { MapboxFill, MapboxLine } from './MapboxShapes';
 
 const STYLES = {
   light: 'mapbox://styles/mapbox/light-v11',
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
-const EASE_MS = 600;
 const CREDIT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
@@ -30,21 +22,10 @@ export function createMapboxSurface(token: string): MapSurface {
   return MapboxSurface;
 }
 
-function stopAt({ centre, zoom, bearing }: MapCamera): CameraStop {
-  return { centerCoordinate: toPosition(centre), zoomLevel: zoom, heading: bearing };
-}
-
 function MapboxSurface(props: MapSurfaceProps): ReactElement {
   const { camera, interactive, onGesture, onSettle, onPress } = props;
-  const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const gesturing = useRef(false);
-  const [opening] = useState(() => stopAt(camera));
-  const animationDuration = useReducedMotion() ? 0 : EASE_MS;
   const bottom = props.creditInset + CREDIT_MARGIN;
-
-  useEffect(() => {
-    cameraRef.current?.setCamera({ ...stopAt(camera), animationMode: 'easeTo', animationDuration });
-  }, [camera, animationDuration]);
 
   return (
     <MapView
@@ -71,20 +52,15 @@ function MapboxSurface(props: MapSurfaceProps): ReactElement {
       }}
       onPress={({ geometry }) => onPress?.(fromPosition(geometry.coordinates))}
     >
-      <Camera ref={cameraRef} defaultSettings={opening} />
+      <MapboxCamera camera={camera} />
       {props.fills.map((fill) => (
         <MapboxFill key={fill.id} {...fill} />
       ))}
       {props.lines.map((line) => (
         <MapboxLine key={line.id} {...line} />
       ))}
-      {props.markers.map(({ id, at, view, passive }) => (
-        <MarkerView
-          key={id}
-          coordinate={toPosition(at)}
-          allowOverlap
-          pointerEvents={passive ? 'none' : 'auto'}
-        >
+      {props.markers.map(({ id, at, view }) => (
+        <MarkerView key={id} coordinate={toPosition(at)} allowOverlap>
           {view}
         </MarkerView>
       ))}

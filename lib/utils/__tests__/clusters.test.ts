@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { project, unproject } from '@/domain/geo/mercator';
 
-import { clustersInView } from '../clusters';
+import { clusterNear, clustersInView } from '../clusters';
 
 const viewAt = (zoom: number, lng = -87.63) => ({
   centre: { lat: 41.88, lng },
@@ -56,4 +56,19 @@ test.each([11, 14.5, 14.9])('at zoom %d, avatars merge only where they would ove
   );
   expect(groupsOf(clustersInView(riders, view, null))).toEqual([['r0', 'r1'], ['r2']]);
   expect(groupsOf(clustersInView(riders, view, 'r1'))).toEqual([['r0'], ['r2'], ['r1']]);
+});
+
+test('a tap beside a marker is taken for the nearest one, and a tap far from all for none', () => {
+  const view = viewAt(15);
+  const clusters = clustersInView(
+    ridersAt(view, [
+      { x: 0, y: 0 },
+      { x: 100, y: 0 },
+    ]),
+    view,
+    null,
+  );
+  const tapped = (x: number) =>
+    clusterNear(clusters, { ...view, centre: unproject({ x, y: 0 }, view) })?.id;
+  expect([-40, 60, 190].map(tapped)).toEqual(['r0', 'r1', undefined]);
 });

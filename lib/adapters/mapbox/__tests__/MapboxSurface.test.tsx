@@ -1,6 +1,6 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { Camera, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
+import { MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules, Text } from 'react-native';
 
@@ -34,7 +34,9 @@ function show() {
     onSettle: jest.fn(),
     onPress: jest.fn(),
   } satisfies MapSurfaceProps;
-  render(<Surface {...props} />);
+  render(<Surface {...props} camera={{ centre: C, zoom: 1, bearing: 0 }} />).rerender(
+    <Surface {...props} />,
+  );
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
   return { props, map: screen.UNSAFE_getByType(MapView).props };
 }
@@ -63,8 +65,7 @@ test('places reach Mapbox as [lng, lat], and its credit stays uncovered', () => 
       ],
     ],
   ]);
-  expect(map.children[0].type).toBe(Camera);
-  expect(map.children[0].props.defaultSettings).toEqual({
+  expect(screen.root.find(({ props }) => props.defaultSettings).props.defaultSettings).toEqual({
     centerCoordinate: [-87, 41],
     zoomLevel: 14,
     heading: 90,
