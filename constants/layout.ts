@@ -32,6 +32,8 @@ export const SIZE = {
   glove: 64,
   badge: 64,
   marker: 36,
+  /** Narrower phones do without some decoration. */
+  usualScreen: 360,
 } as const;
 
 export const SHADOW = {

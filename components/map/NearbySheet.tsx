@@ -73,7 +73,7 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
               style={styles.summary}
               onPress={open ? close : () => sheet.current?.expand()}
             >
-              <Text type="heading" numberOfLines={2}>
+              <Text type="heading">
                 {count > 0 && status !== 'failed' ? counted : t(`nearby.status.${status}`)}
               </Text>
             </Pressable>

@@ -12,15 +12,22 @@ export function useRiderMarkers(
   onCrowd: (riders: readonly NearbyRider[]) => void,
 ): Pick<MapSurfaceProps, 'markers' | 'onPress'> {
   const { zoom, bearing } = view;
-  const others = clustersInView(riders, view, focus?.riderId ?? null).map((cluster) => ({
+  const clusters = clustersInView(riders, view, focus?.riderId ?? null);
+  const others = clusters.map((cluster) => ({
     id: cluster.id,
     at: cluster.at,
     view: <ClusterMarker {...cluster} {...{ zoom, bearing, onRider, onCrowd }} />,
   }));
-  if (!place) return others;
-  const degrees = place.heading === null ? null : place.heading - bearing;
-  return [
-    ...others,
-    { id: 'own', at: place, passive: true, view: <OwnMarker degrees={degrees} /> },
-  ];
+  const heading = place?.heading ?? null;
+  const own = <OwnMarker degrees={heading === null ? null : heading - bearing} />;
+
+  return {
+    markers: place ? [{ id: 'own', at: place, view: own }, ...others] : others,
+    // On a phone, a gliding avatar is drawn outside the view that takes its taps.
+    onPress(at) {
+      const near = clusterNear(clusters, { centre: at, zoom });
+      if (near?.riders.length === 1) onRider(near.id);
+      else if (near) onCrowd(near.riders);
+    },
+  };
 }

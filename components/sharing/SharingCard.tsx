@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/mini/ChevronDownIcon';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Floating } from '@/components/ui/Floating';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -23,6 +24,7 @@ import { VISIBILITY_LOOKS } from './visibilityLooks';
 export function SharingCard(): ReactElement {
   const { t } = useTranslation('sharing');
   const colors = useColors();
+  const roomy = useSafeAreaFrame().width >= SIZE.usualScreen;
   const onTop = useIsFocused();
   const { visibility, told } = useVisibility();
   const [sharing, setSharing] = usePreference('shareLive');
@@ -37,7 +39,7 @@ export function SharingCard(): ReactElement {
         style={styles.summary}
         onPress={() => setSheet('audience')}
       >
-        <IconDisc {...VISIBILITY_LOOKS[visibility]} />
+        {roomy && <IconDisc {...VISIBILITY_LOOKS[visibility]} />}
         <View style={styles.words}>
           <View style={styles.title}>
             <Text type="label" style={styles.shrinking}>

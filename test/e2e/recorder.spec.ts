@@ -90,7 +90,7 @@ test('the recorder suits gloves, tells the signal, and is a tap away on every ta
   await ann.button('Minimise the recorder').click();
   for (const tab of await ann.page.getByRole('tab').all()) {
     await tab.click();
-    await ann.button(/^Back to your ride: Recording/).click();
+    await ann.button(/^Back to your ride: .* Recording$/).click();
     await ann.button('Minimise the recorder').click();
   }
 });
