@@ -16,6 +16,8 @@ interface Beacon {
   readonly updatedAt: number;
 }
 
+type Details = Partial<Pick<Sighting, 'heading' | 'speedKmh'> & { liveId: string }>;
+
 interface RangeListener {
   readonly range: GeohashRange;
   readonly sent: Set<string>;
@@ -38,10 +40,11 @@ export class LiveServer implements SightingsApi {
 
   now = () => Date.now() - this.phoneAheadMs;
 
-  publish(riderId: string, place: LatLng, { liveId = riderId, speedKmh = 18 } = {}) {
+  publish(riderId: string, place: LatLng, details: Details = {}) {
+    const { liveId = riderId, heading = null, speedKmh = 18 } = details;
     const at = fromGrid(toGrid(place));
     const now = this.now();
-    this.setPosition(liveId, { riderId, at, heading: null, speedKmh, seenAt: now });
+    this.setPosition(liveId, { riderId, at, heading, speedKmh, seenAt: now });
     const geohash = geohashOf(at, LIVE_LIMITS.beaconGeohashLength);
     const beacon = this.beacons.get(liveId);
     if (beacon?.geohash !== geohash || now - beacon.updatedAt >= LIVE_LIMITS.beaconEveryMs) {

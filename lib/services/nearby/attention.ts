@@ -1,5 +1,5 @@
 import { type Framing, metresOutside, type Size } from '@/domain/geo/mercator';
-import type { LatLng } from '@/domain/geo/point';
+import { type LatLng, travel } from '@/domain/geo/point';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { Sighting } from '@/domain/live/sighting';
 import { HOUR_MS } from '@/domain/time';
@@ -10,7 +10,7 @@ const MANY = { riders: 500, listeners: 30 };
 /** Further out, five seconds of riding is too few points on screen to notice. */
 const STREET_ZOOM = 13.5;
 /** Keeps a listener from being closed and reopened while its rider skirts the screen. */
-const HOLD_M = 3 * LIVE_LIMITS.gridM;
+const HOLD_M = LIVE_LIMITS.gridM;
 
 export interface Viewpoint {
   /** The middle of the 10 km circle. */
@@ -36,11 +36,14 @@ export function worthListeningTo(
 ): Set<string> {
   const outsideView = metresOutside(view);
   const maybeOnScreen: { riderId: string; outsideM: number }[] = [];
-  for (const { riderId, at, speedKmh, seenAt } of view.zoom >= STREET_ZOOM ? nearestFirst : []) {
+  for (const rider of view.zoom >= STREET_ZOOM ? nearestFirst : []) {
+    const { riderId, at, heading, speedKmh, seenAt } = rider;
     const outsideM = outsideView(at);
     // A position can be a minute old, and its rider well into the view by now.
-    const riddenM = (speedKmh * 1000 * Math.max(0, now - seenAt)) / HOUR_MS;
-    if (outsideM <= riddenM + (listenedTo.has(riderId) ? HOLD_M : 0)) {
+    const riddenM = (speedKmh * 1000 * (now - seenAt)) / HOUR_MS;
+    const hasRiddenIn =
+      outsideM <= riddenM && (heading === null || outsideView(travel(at, heading, riddenM)) === 0);
+    if (hasRiddenIn || outsideM <= (listenedTo.has(riderId) ? HOLD_M : 0)) {
       maybeOnScreen.push({ riderId, outsideM });
     }
   }

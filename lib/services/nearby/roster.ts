@@ -14,7 +14,7 @@ export interface Roster {
   riders(): readonly NearbyRider[];
   traceOf(riderId: string): Trace | undefined;
   review(origin: LatLng, isReading: boolean, now: number): void;
-  /** Takes one shown rider's new position, and looks at nobody else. */
+  /** Takes one shown rider's new position, without measuring or sorting the others again. */
   move(trace: Trace, origin: LatLng, now: number): void;
 }
 
@@ -85,9 +85,15 @@ export function createRoster(traces: ReadonlyMap<string, Trace>, ownId: string):
     },
     move(trace, origin, now) {
       const { sighting } = trace;
-      if (sighting && listings.get(sighting.riderId)?.trace === trace) {
-        list(trace, sighting, origin, now);
-      }
+      if (!sighting || listings.get(sighting.riderId)?.trace !== trace) return;
+      const [inOrder, before] = [sorted, listings.get(sighting.riderId)?.rider];
+      list(trace, sighting, origin, now);
+      const moved = listings.get(sighting.riderId)?.rider;
+      if (!inOrder || !moved || moved === before) return;
+      const riders = inOrder.filter((rider) => rider !== before);
+      const further = riders.findIndex(({ distanceM }) => distanceM > moved.distanceM);
+      riders.splice(further < 0 ? riders.length : further, 0, moved);
+      sorted = riders;
     },
   };
 }

@@ -48,11 +48,21 @@ test('a rider who rides into view between two beacons has a listener by then', a
   const listened = [];
   // The screen ends 490 m to the east.
   for (let metres = 725; metres >= 475; metres -= 25) {
-    server.publish('bea', away(metres));
+    server.publish('bea', away(metres), { heading: EAST + 180 });
     await pass(5);
     listened.push(listenedTo().includes('bea'));
   }
   expect([listened[0], listened.at(-1)]).toEqual([false, true]);
+});
+
+test('a rider who passes by just off screen gets no listener', async () => {
+  const { server, viewer, share, shareNearestFive } = setScene();
+  shareNearestFive();
+  share('bea', away(650), { heading: NORTH });
+  const watch = jest.spyOn(server, 'watch');
+  viewer.lookFrom(viewpointAt(HERE));
+  await pass(60);
+  expect(watch).toHaveBeenCalledTimes(5);
 });
 
 test('riders without a listener are read together, each once a minute', async () => {

@@ -85,6 +85,17 @@ test('a denied rider goes, is not asked for again and again, and returns once al
   expect([shown(), listenedTo()]).toEqual([['bea'], ['bea']]);
 });
 
+test('a new friend shows at once when the denied are retried', async () => {
+  const { server, viewer, shown } = withBea();
+  server.hidden.add('bea');
+  viewer.lookFrom(viewpointAt(HERE));
+  await pass(2);
+  server.hidden.delete('bea');
+  viewer.retryDenied();
+  await pass(2);
+  expect(shown()).toEqual(['bea']);
+});
+
 test('arriving in another city is loading, not empty', async () => {
   const { viewer, says } = withBea();
   viewer.lookFrom(viewpointAt(away(300_000)));
