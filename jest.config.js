@@ -26,7 +26,7 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/__tests__/*.test.tsx'],
       transformIgnorePatterns: [
-        'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rnmapbox|sonner-native|standard-navigation)',
+        'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rnmapbox|sonner-native|standard-navigation|@gorhom|@shopify|supercluster|kdbush)',
       ],
     },
     {

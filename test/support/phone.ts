@@ -59,6 +59,10 @@ export class MemoryPhone {
     return this.run.runtime;
   }
 
+  get device() {
+    return this.deviceFor(this.run);
+  }
+
   get session() {
     const account = this.runtime.account.getState();
     if (account.phase !== 'open') throw new Error(`The account is ${account.phase}`);
@@ -132,7 +136,7 @@ export class MemoryPhone {
       random: { id: () => `id-${++this.ids}`, fraction: () => 0.5 },
       location: {
         readPermissions: async () => ({ access: 'precise', always: false }),
-        askWhileUsing: never,
+        askWhileUsing: async () => undefined,
         askAlways: never,
         openSystemSettings: never,
         onPermissionsStale: silent,
@@ -149,7 +153,7 @@ export class MemoryPhone {
         },
       },
       alerts: {
-        ask: never,
+        ask: async () => undefined,
         show: (id, notice) => run.act(() => void this.notices.set(id, notice)),
         dismiss: (id) => run.act(() => void this.notices.delete(id)),
       },
