@@ -4,7 +4,8 @@ export const LIVE_LIMITS = {
   rangeM: 10_000,
   gridM: 50,
   publishEveryMs: 5 * SECOND_MS,
-  beaconEveryMs: MINUTE_MS,
+  /** Seldom, since each write makes every viewer's SDK go through all the beacons that it holds. */
+  beaconEveryMs: 10 * MINUTE_MS,
   beaconGeohashLength: 5,
   /** Rules refuse a position whose fix is further than this from the server's time. */
   oldestFixMs: 15 * SECOND_MS,
@@ -14,3 +15,7 @@ export const LIVE_LIMITS = {
   mostGotSingly: 3,
   mostReadAtOnce: 500,
 } as const;
+
+/** A beacon this old can have no readable position behind it. */
+export const DEAD_BEACON_MS =
+  LIVE_LIMITS.goneAfterMs + LIVE_LIMITS.beaconEveryMs + LIVE_LIMITS.oldestFixMs;

@@ -1,4 +1,4 @@
-import { LIVE_LIMITS } from '@/domain/live/limits';
+import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
 import { deleteUnchanged } from '@/functions/src/jobs/deleteUnchanged';
 import { SWEEP_PAGE_SIZE, sweepExpired } from '@/functions/src/jobs/sweepExpired';
 
@@ -12,7 +12,7 @@ const idsIn = async (name: string) => (await db.collection(name).get()).docs.map
 afterEach(() => db.recursiveDelete(db.collection('beacons')));
 
 test.each([
-  ['beacons', 'updatedAt', NOW - LIVE_LIMITS.goneAfterMs],
+  ['beacons', 'updatedAt', NOW - DEAD_BEACON_MS],
   ['livePositions', 'updatedAt', NOW - LIVE_LIMITS.goneAfterMs],
   ['signInCodes', 'expiresAt', NOW],
   ['rateLimits', 'expiresAt', NOW],

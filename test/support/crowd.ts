@@ -2,6 +2,7 @@ import { metresIn, PathFollower } from '@/dev/city/pathFollower';
 import { type Draw, seededRandom } from '@/dev/city/seededRandom';
 import { type LatLng, metresBetween, travel } from '@/domain/geo/point';
 import { LIVE_LIMITS } from '@/domain/live/limits';
+import { MINUTE_MS } from '@/domain/time';
 
 const SIGMA_M = 5000;
 const STEP_MS = 250;
@@ -9,8 +10,10 @@ const STEP_MS = 250;
 export interface CrowdRider {
   readonly id: string;
   readonly kmh: number;
-  /** Riders set off over a beacon's period, so that their writes don't come in step. */
+  /** Riders set off over a minute, so that their writes don't come in step. */
   readonly startsAfterMs: number;
+  /** How far into its period the rider's beacon is by then, as in a city that has long been riding. */
+  readonly beaconAgeMs: number;
   readonly follower: PathFollower;
 }
 
@@ -35,7 +38,8 @@ export function gatherCrowd(centre: LatLng, inRange: number, seed: number): Crow
     crowd.push({
       id: `crowd-${crowd.length}`,
       kmh: Math.round(draw(12, 25)),
-      startsAfterMs: Math.floor(draw(0, LIVE_LIMITS.beaconEveryMs)),
+      startsAfterMs: Math.floor(draw(0, MINUTE_MS)),
+      beaconAgeMs: seededRandom(crowd.length)(0, LIVE_LIMITS.beaconEveryMs),
       follower: new PathFollower(roam(start, centre, seededRandom(Math.floor(draw(0, 2 ** 31))))),
     });
   }

@@ -2,8 +2,8 @@ import type { GeohashRange } from '@/domain/geo/cover';
 import { geohashOf } from '@/domain/geo/geohash';
 import type { LatLng } from '@/domain/geo/point';
 import { fromGrid, toGrid } from '@/domain/live/grid';
-import { LIVE_LIMITS } from '@/domain/live/limits';
-import type { Sighting } from '@/domain/live/sighting';
+import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
+import { isQuiet, type Sighting } from '@/domain/live/sighting';
 import type {
   BeaconChange,
   BeaconObserver,
@@ -14,9 +14,12 @@ import type {
 interface Beacon {
   readonly geohash: string;
   readonly updatedAt: number;
+  readonly dueAt: number;
 }
 
-type Details = Partial<Pick<Sighting, 'heading' | 'speedKmh'> & { liveId: string }>;
+type Details = Partial<
+  Pick<Sighting, 'heading' | 'speedKmh'> & { liveId: string; beaconAgeMs: number }
+>;
 
 interface RangeListener {
   readonly range: GeohashRange;
@@ -41,14 +44,16 @@ export class LiveServer implements SightingsApi {
   now = () => Date.now() - this.phoneAheadMs;
 
   publish(riderId: string, place: LatLng, details: Details = {}) {
-    const { liveId = riderId, heading = null, speedKmh = 18 } = details;
+    const { liveId = riderId, heading = null, speedKmh = 18, beaconAgeMs = 0 } = details;
     const at = fromGrid(toGrid(place));
     const now = this.now();
+    const wasSilent = isQuiet(now - (this.positions.get(liveId)?.seenAt ?? now), true);
     this.setPosition(liveId, { riderId, at, heading, speedKmh, seenAt: now });
     const geohash = geohashOf(at, LIVE_LIMITS.beaconGeohashLength);
     const beacon = this.beacons.get(liveId);
-    if (beacon?.geohash !== geohash || now - beacon.updatedAt >= LIVE_LIMITS.beaconEveryMs) {
-      this.setBeacon(liveId, { geohash, updatedAt: now });
+    if (beacon?.geohash !== geohash || now >= beacon.dueAt || wasSilent) {
+      const dueAt = now + LIVE_LIMITS.beaconEveryMs - (beacon ? 0 : beaconAgeMs);
+      this.setBeacon(liveId, { geohash, updatedAt: now, dueAt });
     }
   }
 
@@ -59,7 +64,7 @@ export class LiveServer implements SightingsApi {
 
   sweep() {
     for (const [liveId, { updatedAt }] of this.beacons) {
-      if (this.now() - updatedAt >= LIVE_LIMITS.goneAfterMs) this.setBeacon(liveId, null);
+      if (this.now() - updatedAt >= DEAD_BEACON_MS) this.setBeacon(liveId, null);
     }
   }
 

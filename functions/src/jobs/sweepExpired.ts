@@ -1,6 +1,6 @@
 import { type DocumentData, type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 
-import { LIVE_LIMITS } from '@/domain/live/limits';
+import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
 
 import { buildQuery } from '../core/buildQuery';
 import { deleteUnchanged } from './deleteUnchanged';
@@ -19,13 +19,15 @@ async function sweep<Data extends DocumentData>(
 /** Only tidies up: rules and callables check expiry themselves, however late this runs. */
 export async function sweepExpired(db: Firestore, now: number): Promise<void> {
   const expiresAt = Timestamp.fromMillis(now);
-  const isGone = ({ updatedAt }: { updatedAt: Timestamp }) =>
-    updatedAt.toMillis() + LIVE_LIMITS.goneAfterMs <= now;
+  const hasLasted =
+    (ms: number) =>
+    ({ updatedAt }: { updatedAt: Timestamp }) =>
+      updatedAt.toMillis() + ms <= now;
 
   await Promise.all([
     // These two are read whole, because an index on `updatedAt` would cap them at 500 writes/s.
-    sweep(buildQuery(db, 'everyBeacon', {}), isGone),
-    sweep(buildQuery(db, 'everyLivePosition', {}), isGone),
+    sweep(buildQuery(db, 'everyBeacon', {}), hasLasted(DEAD_BEACON_MS)),
+    sweep(buildQuery(db, 'everyLivePosition', {}), hasLasted(LIVE_LIMITS.goneAfterMs)),
     sweep(buildQuery(db, 'expiredSignInCodes', { expiresAt })),
     sweep(buildQuery(db, 'expiredRateLimits', { expiresAt })),
   ]);

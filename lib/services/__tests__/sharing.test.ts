@@ -46,16 +46,27 @@ beforeEach(async () => {
   await wait();
 });
 
-test('with timers stopped, a position goes out every 5 s and the beacon each minute', async () => {
+test('with timers stopped, a position goes out every 5 s and the beacon every 10 minutes', async () => {
   expect(visibility()).toBe('no_ride');
-  await startAndRide(650);
+  await startAndRide(3100);
   expect(visibility()).toBe('visible');
   expect(new Set(written.slice(1).map(({ at }, i) => at - written[i]!.at))).toEqual(
     new Set([5000]),
   );
   expect(written.filter(({ geohash }) => geohash).map(({ at }) => at - written[0]!.at)).toEqual([
-    0, 60_000, 120_000,
+    0,
+    10 * MINUTE_MS,
   ]);
+});
+
+test('the first position after a silence rewrites the beacon', async () => {
+  await startAndRide(100);
+  await wait();
+  sleep(MINUTE_MS);
+  written = [];
+  await ride(100);
+  expect(written.length).toBeGreaterThan(1);
+  expect(written.filter(({ geohash }) => geohash)).toEqual([written[0]]);
 });
 
 test.each([

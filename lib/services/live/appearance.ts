@@ -2,6 +2,7 @@ import { geohashOf } from '@/domain/geo/geohash';
 import { fromGrid } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
+import { isQuiet } from '@/domain/live/sighting';
 import type { PresenceApi } from '@/lib/api/presence';
 import type { Randomness } from '@/lib/ports/Randomness';
 
@@ -31,6 +32,7 @@ export async function restoreAppearance(
   let opened = await storage.read<{ id: string; occasion: string }>(NAME);
   let writtenAt = opened ? Date.now() : -Infinity;
   let live: { id: string; geohash: string | null; beaconAt: number } | null = null;
+  let lastFixAt = -Infinity;
 
   return {
     occasion: () => opened?.occasion ?? null,
@@ -44,10 +46,15 @@ export async function restoreAppearance(
     async publish(position) {
       if (!live) return;
       const geohash = geohashOf(fromGrid(position), LIVE_LIMITS.beaconGeohashLength);
+      // Viewers who have given up on a silent rider learn from the beacon that they are back.
+      const wasSilent = isQuiet(position.fixAt - lastFixAt, true);
       const beaconDue =
-        geohash !== live.geohash || position.fixAt - live.beaconAt >= LIVE_LIMITS.beaconEveryMs;
+        wasSilent ||
+        geohash !== live.geohash ||
+        position.fixAt - live.beaconAt >= LIVE_LIMITS.beaconEveryMs;
       writtenAt = Date.now();
       await api.publish(live.id, position, beaconDue ? geohash : null);
+      lastFixAt = position.fixAt;
       // It may have been doubted during the write.
       if (beaconDue) live &&= { ...live, geohash, beaconAt: position.fixAt };
     },

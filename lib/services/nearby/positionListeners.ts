@@ -34,7 +34,7 @@ export function createPositionListeners(
         onSighting(sighting) {
           trace.heard = true;
           record(trace, sighting, clock.now());
-          // A denied listener stays dead, so the next change of the beacon must read afresh.
+          // A denied listener stays dead, so only a later read can bring its rider back.
           if (sighting) onHeard(trace);
           else hangUp(trace);
         },

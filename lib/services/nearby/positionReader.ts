@@ -1,10 +1,14 @@
+import { SECOND_MS } from '@/domain/time';
 import type { SightingsApi } from '@/lib/api/sightings';
 import type { Clock } from '@/lib/ports/Clock';
 
 import { RETRY_MS, type Status } from './status';
 import { readDeadline, record, type Trace } from './trace';
 
-/** Reads the positions whose beacons have changed: all together, once the first can't wait. */
+/** Whoever is due this soon is read along with the rest, which gathers all into a few requests. */
+const SOON_MS = 30 * SECOND_MS;
+
+/** Reads the positions that no listener brings: together, once the first of them can't wait. */
 export interface PositionReader {
   readWhatIsDue(): void;
   status(): Status;
@@ -26,6 +30,7 @@ export function createPositionReader(
       const found = await api.read(batch.map(({ liveId }) => liveId));
       for (const { trace, beaconAt } of asked) {
         trace.readFor = beaconAt;
+        trace.readAt = clock.now();
         record(trace, found.get(trace.liveId) ?? null, clock.now());
       }
       failedAt = null;
@@ -41,15 +46,14 @@ export function createPositionReader(
     return false;
   }
 
-  const hasNews = (trace: Trace): boolean => readDeadline(trace) < Infinity;
-
   return {
     readWhatIsDue() {
-      if (failedAt !== null && !any(hasNews)) failedAt = null;
-      if (failedAt !== null && Math.abs(Date.now() - failedAt) < RETRY_MS) return;
       const now = clock.now();
+      const isDueSoon = (trace: Trace): boolean => readDeadline(trace) <= now + SOON_MS;
+      if (failedAt !== null && !any(isDueSoon)) failedAt = null;
+      if (failedAt !== null && Math.abs(Date.now() - failedAt) < RETRY_MS) return;
       if (!any((trace) => readDeadline(trace) <= now && !underWay.has(trace))) return;
-      void read([...traces.values()].filter((trace) => hasNews(trace) && !underWay.has(trace)));
+      void read([...traces.values()].filter((trace) => isDueSoon(trace) && !underWay.has(trace)));
     },
     status() {
       if (failedAt !== null) return 'failed';

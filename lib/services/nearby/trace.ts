@@ -1,12 +1,9 @@
-import { LIVE_LIMITS } from '@/domain/live/limits';
+import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
 import { QUIET_AFTER_MS, type Sighting } from '@/domain/live/sighting';
-import { SECOND_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import type { Beacons } from './beaconWatch';
 
-/** A beacon older than this can have no readable position behind it. */
-const DEAD_BEACON_MS =
-  LIVE_LIMITS.goneAfterMs + LIVE_LIMITS.beaconEveryMs + LIVE_LIMITS.oldestFixMs;
 /**
  * A rider who changes cell or live id goes a moment before coming back, so whoever goes is held
  * that long, and longer while a new beacon that may be theirs is still being read.
@@ -24,6 +21,7 @@ export interface Trace {
   missedAt: number | null;
   /** The time of the beacon for which the position was last read. */
   readFor: number | null;
+  readAt: number;
   /** The newest that has arrived. It outlasts `lostAt`, so that a late answer can't undo that. */
   sighting: Sighting | null;
   /** When the rider turned out to have left, or to be hidden from this viewer. */
@@ -34,7 +32,7 @@ export interface Trace {
 
 function newTrace(liveId: string): Trace {
   const unknown = { missedAt: null, readFor: null, sighting: null, lostAt: null };
-  return { liveId, beaconAt: 0, listedAt: 0, heard: false, ...unknown };
+  return { liveId, beaconAt: 0, listedAt: 0, readAt: 0, heard: false, ...unknown };
 }
 
 export function record(trace: Trace, sighting: Sighting | null, now: number): void {
@@ -51,12 +49,17 @@ export function hasGone({ lostAt, missedAt }: Trace, isReading: boolean, now: nu
   return goneMs >= (isReading ? HANDOVER_MS.longest : HANDOVER_MS.usual);
 }
 
-/** The latest moment at which to read the position, or Infinity while its beacon has no news. */
-export function readDeadline({ beaconAt, readFor, sighting, lostAt, heard }: Trace): number {
+/** The latest moment at which to read the position: about once a minute, or sooner on news. */
+export function readDeadline(trace: Trace): number {
+  const { beaconAt, readFor, readAt, sighting, lostAt, heard } = trace;
   if (readFor === null) return 0;
-  if (heard || beaconAt <= Math.max(readFor, sighting?.seenAt ?? 0)) return Infinity;
-  if (!sighting || lostAt !== null) return beaconAt + LIVE_LIMITS.publishEveryMs;
-  return sighting.seenAt + READ_BY_MS;
+  if (heard) return Infinity;
+  const hasNews = beaconAt > Math.max(readFor, sighting?.seenAt ?? 0);
+  const staleAt =
+    sighting && lostAt === null
+      ? sighting.seenAt + READ_BY_MS
+      : beaconAt + LIVE_LIMITS.publishEveryMs;
+  return hasNews ? staleAt : Math.max(staleAt, readAt + MINUTE_MS);
 }
 
 /** While `complete` is false, a missing beacon may just not have loaded. */
@@ -78,10 +81,7 @@ export function matchBeacons(
 
   traces.forEach((trace, liveId) => {
     if (trace.listedAt === now) return;
-    const beaconAgeMs = now - trace.beaconAt;
-    // The sweep takes an old beacon while the last position behind it is still good.
-    const maybeSwept = beaconAgeMs >= LIVE_LIMITS.goneAfterMs && beaconAgeMs <= DEAD_BEACON_MS;
-    if (complete && !maybeSwept) trace.missedAt ??= now;
+    if (complete) trace.missedAt ??= now;
     if (now - (trace.missedAt ?? now) > HANDOVER_MS.longest) traces.delete(liveId);
   });
 }

@@ -41,7 +41,7 @@ test.each([
   expect(listenedTo()).toContain('chosen');
 });
 
-test('a rider who rides into view between two beacons has a listener by then', async () => {
+test('a rider who rides into view between two reads has a listener by then', async () => {
   const { server, viewer, shareNearestFive, listenedTo } = setScene();
   shareNearestFive();
   viewer.lookFrom(viewpointAt(HERE));

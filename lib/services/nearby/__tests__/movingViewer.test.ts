@@ -63,7 +63,7 @@ describe.each(Object.entries(AWKWARD_PLACES))('a viewer who crosses %s', (_, pla
         const scene = setScene();
         const crowd = gatherCrowd(place, 50, seed);
         keepRiding(crowd, ({ id, kmh }, at) => scene.server.publish(id, at, { speedKmh: kmh }));
-        await pass((LIVE_LIMITS.beaconEveryMs + LIVE_LIMITS.publishEveryMs) / 1000);
+        await pass(65);
         const within = (origin: LatLng, metres: number) =>
           crowd
             .filter(({ follower }) => metresBetween(origin, follower.place) <= metres)

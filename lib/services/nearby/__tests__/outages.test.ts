@@ -10,7 +10,10 @@ const TROUBLES: Record<string, (scene: Scene, isOn: boolean) => void> = {
     server.setReachable(!isOn);
   },
   'the server is out of reach': ({ server }, isOn) => server.setReachable(!isOn),
-  'queries are refused': ({ server }, isOn) => void (server.failing.queries = isOn),
+  'queries are refused'({ server }, isOn) {
+    server.failing.queries = isOn;
+    server.setReachable(true);
+  },
   'positions cannot be read'({ server }, isOn) {
     server.failing.reads = server.failing.listeners = isOn;
   },

@@ -110,7 +110,7 @@ test('a quiet rider stays dim when their listener closes, and brightens on ridin
   expect(rider('bea')?.quietForS).toBeNull();
 });
 
-test('a silent rider stays for the full 120 s although their older beacon is swept', async () => {
+test('a silent rider stays for the full 120 s however often the sweep runs', async () => {
   const { server, viewer, share, shown } = setScene();
   const fallSilent = share('bea', away(2000));
   viewer.lookFrom(viewpointAt(HERE));
