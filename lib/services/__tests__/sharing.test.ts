@@ -229,6 +229,19 @@ test('a block that arrives during a slow write gets a new live id', async () => 
   expect([sent('openLive'), visibility()]).toEqual([2, 'visible']);
 });
 
+test.each([
+  ['a new audience', () => preferences().set('audience', { kind: 'friends', id: null })],
+  ['a block', () => phone.session.ties.change({ riderId: 'bo', change: 'block' })],
+])('after %s, the rest of the audience has a new beacon within a second', async (_, change) => {
+  await startAndRide(100);
+  for (const before = written.length; written.length === before;) await ride(5);
+  written = [];
+  await change();
+  await wait();
+  await ride(5);
+  expect(written).toMatchObject([{ geohash: 'dp3wm' }]);
+});
+
 test('a refused follow is not shown as made', async () => {
   phone.line = failing('changeTie', 'rider_unavailable');
   await phone.session.ties.change({ riderId: 'bo', change: 'follow' });

@@ -121,6 +121,8 @@ export function startPublisher(parts: PublisherParts): Publisher {
     await appearance.close();
     // Only a failed try may delay the next time that the rider must be hidden.
     triedAt.delete(close);
+    // With a new audience, those who are still in it should see no gap.
+    if (decide().action === 'show') triedAt.delete(show);
     lastWrite = 'connecting';
   }
 
