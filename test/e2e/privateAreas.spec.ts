@@ -114,7 +114,7 @@ test.describe('private areas', { tag: '@live' }, () => {
     await ann.button('Work').click();
     await ann.choice('Circle').click();
     await ann.choice('1 km').click();
-    await tapMap(ann, [195, 240]);
+    await ann.ownMarker().click();
     await ann.field('Name').fill('Office');
     await ann.button('Save area').click();
     await expect.poll(() => areasOf(ann)).toMatchObject([{ name: 'Office' }]);

@@ -159,7 +159,11 @@ export function startPublisher(parts: PublisherParts): Publisher {
     ),
     // The server answers a block by replacing the live id.
     outbox.onArrival({
-      tie: ({ change }) => (change === 'block' ? appearance.doubt() : undefined),
+      tie({ change }) {
+        if (change !== 'block') return;
+        appearance.doubt();
+        triedAt.delete(show);
+      },
     }),
   ];
   wake();
