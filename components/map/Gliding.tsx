@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
 
-import { project } from '@/domain/geo/mercator';
-import { type LatLng, RADIANS_PER_DEGREE } from '@/domain/geo/point';
+import { projectorFor } from '@/domain/geo/mercator';
+import type { LatLng } from '@/domain/geo/point';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 
 interface Props {
@@ -26,12 +26,8 @@ export function Gliding({ at, zoom, bearing, children }: Props): ReactElement {
   const [glide, setGlide] = useState<{ to: LatLng; frames?: CSSAnimationKeyframes }>({ to: at });
 
   if (glide.to.lat !== at.lat || glide.to.lng !== at.lng) {
-    const { x, y } = project(glide.to, { centre: at, zoom });
-    const [sin, cos] = [
-      Math.sin(bearing * RADIANS_PER_DEGREE),
-      Math.cos(bearing * RADIANS_PER_DEGREE),
-    ];
-    const from = [{ translateX: x * cos + y * sin }, { translateY: y * cos - x * sin }];
+    const { x, y } = projectorFor({ centre: at, zoom, bearing })(glide.to);
+    const from = [{ translateX: x }, { translateY: y }];
     const frames = {
       from: { transform: from },
       to: { transform: [{ translateX: 0 }, { translateY: 0 }] },

@@ -7,6 +7,7 @@ import SignalIcon from 'react-native-heroicons/solid/SignalIcon';
 import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 
 import { Chip } from '@/components/ui/Chip';
+import { Columns } from '@/components/ui/Columns';
 import { Figure } from '@/components/ui/Figure';
 import { SPACE } from '@/constants/layout';
 import { useFormat } from '@/lib/hooks/useFormat';
@@ -45,22 +46,20 @@ export function Dashboard({ ride }: { readonly ride: CurrentRide }): ReactElemen
           unit={speed.unit}
         />
       )}
-      <View style={styles.row}>
+      <Columns>
         <Figure
           type="largeFigure"
           centred
-          style={styles.half}
           label={t('figures.distance')}
           {...format.runningDistance(progress.distanceM / 1000)}
         />
         <Figure
           type="largeFigure"
           centred
-          style={styles.half}
           label={t('figures.time')}
           value={format.duration(ride.elapsedS)}
         />
-      </View>
+      </Columns>
     </View>
   );
 }
@@ -68,5 +67,4 @@ export function Dashboard({ ride }: { readonly ride: CurrentRide }): ReactElemen
 const styles = StyleSheet.create({
   dashboard: { gap: SPACE.sm },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
-  half: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { geohashOf } from '@/domain/geo/geohash';
-import { toGrid, fromGrid } from '@/domain/live/grid';
+import { beaconCellOf, toGrid } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
 import type { Preferences } from '@/domain/rider/preferences';
@@ -38,7 +37,7 @@ export class LiveRide {
     };
     this.movedAt = now;
 
-    const geohash = geohashOf(fromGrid(position), LIVE_LIMITS.beaconGeohashLength);
+    const geohash = beaconCellOf(position);
     const isBeaconDue = beacon?.geohash !== geohash || now - beacon.at >= LIVE_LIMITS.beaconEveryMs;
     const writes: Write[] = [
       { collection: 'livePositions', id, data: { ...position, fixAt: new Date(now) } },

@@ -10,6 +10,11 @@ export interface Framing {
   readonly zoom: number;
 }
 
+interface TurnedFraming extends Framing {
+  /** The compass direction that is up. */
+  readonly bearing: number;
+}
+
 interface Spot {
   readonly x: number;
   readonly y: number;
@@ -42,18 +47,25 @@ export function unproject({ x, y }: Spot, { centre, zoom }: Framing): LatLng {
   };
 }
 
-/** Measures how far a place lies beyond the edge of a view that has `bearing` up; 0 inside it. */
-export function metresOutside(
-  view: Framing & Size & { readonly bearing: number },
-): (place: LatLng) => number {
+/** Like `project`, but in points to the right of and below the middle of a turned view. */
+export function projectorFor(view: TurnedFraming): (place: LatLng) => Spot {
   const cos = Math.cos(view.bearing * RADIANS_PER_DEGREE);
   const sin = Math.sin(view.bearing * RADIANS_PER_DEGREE);
+  return (place) => {
+    const { x, y } = project(place, view);
+    return { x: x * cos + y * sin, y: y * cos - x * sin };
+  };
+}
+
+/** Measures how far a place lies beyond the edge of a view; 0 inside it. */
+export function metresOutside(view: TurnedFraming & Size): (place: LatLng) => number {
+  const spotOf = projectorFor(view);
   const parallelM = 360 * METRES_PER_DEGREE * Math.cos(view.centre.lat * RADIANS_PER_DEGREE);
   const metresPerPoint = parallelM / (WORLD_POINTS * 2 ** view.zoom);
   return (place) => {
-    const { x, y } = project(place, view);
-    const sideways = Math.max(0, Math.abs(x * cos + y * sin) - view.width / 2);
-    const lengthways = Math.max(0, Math.abs(y * cos - x * sin) - view.height / 2);
+    const { x, y } = spotOf(place);
+    const sideways = Math.max(0, Math.abs(x) - view.width / 2);
+    const lengthways = Math.max(0, Math.abs(y) - view.height / 2);
     return Math.sqrt(sideways ** 2 + lengthways ** 2) * metresPerPoint;
   };
 }

@@ -1,3 +1,4 @@
+import { geohashOf } from '../geo/geohash';
 import { type LatLng, METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLng } from '../geo/point';
 import { LIVE_LIMITS } from './limits';
 
@@ -26,4 +27,9 @@ export function toGrid({ lat, lng }: LatLng): GridPoint {
 
 export function fromGrid({ row, col }: GridPoint): LatLng {
   return { lat: row * STEP_DEG, lng: wrapLng(col * lngStepAt(row)) };
+}
+
+/** The geohash that a rider's beacon holds. */
+export function beaconCellOf(point: GridPoint): string {
+  return geohashOf(fromGrid(point), LIVE_LIMITS.beaconGeohashLength);
 }

@@ -29,3 +29,8 @@ export type CurrentRideStore = StoreApi<CurrentRide | null>;
 export function createCurrentRideStore(): CurrentRideStore {
   return createStore<CurrentRide | null>(() => null);
 }
+
+/** The ride's id while it is recording or paused. */
+export function idUnderWay(ride: CurrentRide | null): string | null {
+  return ride && ride.status !== 'finished' ? ride.id : null;
+}

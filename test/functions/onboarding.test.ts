@@ -1,10 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import { findCity } from '@/domain/cities/cityList';
 import { PRIVATE_BY_DEFAULT } from '@/domain/rider/preferences';
 import { checkHandle, createRider } from '@/functions/src/riders/onboarding';
 
-import { CHICAGO_ID, riderForm } from '../support/backend';
+import { riderForm } from '../support/backend';
 import { answerTo, atOnce, newCaller, setUpServer } from './harness';
 
 const { server, read } = setUpServer();
@@ -19,7 +20,7 @@ test('a new rider gets a handle, a profile, private preferences and access', asy
   const profile = {
     handle: 'rider_01',
     displayName: 'Ann',
-    homeCity: findCity(CHICAGO_ID),
+    homeCity: findCity(CHICAGO_GEONAMES_ID),
     rankLevel: 0,
     totalKm: 0,
     rideCount: 0,

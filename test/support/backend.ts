@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomBytes } from 'node:crypto';
 
+import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import { FIRST_PORTS, PROJECT_ID } from '@/dev/ports';
 import { choosePorts, functionUrl, localUrl, LOOPBACK } from '@/dev/stack/addresses';
 import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
@@ -22,8 +23,6 @@ export const adminApp = (projectId: string): App => initializeApp({ projectId },
 const app = adminApp(PROJECT_ID);
 export const adminDb = getFirestore(app);
 export const adminAuth = getAuth(app);
-
-export const CHICAGO_ID = 4887398;
 
 /** Fit for a handle, an id or a mailbox. Tests share one database, and stay apart by their names. */
 export const uniqueName = (): string => `r${randomBytes(6).toString('hex')}`;
@@ -88,7 +87,7 @@ type RiderForm = CallableInput<'createRider'>;
 export const riderForm = (changes: Partial<RiderForm> = {}): RiderForm => ({
   handle: uniqueName(),
   displayName: 'Test Rider',
-  homeCityId: CHICAGO_ID,
+  homeCityId: CHICAGO_GEONAMES_ID,
   lang: 'en',
   units: 'km',
   acceptsTerms: true,

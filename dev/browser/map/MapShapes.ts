@@ -1,8 +1,8 @@
 import type { Geometry } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, MapLibreMap } from 'maplibre-gl';
 
-import type { LatLng } from '@/domain/geo/point';
 import type { MapFill, MapLine } from '@/lib/ports/MapSurface';
+import { toMultiLine, toPolygon } from '@/lib/utils/geoJson';
 
 interface Shape {
   readonly source: string;
@@ -11,8 +11,6 @@ interface Shape {
   readonly layers: readonly LayerSpecification[];
   geometry(): Geometry;
 }
-
-const positions = (path: readonly LatLng[]) => path.map(({ lat, lng }) => [lng, lat]);
 
 function stroke(source: string, color: string, width: number): LayerSpecification {
   return {
@@ -33,10 +31,7 @@ function fillShape({ id, outline, color, edgeColor }: MapFill): Shape {
       { id: source, type: 'fill', source, paint: { 'fill-color': color } },
       stroke(source, edgeColor, 1.5),
     ],
-    geometry: () => ({
-      type: 'Polygon',
-      coordinates: [positions([...outline, ...outline.slice(0, 1)])],
-    }),
+    geometry: () => toPolygon(outline),
   };
 }
 
@@ -46,10 +41,7 @@ function lineShape({ id, paths, color, width }: MapLine): Shape {
     source,
     places: paths,
     layers: [stroke(source, color, width)],
-    geometry: () => ({
-      type: 'MultiLineString',
-      coordinates: paths.filter((path) => path.length > 1).map(positions),
-    }),
+    geometry: () => toMultiLine(paths.filter((path) => path.length > 1)),
   };
 }
 

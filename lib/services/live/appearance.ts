@@ -1,5 +1,4 @@
-import { geohashOf } from '@/domain/geo/geohash';
-import { fromGrid } from '@/domain/live/grid';
+import { beaconCellOf } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
 import { isQuiet } from '@/domain/live/sighting';
@@ -45,7 +44,7 @@ export async function restoreAppearance(
     },
     async publish(position) {
       if (!live) return;
-      const geohash = geohashOf(fromGrid(position), LIVE_LIMITS.beaconGeohashLength);
+      const geohash = beaconCellOf(position);
       // Viewers who have given up on a silent rider learn from the beacon that they are back.
       const wasSilent = isQuiet(position.fixAt - lastFixAt, true);
       const beaconDue =

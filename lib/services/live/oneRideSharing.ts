@@ -1,11 +1,8 @@
 import type { Preferences } from '@/domain/rider/preferences';
-import type { CurrentRide, CurrentRideStore } from '@/lib/stores/currentRide';
+import { type CurrentRide, type CurrentRideStore, idUnderWay } from '@/lib/stores/currentRide';
 import { reportError } from '@/lib/utils/reportError';
 
 import type { OwnPreferences } from '../ownPreferences';
-
-const idUnderWay = (ride: CurrentRide | null): string | null =>
-  ride && ride.status !== 'finished' ? ride.id : null;
 
 /** Whether sharing is on, counting a limit to one ride even before the switch has caught up. */
 export function isSharing(preferences: Preferences | null, ride: CurrentRide | null): boolean {

@@ -83,9 +83,13 @@ export function startPublisher(parts: PublisherParts): Publisher {
     );
   }
 
+  /** The server would show the rider to someone who should no longer see them. */
+  const isServerBehind = (decision: SharingDecision): boolean =>
+    mustClose(decision) || isPartingUnsent();
+
   function describe(): Visibility {
     const decision = decide();
-    if ((mustClose(decision) || isPartingUnsent()) && appearance.mayBeVisible()) return 'lingering';
+    if (isServerBehind(decision) && appearance.mayBeVisible()) return 'lingering';
     if (decision.action === 'hide') return decision.reason;
     if (!online.getState() || isPartingUnsent()) return 'offline';
     return decision.action === 'hold' ? decision.reason : lastWrite;
@@ -106,7 +110,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
     // The rider may have crossed into an area, or changed their mind, during those requests.
     const decision = decide();
     const audience = preferences.state.getState().value?.audience;
-    if (decision.action !== 'show' || !audience || mustClose(decision) || isPartingUnsent()) return;
+    if (decision.action !== 'show' || !audience || isServerBehind(decision)) return;
     await appearance.publish({
       ...decision.whereabouts,
       userId: parts.riderId,
@@ -145,8 +149,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
     await turn.runExclusive(async () => {
       if (mustClose(decide())) await attempt(close);
       const decision = decide();
-      if (decision.action === 'show' && !mustClose(decision) && !isPartingUnsent())
-        await attempt(show);
+      if (decision.action === 'show' && !isServerBehind(decision)) await attempt(show);
     });
     visibility.setState(describe());
   }

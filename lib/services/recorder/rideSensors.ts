@@ -4,6 +4,7 @@ import { createRestDetector } from '@/domain/recording/rest';
 import type { Fix } from '@/domain/ride/fix';
 import { SECOND_MS } from '@/domain/time';
 import { i18n } from '@/lib/i18n';
+import { idUnderWay } from '@/lib/stores/currentRide';
 import { reportError } from '@/lib/utils/reportError';
 
 import type { Device } from '../Services';
@@ -28,8 +29,7 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
   let stopSensing: (() => void) | null = null;
   let stopped = false;
 
-  const isUnderWay = (): boolean =>
-    !stopped && (recorder.ride.getState()?.status ?? 'finished') !== 'finished';
+  const isUnderWay = (): boolean => !stopped && idUnderWay(recorder.ride.getState()) !== null;
 
   function sense(): () => void {
     const unwatch = motion.watch((g) => rest.feel(clock.now(), g));
