@@ -4,10 +4,16 @@ import { defineInt, defineString } from 'firebase-functions/params';
 import { createFunctions, JOB_NAMES } from '@/functions/src/createFunctions';
 import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 
-import { LOOPBACK } from './stack/addresses';
+import { devVault } from './media/devVault';
+import { relayGateway } from './push/relayGateway';
+import { localUrl, LOOPBACK } from './stack/addresses';
 
 const smtpPort = defineInt('SMTP_PORT');
+const toolsPort = defineInt('TOOLS_PORT');
 const signInSecret = defineString('SIGN_IN_SECRET');
+const mediaOrigin = defineString('MEDIA_ORIGIN');
+const mediaFolder = defineString('MEDIA_FOLDER');
+const mediaSecret = defineString('MEDIA_SECRET');
 
 const functions = createFunctions({
   clock: Date,
@@ -17,6 +23,15 @@ const functions = createFunctions({
     from: 'Voltflock <codes@voltflock.test>',
     requireTls: false,
   })),
+  vault: devVault(
+    () => ({
+      origin: mediaOrigin.value(),
+      folder: mediaFolder.value(),
+      secret: mediaSecret.value(),
+    }),
+    Date,
+  ),
+  push: relayGateway(() => localUrl(toolsPort.value())),
   secrets: { signInKey: () => signInSecret.value() },
 });
 

@@ -5,7 +5,7 @@ export const FIRST_PORTS = { dev: 8100, test: 8200, bench: 8300 } as const;
 
 const SERVICES = [
   'app',
-  /** The mailbox, map tiles and street routes. */
+  /** The mailbox, map tiles, street routes, uploaded files and the push relay. */
   'tools',
   'auth',
   'firestore',

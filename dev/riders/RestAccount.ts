@@ -1,6 +1,11 @@
 import { getAuth } from 'firebase-admin/auth';
 
-import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
+import {
+  type CallableInput,
+  type CallableName,
+  type CallableOutputs,
+  functionFor,
+} from '@/domain/callables';
 import type { CollectionName } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/time';
 
@@ -51,12 +56,12 @@ export class RestAccount {
 
   async call<Name extends CallableName>(
     name: Name,
-    data: CallableInput<Name>,
+    input: CallableInput<Name>,
   ): Promise<CallableOutputs[Name]> {
-    const url = functionUrl(this.ports, name);
+    const url = functionUrl(this.ports, functionFor(name));
     const reply = await this.post<{ result: CallableOutputs[Name] }>(
       url,
-      { data },
+      { data: { name, input } },
       await this.idToken(),
     );
     return reply.result;

@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
 
 import { type Ports, portsFrom, PROJECT_ID } from '../ports';
@@ -19,6 +20,18 @@ export const localUrl = (port: number, path = ''): string => `http://${LOOPBACK}
 
 /** For browsers, some of whose features need a host name. */
 export const pageUrl = (port: number): string => `http://localhost:${port}`;
+
+/** Expo's own variable names this computer where it is on several networks. */
+function addressOnNetwork(): string {
+  const outward = Object.values(networkInterfaces())
+    .flat()
+    .find((one) => one?.family === 'IPv4' && !one.internal);
+  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME || (outward?.address ?? LOOPBACK);
+}
+
+/** Where an app finds a server that listens on `host`. */
+export const reachableUrl = (port: number, host: string): string =>
+  `http://${host === EVERY_INTERFACE ? addressOnNetwork() : host}:${port}`;
 
 export function functionUrl(ports: Ports, name: string): string {
   return localUrl(ports.functions, `/${PROJECT_ID}/us-central1/${name}`);

@@ -1,4 +1,5 @@
 import { startInbox } from '../mailbox/inbox';
+import { prepareFileServer } from '../media/prepareFileServer';
 import type { Ports } from '../ports';
 import { LOOPBACK } from './addresses';
 import {
@@ -33,10 +34,11 @@ export function startBackend(options: BackendOptions): Promise<Running> {
     await requirePrerequisites(ports);
 
     const inbox = keep(await startInbox(ports.smtp));
-    keep(await startTools(ports, host, inbox));
+    const media = await prepareFileServer(ports, host, dataDir);
+    keep(await startTools(ports, host, inbox, media));
 
     log('Building the functions…');
-    const buildOptions = await buildDevFunctions(ports);
+    const buildOptions = await buildDevFunctions(ports, media);
 
     log('Starting the Firebase emulators…');
     keep(await startEmulators(ports, host, dataDir));

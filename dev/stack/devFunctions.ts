@@ -2,13 +2,12 @@ import { build, type BuildOptions, context, type Plugin } from 'esbuild';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { CALLABLE_INPUTS } from '@/domain/callables';
 import { MINUTE_MS } from '@/domain/time';
 import { preparePackage } from '@/functions/bundle';
 
+import type { FileServerSettings } from '../media/permits';
 import type { Ports } from '../ports';
 import { functionUrl, localUrl } from './addresses';
 import { emulatorLog } from './emulators';
@@ -26,23 +25,31 @@ function post(ports: Ports, name: string): Promise<Response> {
   });
 }
 
-/** The emulator starts a process at a function's first call, so make each refuse an empty one. */
+/** The emulator starts a process for each call that overlaps another, so make some refuse at once. */
 export async function warmFunctions(ports: Ports): Promise<void> {
-  const cold = Object.keys(CALLABLE_INPUTS);
-  const warmInTurn = async () => {
-    for (let name = cold.pop(); name; name = cold.pop()) {
+  await Promise.all(
+    ['api', 'api', 'api', 'rideApi'].map(async (name) => {
       const { status } = await post(ports, name);
       if (status !== 400) throw new Error(`${name} answered ${status}. See ${emulatorLog(ports)}`);
-    }
-  };
-  await Promise.all(Array.from({ length: availableParallelism() }, warmInTurn));
+    }),
+  );
 }
 
-export async function buildDevFunctions(ports: Ports): Promise<BuildOptions> {
+export async function buildDevFunctions(
+  ports: Ports,
+  media: FileServerSettings,
+): Promise<BuildOptions> {
   const folder = path.join(stackFolder(ports), 'functions');
   const options = await preparePackage(path.join(ROOT, 'dev/functions.ts'), folder);
-  const settings = `SMTP_PORT=${ports.smtp}\nSIGN_IN_SECRET=${randomBytes(32).toString('hex')}\n`;
-  await writeFile(path.join(folder, '.env.local'), settings);
+  const settings = Object.entries({
+    SMTP_PORT: ports.smtp,
+    TOOLS_PORT: ports.tools,
+    SIGN_IN_SECRET: randomBytes(32).toString('hex'),
+    MEDIA_ORIGIN: media.origin,
+    MEDIA_FOLDER: media.folder,
+    MEDIA_SECRET: media.secret,
+  }).map(([name, value]) => `${name}=${JSON.stringify(value)}\n`);
+  await writeFile(path.join(folder, '.env.local'), settings.join(''));
   await build(options);
   return options;
 }

@@ -57,6 +57,8 @@ export async function startEmulators(
     // By default functions are discovered over a random port, which may be another stack's.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // Each call that runs beside another takes a process of its own, and a second to start it.
+    FUNCTIONS_EMULATOR_PARALLEL: '6',
   };
   const keepData = dataDir ? ['--import', path.resolve(dataDir), '--export-on-exit'] : [];
   const options = ['--project', PROJECT_ID, '--only', 'auth,firestore,functions', ...keepData];

@@ -1,6 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@/domain/time';
@@ -35,10 +35,11 @@ export async function serve(
   listener: RequestListener,
   port: number,
   host: string,
-): Promise<Running> {
+): Promise<Running & { server: Server }> {
   const server = createServer(listener).listen(port, host);
   await once(server, 'listening');
   return {
+    server,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -2,6 +2,7 @@ import { onInit, setGlobalOptions } from 'firebase-functions';
 
 import { createFunctions } from './createFunctions';
 import { smtpMailer } from './mail/smtpMailer';
+import { bucketVault } from './media/bucketVault';
 import { readSettings, SECRETS } from './settings';
 
 setGlobalOptions({ secrets: SECRETS });
@@ -12,5 +13,6 @@ onInit(readSettings);
 export = createFunctions({
   clock: Date,
   mailer: smtpMailer(() => readSettings().smtp),
+  vault: bucketVault(() => readSettings().bucket, Date),
   secrets: { signInKey: () => readSettings().signInKey },
 });

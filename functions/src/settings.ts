@@ -4,23 +4,37 @@ import { z } from 'zod';
 import { requireSettings } from '@/domain/requireSettings';
 
 import type { SmtpSettings } from './mail/smtpMailer';
+import type { BucketSettings } from './media/bucketVault';
 
 const smtpHost = defineString('SMTP_HOST');
 const smtpPort = defineString('SMTP_PORT');
 const smtpUser = defineString('SMTP_USER');
 const mailFrom = defineString('MAIL_FROM');
+const bucketUrl = defineString('BUCKET_URL');
+const bucketPublicUrl = defineString('BUCKET_PUBLIC_URL');
+const bucketRegion = defineString('BUCKET_REGION');
+const bucketKeyId = defineString('BUCKET_KEY_ID');
+const bucketSecret = defineSecret('BUCKET_SECRET');
 const smtpPassword = defineSecret('SMTP_PASSWORD');
 const signInSecret = defineSecret('SIGN_IN_SECRET');
 
-export const SECRETS = [smtpPassword, signInSecret];
+export const SECRETS = [smtpPassword, signInSecret, bucketSecret];
+
+/** Phones refuse plain HTTP. Keys are appended, so nothing may follow the path. */
+const baseUrl = z
+  .url({ protocol: /^https$/ })
+  .regex(/^[^?#]+$/, 'Must end with its path')
+  .transform((url) => url.replace(/\/+$/, ''));
 
 const formats = z.object({
   SMTP_PORT: z.coerce.number().int().min(1).max(65_535),
   SIGN_IN_SECRET: z.string().min(32),
+  BUCKET_URL: baseUrl,
+  BUCKET_PUBLIC_URL: baseUrl,
 });
 
 /** Throws an error that names each setting that is missing or unusable. */
-export function readSettings(): { smtp: SmtpSettings; signInKey: string } {
+export function readSettings(): { smtp: SmtpSettings; bucket: BucketSettings; signInKey: string } {
   const settings = requireSettings({
     SMTP_HOST: smtpHost.value(),
     SMTP_PORT: smtpPort.value(),
@@ -28,6 +42,11 @@ export function readSettings(): { smtp: SmtpSettings; signInKey: string } {
     SMTP_PASSWORD: smtpPassword.value(),
     MAIL_FROM: mailFrom.value(),
     SIGN_IN_SECRET: signInSecret.value(),
+    BUCKET_URL: bucketUrl.value(),
+    BUCKET_PUBLIC_URL: bucketPublicUrl.value(),
+    BUCKET_REGION: bucketRegion.value(),
+    BUCKET_KEY_ID: bucketKeyId.value(),
+    BUCKET_SECRET: bucketSecret.value(),
   });
   const checked = formats.safeParse(settings);
   if (!checked.success) {
@@ -43,6 +62,13 @@ export function readSettings(): { smtp: SmtpSettings; signInKey: string } {
       from: settings.MAIL_FROM,
       login: { user: settings.SMTP_USER, pass: settings.SMTP_PASSWORD },
       requireTls: true,
+    },
+    bucket: {
+      url: checked.data.BUCKET_URL,
+      publicUrl: checked.data.BUCKET_PUBLIC_URL,
+      region: settings.BUCKET_REGION,
+      accessKeyId: settings.BUCKET_KEY_ID,
+      secretAccessKey: settings.BUCKET_SECRET,
     },
   };
 }
