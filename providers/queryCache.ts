@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, type InfiniteData, onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 
@@ -22,8 +22,17 @@ export function refreshQueriesOnReturn(online: OnlineStore): void {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+
+/** Undefined, which leaves a cache as it is, unless the data has more than one page. */
+export function firstPageOf(data: unknown): InfiniteData<unknown> | undefined {
+  if (!isPaged(data) || data.pages.length <= 1) return undefined;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const client = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 5 * MINUTE_MS,
@@ -34,12 +43,22 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  // A list opens at its top, so its later pages would only be read again for nothing.
+  client.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+    client.setQueryData(query.queryKey, firstPageOf, { updatedAt: query.state.dataUpdatedAt });
+  });
+  return client;
 }
 
-/** Keeps as many queries as fit, the rider's own first and then the newest. */
+/** Keeps as many queries as fit, the rider's own first and then the newest, and a page of each list. */
 export function serializeWithinBudget(client: PersistedClient): string {
   let room = MOST_CACHED_CHARS;
-  const queries = [...client.clientState.queries]
+  const queries = client.clientState.queries
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: { ...state, data: firstPageOf(state.data) ?? state.data },
+    }))
     .sort(
       (a, b) =>
         Number(b.meta?.own === true) - Number(a.meta?.own === true) ||

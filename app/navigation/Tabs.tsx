@@ -5,16 +5,20 @@ import {
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import MapOutline from 'react-native-heroicons/outline/MapIcon';
+import FeedOutline from 'react-native-heroicons/outline/NewspaperIcon';
 import UserOutline from 'react-native-heroicons/outline/UserCircleIcon';
 import MapSolid from 'react-native-heroicons/solid/MapIcon';
+import FeedSolid from 'react-native-heroicons/solid/NewspaperIcon';
 import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
-import { useRiderLinks } from '@/lib/hooks/useRiderLinks';
+import { useNews } from '@/lib/hooks/useInbox';
+import { useIncomingLinks } from '@/lib/hooks/useLinks';
 import { useSession } from '@/providers/contexts';
 
+import { FeedScreen } from '../tabs/FeedScreen';
 import { MapScreen } from '../tabs/MapScreen';
 import { YouScreen } from '../tabs/YouScreen';
 import type { ScreenProps, Screens } from './Stack';
@@ -36,7 +40,8 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   useEffect(() => {
     if (recorder.ride.getState()) navigation.navigate('CurrentRide');
   }, [navigation, recorder]);
-  useRiderLinks();
+  useIncomingLinks();
+  useNews();
 
   return (
     <Navigator
@@ -44,6 +49,11 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       tabBar={(bar) => <TabBar {...bar} accessory={<RideBar />} />}
     >
       <Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), MapOutline, MapSolid)} />
+      <Screen
+        name="Feed"
+        component={FeedScreen}
+        options={tab(t('tabs.feed'), FeedOutline, FeedSolid)}
+      />
       <Screen
         name="You"
         component={YouScreen}

@@ -26,6 +26,7 @@ export function CurrentRideScreen({ navigation }: ScreenProps<'CurrentRide'>): R
       figures={verdict}
       onSaved={() => navigation.popTo('Tabs', { screen: 'You' })}
       onDiscarded={leave}
+      onCompose={() => navigation.navigate('Compose')}
     />
   );
 }

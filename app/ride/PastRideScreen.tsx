@@ -5,6 +5,7 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { RideReport } from '@/components/ride/RideReport';
+import { RideSharing } from '@/components/ride/RideSharing';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { useConfirm } from '@/components/ui/Dialog';
@@ -22,7 +23,7 @@ export function PastRideScreen({
   const format = useFormat();
   const confirm = useConfirm();
   const deleteRide = useDeleteRide();
-  const listed = useRideHistory().rides.find(({ id }) => id === route.params.id);
+  const listed = useRideHistory().rows.find(({ id }) => id === route.params.id);
   // A deleted ride leaves the history at once, but stays on the screen while that slides away.
   const [opened] = useState(listed);
   const ride = listed ?? opened;
@@ -44,6 +45,7 @@ export function PastRideScreen({
         ride.unsent && <Chip icon={CloudArrowUpIcon} tone="tint" label={t('history.unsent')} />
       }
     >
+      <RideSharing ride={ride} onCompose={() => navigation.navigate('Compose')} />
       <Button
         label={t('delete.action')}
         icon={TrashIcon}

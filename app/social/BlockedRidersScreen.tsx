@@ -14,8 +14,7 @@ import { useBlocks, useTies, useUnsentBlocks } from '@/lib/hooks/useTies';
 export function BlockedRidersScreen(): ReactElement {
   const { t } = useTranslation('social');
   const blocked = new Set(useTies().blocking);
-  const query = useBlocks();
-  const loaded = query.data?.pages.flatMap((page) => page.blocks) ?? [];
+  const { query, rows: loaded } = useBlocks();
   const known = new Map([...useUnsentBlocks(), ...loaded].map((block) => [block.blockedId, block]));
   const blocks = [...known.values()].filter((block) => blocked.has(block.blockedId));
 

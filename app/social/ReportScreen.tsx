@@ -20,14 +20,14 @@ import { useChangeTie, useReport } from '@/lib/hooks/useTies';
 import type { ScreenProps } from '../navigation/Stack';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
-  const { riderId, name } = route.params;
+  const { riderId, name, target } = route.params;
   const { t } = useTranslation('social');
   const report = useReport();
   const changeTie = useChangeTie(riderId);
   const [alsoBlock, setAlsoBlock] = useState(false);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(reportSchema),
-    defaultValues: { targetType: 'rider', targetId: riderId, note: '' },
+    defaultValues: { targetType: 'rider', targetId: riderId, ...target, note: '' },
   });
   const [reason, note] = useWatch({ control, name: ['reason', 'note'] });
   const leave = useLeaveGuard(note.trim() !== '');
@@ -71,11 +71,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         ))}
       </RowGroup>
       <FormField control={control} name="note" label={t('report.note')} multiline />
-      <RowGroup>
-        <Row title={t('report.alsoBlock')}>
-          <Toggle label={t('report.alsoBlock')} value={alsoBlock} onChange={setAlsoBlock} />
-        </Row>
-      </RowGroup>
+      {riderId !== '' && (
+        <RowGroup>
+          <Row title={t('report.alsoBlock')}>
+            <Toggle label={t('report.alsoBlock')} value={alsoBlock} onChange={setAlsoBlock} />
+          </Row>
+        </RowGroup>
+      )}
     </Page>
   );
 }

@@ -10,11 +10,13 @@ interface Props {
   readonly title?: string;
   /** In place of the Back button. */
   readonly leading?: ReactNode;
+  /** An icon button. */
+  readonly trailing?: ReactNode;
   /** In place of the title. */
   readonly children?: ReactNode;
 }
 
-export function TopBar({ title, leading, children }: Props): ReactElement {
+export function TopBar({ title, leading, trailing, children }: Props): ReactElement {
   return (
     <View style={styles.bar}>
       {leading ?? <BackButton />}
@@ -27,6 +29,7 @@ export function TopBar({ title, leading, children }: Props): ReactElement {
           </Text>
         )}
       </View>
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.header,
     paddingHorizontal: SPACE.lg,
   },
-  middle: { flex: 1, marginEnd: SIZE.touch },
+  middle: { flex: 1, marginHorizontal: SPACE.sm },
+  trailing: { flexDirection: 'row', gap: SPACE.sm, minWidth: SIZE.touch },
 });

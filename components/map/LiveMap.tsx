@@ -17,7 +17,7 @@ import { MapCanvas } from './MapCanvas';
 import { RiderSheet } from './RiderSheet';
 import { useRiderMarkers } from './useRiderMarkers';
 
-interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail'> {
+interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'guide'> {
   readonly live: LiveMapState;
   readonly leading?: ReactNode;
   /** How much of the bottom edge something else covers. */
@@ -28,7 +28,7 @@ interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail'> {
 const PARTING_ZOOM = ZOOM.closest - 1.5;
 
 /** The rider and everyone riding near them. */
-export function LiveMap({ live, trail, leading, covered }: Props): ReactElement {
+export function LiveMap({ live, leading, covered, ...lines }: Props): ReactElement {
   const { t } = useTranslation('map');
   const { camera, focus, focusOn } = live;
   const [crowdIds, setCrowdIds] = useState<readonly string[] | null>(null);
@@ -61,7 +61,7 @@ export function LiveMap({ live, trail, leading, covered }: Props): ReactElement 
       <MapCanvas
         label={t('label')}
         {...camera.mapProps}
-        trail={trail}
+        {...lines}
         {...markers}
         creditInset={covered}
       />

@@ -17,6 +17,8 @@ interface Props
     Partial<Omit<MapSurfaceProps, 'label' | 'camera' | 'scheme' | 'lines' | 'fills'>> {
   /** A ride's line, in pieces. */
   readonly trail?: readonly MapLine['paths'][];
+  /** A line to follow, as encoded polylines. It lies under the trail. */
+  readonly guide?: readonly string[];
   /** Drawn in place of the rider's private areas. */
   readonly outlines?: readonly (readonly LatLng[])[];
 }
@@ -26,6 +28,7 @@ const NONE = [] as const;
 /** The map that the entry handed in, as the rider likes it, with their private areas. */
 export function MapCanvas({
   trail = NONE,
+  guide = NONE,
   outlines,
   interactive = true,
   ...map
@@ -46,12 +49,19 @@ export function MapCanvas({
     color: colors.privateArea,
     edgeColor: colors.tint,
   }));
-  const lines = trail.map((paths, index) => ({
+  const ahead = {
+    id: 'guide',
+    paths: guide.map(decodePath),
+    color: colors.gold,
+    width: 2 * SIZE.line,
+  };
+  const ridden = trail.map((paths, index) => ({
     id: `ride-${index}`,
     paths,
     color: colors.line,
     width: SIZE.line,
   }));
+  const lines = [ahead, ...ridden];
 
   return (
     <>

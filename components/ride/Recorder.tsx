@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 import PauseIcon from 'react-native-heroicons/solid/PauseIcon';
 import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
+import { useStore } from 'zustand';
 
 import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { LiveMap } from '@/components/map/LiveMap';
@@ -28,7 +29,8 @@ interface Props {
 
 export function Recorder({ ride, onMinimise }: Props): ReactElement {
   const { t } = useTranslation('ride');
-  const { recorder } = useSession();
+  const { recorder, guide } = useSession();
+  const followed = useStore(guide);
   const roughPlace = useOwnPlace();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -45,6 +47,7 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
       <LiveMap
         live={live}
         trail={ride.trail}
+        guide={followed.rideId === ride.id ? followed.line : undefined}
         covered={PANEL_OVERLAP}
         leading={
           <IconButton

@@ -74,5 +74,5 @@ export function RideReport({ title, ride, leading, notice, children }: Props): R
 
 const styles = StyleSheet.create({
   report: { gap: SPACE.lg },
-  actions: { gap: SPACE.xs, marginTop: SPACE.xs },
+  actions: { gap: SPACE.sm, marginTop: SPACE.xs },
 });

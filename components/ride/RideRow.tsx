@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import CloudArrowUpIcon from 'react-native-heroicons/outline/CloudArrowUpIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 
-import { Card } from '@/components/ui/Card';
+import { CardRow } from '@/components/ui/CardRow';
 import { Chip } from '@/components/ui/Chip';
-import { Press } from '@/components/ui/Press';
-import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/layout';
 import { timeOfDay } from '@/domain/ride/timeOfDay';
 import { useFormat } from '@/lib/hooks/useFormat';
 import type { PastRide } from '@/lib/hooks/useRides';
@@ -30,50 +26,17 @@ export function RideRow({ ride, onPress }: Props): ReactElement {
   const uncounted = ride.flag && t('history.uncounted');
 
   return (
-    <Press
+    <CardRow
       label={[name, distance, when, unsent, uncounted].filter(Boolean).join(', ')}
-      style={styles.press}
+      picture={<LineSketch line={ride.line} />}
+      title={name}
+      value={distance}
+      detail={when}
+      aside={format.duration(ride.durationS)}
       onPress={onPress}
     >
-      <Card style={styles.row}>
-        <LineSketch line={ride.line} />
-        <View style={styles.words}>
-          <View style={styles.spread}>
-            <Text type="label">{name}</Text>
-            <Text type="label" color="tint">
-              {distance}
-            </Text>
-          </View>
-          <View style={styles.spread}>
-            <Text type="small" color="secondText">
-              {when}
-            </Text>
-            <Text type="small" color="secondText">
-              {format.duration(ride.durationS)}
-            </Text>
-          </View>
-          {unsent && <Chip icon={CloudArrowUpIcon} tone="tint" label={unsent} />}
-          {uncounted && <Chip icon={FlagIcon} tone="warning" label={uncounted} />}
-        </View>
-      </Card>
-    </Press>
+      {unsent && <Chip icon={CloudArrowUpIcon} tone="tint" label={unsent} />}
+      {uncounted && <Chip icon={FlagIcon} tone="warning" label={uncounted} />}
+    </CardRow>
   );
 }
-
-const styles = StyleSheet.create({
-  press: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.sm,
-    paddingEnd: SPACE.lg,
-  },
-  words: { flex: 1, gap: SPACE.hair },
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-});

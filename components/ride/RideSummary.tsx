@@ -12,25 +12,35 @@ import { useSession } from '@/providers/contexts';
 
 import { RideNotice } from './RideNotice';
 import { RideReport } from './RideReport';
+import { RideSharing } from './RideSharing';
 
 interface Props {
   readonly ride: CurrentRide;
   readonly figures: RideFigures;
   onSaved(): void;
   onDiscarded(): void;
+  /** Follows `onSaved`. */
+  onCompose(): void;
 }
 
-export function RideSummary({ ride, figures, onSaved, onDiscarded }: Props): ReactElement {
+export function RideSummary({
+  ride,
+  figures,
+  onSaved,
+  onDiscarded,
+  onCompose,
+}: Props): ReactElement {
   const { t } = useTranslation('ride');
   const { recorder } = useSession();
   const online = useOnline();
   const confirm = useConfirm();
   const attempt = useAttempt();
 
-  async function save(): Promise<void> {
-    if (!(await attempt(recorder.save()))) return;
+  async function save(): Promise<boolean> {
+    if (!(await attempt(recorder.save()))) return false;
     toast.success(t(online ? 'summary.saved' : 'summary.savedOffline'));
     onSaved();
+    return true;
   }
 
   async function discard(): Promise<void> {
@@ -41,6 +51,7 @@ export function RideSummary({ ride, figures, onSaved, onDiscarded }: Props): Rea
   return (
     <RideReport title={t('summary.title')} ride={figures} notice={<RideNotice ride={ride} />}>
       <Button label={t('summary.save')} size="glove" onPress={save} />
+      <RideSharing ride={{ ...figures, id: ride.id }} secure={save} onCompose={onCompose} />
       <Button label={t('summary.discard')} look="plainDanger" size="small" onPress={discard} />
     </RideReport>
   );

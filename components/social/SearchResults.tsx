@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { SIZE } from '@/constants/layout';
-import { useInvite } from '@/lib/hooks/useRiderLinks';
+import { useInvite } from '@/lib/hooks/useLinks';
 import { useRiderSearch, useTies } from '@/lib/hooks/useTies';
 
 export function SearchResults({ prefix }: { readonly prefix: string }): ReactElement {

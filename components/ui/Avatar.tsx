@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import UserIcon from 'react-native-heroicons/solid/UserIcon';
 
+import { Picture } from '@/components/media/Picture';
 import { AVATAR_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import type { Media } from '@/domain/media/media';
 import { initialsOf } from '@/domain/rider/initials';
 import { useColors } from '@/lib/hooks/useTheme';
 
@@ -14,11 +16,12 @@ interface Props {
   readonly riderId: string;
   readonly name: string;
   readonly size: number;
+  readonly picture?: Media | null;
 }
 
 const LETTER_SHARE = 0.38;
 
-export function Avatar({ riderId, name, size }: Props): ReactElement {
+export function Avatar({ riderId, name, size, picture }: Props): ReactElement {
   const sum = [...riderId].reduce((total, letter) => total + letter.charCodeAt(0), 0);
   const backgroundColor = AVATAR_COLORS[sum % AVATAR_COLORS.length];
   const initials = initialsOf(name);
@@ -37,10 +40,16 @@ export function Avatar({ riderId, name, size }: Props): ReactElement {
       ) : (
         <UserIcon size={size / 2} color={colors.onFill} />
       )}
+      {picture && <Picture media={picture} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
+import type { Palette } from '@/constants/colors';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/typography';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
@@ -57,6 +58,21 @@ export function Field(props: FieldProps): ReactElement {
   );
 }
 
+export function inputLook(colors: Palette): TextStyle {
+  return {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: SPACE.md,
+    // No line height: with one, iOS pushes the text of an input off centre.
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  };
+}
+
 const useStyles = themedStyles((colors) => ({
   field: { gap: SPACE.sm },
   box: {
@@ -72,16 +88,5 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.tint, backgroundColor: colors.card },
   wrong: { borderColor: colors.danger },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    paddingVertical: SPACE.md,
-    // No line height: with one, iOS pushes the text of an input off centre.
-    fontFamily: TYPE.body.fontFamily,
-    fontSize: TYPE.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: inputLook(colors),
 }));

@@ -11,7 +11,7 @@ import { Press } from './Press';
 interface Props {
   readonly label: string;
   readonly icon: Icon;
-  readonly look?: 'tonal' | 'floating' | 'bare';
+  readonly look?: 'tonal' | 'filled' | 'floating' | 'bare';
   readonly size?: 'touch' | 'glove';
   onPress(): void;
 }
@@ -22,7 +22,8 @@ export function IconButton(props: Props): ReactElement {
   const colors = useColors();
   const side = SIZE[size];
   const circle = [styles.circle, { width: side, height: side, borderRadius: side / 2 }];
-  const glyph = <Glyph size={size === 'glove' ? SIZE.largeIcon : SIZE.icon} color={colors.tint} />;
+  const ink = look === 'filled' ? colors.onFill : colors.tint;
+  const glyph = <Glyph size={size === 'glove' ? SIZE.largeIcon : SIZE.icon} color={ink} />;
   return (
     <Press label={label} onPress={onPress}>
       {look === 'floating' ? (
@@ -30,7 +31,7 @@ export function IconButton(props: Props): ReactElement {
           {glyph}
         </Floating>
       ) : (
-        <View style={[circle, look === 'tonal' && styles.tonal]}>{glyph}</View>
+        <View style={[circle, look !== 'bare' && styles[look]]}>{glyph}</View>
       )}
     </Press>
   );
@@ -38,5 +39,6 @@ export function IconButton(props: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   circle: { alignItems: 'center', justifyContent: 'center' },
+  filled: { backgroundColor: colors.fill },
   tonal: { backgroundColor: colors.highlight },
 }));

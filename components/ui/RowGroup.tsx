@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
-import { Card } from './Card';
-import { Text } from './Text';
+import { Section } from './Section';
 
 interface Props {
   readonly caption?: string;
@@ -15,27 +14,18 @@ interface Props {
 export function RowGroup({ caption, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.group}>
-      {caption !== undefined && (
-        <Text type="caption" color="secondText" role="heading" style={styles.caption}>
-          {caption}
-        </Text>
-      )}
-      <Card style={styles.rows}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <View style={styles.hairline} />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
-    </View>
+    <Section caption={caption} style={styles.rows}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <View style={styles.hairline} />}
+          {row}
+        </Fragment>
+      ))}
+    </Section>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { gap: SPACE.sm },
-  caption: { marginStart: SPACE.lg },
   rows: { gap: 0, padding: 0, overflow: 'hidden' },
   hairline: {
     height: StyleSheet.hairlineWidth,

@@ -11,13 +11,19 @@ interface Props<Value extends string | number> {
   readonly label: string;
   readonly options: readonly { value: Value; label: string }[];
   readonly value: Value;
+  /** For a second choice under a first. */
+  readonly quiet?: boolean;
   onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.group, !props.quiet && styles.ground]}
+    >
       {props.options.map(({ value, label }) => {
         const chosen = value === props.value;
         return (
@@ -26,10 +32,10 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             label={label}
             role="radio"
             aria-checked={chosen}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, chosen && (props.quiet ? styles.ground : styles.chosen)]}
             onPress={() => props.onChange(value)}
           >
-            <Text type="smallLabel" color={chosen ? 'onFill' : 'text'} centred>
+            <Text type="smallLabel" color={chosen && !props.quiet ? 'onFill' : 'text'} centred>
               {label}
             </Text>
           </Press>
@@ -40,9 +46,11 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.highlight },
+  group: { flexDirection: 'row', borderRadius: RADIUS.pill },
+  ground: { backgroundColor: colors.highlight },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: SIZE.touch,
     minWidth: SIZE.field,

@@ -18,6 +18,7 @@ export function Toasts(): ReactElement {
           boxShadow: SHADOW.floating,
         },
         titleStyle: { ...TYPE.smallLabel, fontWeight: 'normal', color: colors.text },
+        descriptionStyle: { ...TYPE.small, color: colors.secondText },
       }}
     />
   );

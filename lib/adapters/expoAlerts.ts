@@ -2,8 +2,6 @@ import * as Notifications from 'expo-notifications';
 
 import type { DeviceAlerts } from '@/lib/ports/DeviceAlerts';
 
-const CHANNEL_ID = 'rides';
-
 export function createExpoAlerts(): DeviceAlerts {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -15,21 +13,32 @@ export function createExpoAlerts(): DeviceAlerts {
   });
 
   return {
-    async ask(channelName) {
+    async ask(channelNames) {
       // Android 13 shows no prompt until the app has a channel.
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: channelName,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
+      for (const [id, name] of Object.entries(channelNames)) {
+        const importance = Notifications.AndroidImportance.HIGH;
+        await Notifications.setNotificationChannelAsync(id, { name, importance });
+      }
       await Notifications.requestPermissionsAsync();
     },
-    async show(identifier, notice) {
+    async show(identifier, { title, body, link, channel = 'rides' }) {
       await Notifications.scheduleNotificationAsync({
         identifier,
-        content: { ...notice, sound: true },
-        trigger: { channelId: CHANNEL_ID },
+        content: { title, body, sound: true, data: link ? { link } : {} },
+        trigger: { channelId: channel },
       });
     },
     dismiss: (identifier) => Notifications.dismissNotificationAsync(identifier),
+    onOpen(listener) {
+      function open(tap: Notifications.NotificationResponse | null): void {
+        const link = tap?.notification.request.content.data?.link;
+        if (typeof link !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(link);
+      }
+      open(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(open);
+      return () => subscription.remove();
+    },
   };
 }

@@ -35,7 +35,7 @@ export function queryToWatch<Name extends QueryName>(
   { listenDb }: Backend,
   name: Name,
   values: QueryValues<Name>,
-  ...bounds: (full.QueryStartAtConstraint | full.QueryEndAtConstraint)[]
+  ...bounds: (full.QueryStartAtConstraint | full.QueryEndAtConstraint | full.QueryLimitConstraint)[]
 ): full.Query {
   const clauses = clausesOf<full.QueryConstraint>(full, QUERIES[name], values);
   return full.query(full.collection(listenDb, QUERIES[name].collection), ...clauses, ...bounds);

@@ -1,7 +1,12 @@
 import { doc, type DocumentReference } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
-import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
+import {
+  type CallableInput,
+  type CallableName,
+  type CallableOutputs,
+  functionFor,
+} from '@/domain/callables';
 import type { CollectionName } from '@/domain/collections';
 
 import type { Backend } from './backend';
@@ -12,8 +17,8 @@ export async function callFunction<Name extends CallableName>(
   name: Name,
   input: CallableInput<Name>,
 ): Promise<CallableOutputs[Name]> {
-  const callable = httpsCallable<CallableInput<Name>, CallableOutputs[Name]>(functions, name);
-  return (await callable(input)).data;
+  const callable = httpsCallable<unknown, CallableOutputs[Name]>(functions, functionFor(name));
+  return (await callable({ name, input })).data;
 }
 
 /** The backend as one rider uses it. */
@@ -46,4 +51,19 @@ export function connectAs(backend: Backend, riderId: string): Connection {
       requestAsRider(() => callFunction(backend, name, input), deadlineMs),
     document: (collection, id) => doc(backend.db, collection, id),
   };
+}
+
+export type Calls<Name extends CallableName> = {
+  readonly [One in Name]: (input: CallableInput<One>) => Promise<CallableOutputs[One]>;
+};
+
+/** A method for each callable in a feature's table of inputs. */
+export function callsTo<Name extends CallableName>(
+  { call }: Connection,
+  inputs: Readonly<Record<Name, unknown>>,
+): Calls<Name> {
+  const names = Object.keys(inputs) as Name[];
+  return Object.fromEntries(
+    names.map((name) => [name, (input: CallableInput<Name>) => call(name, input)]),
+  ) as unknown as Calls<Name>;
 }

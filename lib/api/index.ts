@@ -1,11 +1,16 @@
+import { MEDIA_INPUTS } from '@/domain/media/callables';
+
 import { type AuthApi, createAuthApi } from './auth';
 import type { Backend } from './backend';
-import { connectAs } from './connection';
+import { type Calls, callsTo, connectAs } from './connection';
+import { createFeedApi, type FeedApi } from './feed';
+import { createInboxApi, type InboxApi } from './inbox';
 import { createPreferencesApi, type PreferencesApi } from './preferences';
 import { createPresenceApi, type PresenceApi } from './presence';
 import { createPrivateAreasApi, type PrivateAreasApi } from './privateAreas';
 import { createRidersApi, type RidersApi } from './riders';
 import { createRidesApi, type RidesApi } from './rides';
+import { createRoutesApi, type RoutesApi } from './routes';
 import { createSightingsApi, type SightingsApi } from './sightings';
 import { createSocialApi, type SocialApi } from './social';
 
@@ -17,6 +22,10 @@ export interface RiderApi {
   readonly presence: PresenceApi;
   readonly sightings: SightingsApi;
   readonly social: SocialApi;
+  readonly media: Calls<keyof typeof MEDIA_INPUTS>;
+  readonly feed: FeedApi;
+  readonly routes: RoutesApi;
+  readonly inbox: InboxApi;
 }
 
 export interface Api {
@@ -37,6 +46,10 @@ export function createApi(backend: Backend): Api {
         presence: createPresenceApi(connection),
         sightings: createSightingsApi(connection),
         social: createSocialApi(connection),
+        media: callsTo(connection, MEDIA_INPUTS),
+        feed: createFeedApi(connection),
+        routes: createRoutesApi(connection),
+        inbox: createInboxApi(connection),
       };
     },
   };

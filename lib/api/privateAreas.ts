@@ -1,19 +1,24 @@
 import { deleteDoc, type DocumentReference, getDocs, setDoc } from 'firebase/firestore/lite';
 
+import { ownedId } from '@/domain/id';
+import type { HiddenEnd } from '@/domain/privacy/hiddenEnds';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 
 import { queryToRead } from './buildQuery';
 import type { Connection } from './connection';
+import { readOne } from './reading';
 
 export interface PrivateAreasApi {
   list(): Promise<PrivateArea[]>;
   save(area: PrivateArea): Promise<void>;
   remove(id: string): Promise<void>;
+  hiddenEnds(): Promise<readonly HiddenEnd[]>;
+  hideEnds(circles: HiddenEnd[]): Promise<null>;
 }
 
 export function createPrivateAreasApi(connection: Connection): PrivateAreasApi {
   const { backend, riderId: userId, document, request } = connection;
-  const own = (id: string): DocumentReference => document('privateAreas', `${userId}_${id}`);
+  const own = (id: string): DocumentReference => document('privateAreas', ownedId(userId, id));
   return {
     list: () =>
       request(async () => {
@@ -25,5 +30,8 @@ export function createPrivateAreasApi(connection: Connection): PrivateAreasApi {
       }),
     save: (area) => request(() => setDoc(own(area.id), { ...area, userId })),
     remove: (id) => request(() => deleteDoc(own(id))),
+    hiddenEnds: async () =>
+      (await readOne<{ circles: HiddenEnd[] }>(connection, 'hiddenEnds', userId))?.circles ?? [],
+    hideEnds: (circles) => connection.call('hideEnds', { circles }),
   };
 }

@@ -10,6 +10,7 @@ export interface RidersApi {
   get(id: string): Promise<Rider>;
   isHandleFree(handle: string): Promise<boolean>;
   create(rider: CallableInput<'createRider'>): Promise<CallableOutputs['createRider']>;
+  update(change: CallableInput<'updateProfile'>): Promise<CallableOutputs['updateProfile']>;
 }
 
 export function createRidersApi({ call, document, request }: Connection): RidersApi {
@@ -23,5 +24,6 @@ export function createRidersApi({ call, document, request }: Connection): Riders
       }),
     isHandleFree: async (handle) => (await call('checkHandle', { handle })).available,
     create: (rider) => call('createRider', rider),
+    update: (change) => call('updateProfile', change),
   };
 }

@@ -1,25 +1,19 @@
 import { getDocs, limit, startAfter, Timestamp } from 'firebase/firestore/lite';
 
 import type { CallableOutputs } from '@/domain/callables';
-import { type Ride, rideDocumentId } from '@/domain/ride/ride';
+import { ownedId } from '@/domain/id';
+import { type Cursor, type Page, PAGE_SIZE } from '@/domain/page';
+import type { Ride } from '@/domain/ride/ride';
 import type { RideUpload } from '@/domain/ride/upload';
 import { SECOND_MS } from '@/domain/time';
 
 import { queryToRead } from './buildQuery';
 import type { Connection } from './connection';
 
-const PAGE_SIZE = 20;
 const UPLOAD_DEADLINE_MS = 70 * SECOND_MS;
 
-export type RideCursor = Pick<Ride, 'id' | 'startedAt'>;
-
-export interface RidePage {
-  readonly rides: readonly Ride[];
-  readonly next: RideCursor | null;
-}
-
 export interface RidesApi {
-  history(after: RideCursor | null): Promise<RidePage>;
+  history(after: Cursor | null): Promise<Page<Ride>>;
   submit(ride: RideUpload): Promise<CallableOutputs['submitRide']>;
   remove(id: string): Promise<CallableOutputs['deleteRide']>;
 }
@@ -36,14 +30,12 @@ export function createRidesApi({ backend, riderId, call, request }: Connection):
   return {
     history: (after) =>
       request(async () => {
-        const skipped = after
-          ? [startAfter(Timestamp.fromMillis(after.startedAt), rideDocumentId(riderId, after.id))]
-          : [];
+        const skipped = after ? [startAfter(Timestamp.fromMillis(Number(after[0])), after[1])] : [];
         const kept = { userId: riderId, status: 'finished' };
         const page = queryToRead(backend, 'rideHistory', kept, ...skipped, limit(PAGE_SIZE));
         const rides = (await getDocs(page)).docs.map((ride) => toRide(ride.data() as StoredRide));
         const last = rides[PAGE_SIZE - 1];
-        return { rides, next: last ? { id: last.id, startedAt: last.startedAt } : null };
+        return { rows: rides, next: last ? [last.startedAt, ownedId(riderId, last.id)] : null };
       }),
     submit: (ride) => call('submitRide', ride, UPLOAD_DEADLINE_MS),
     remove: (id) => call('deleteRide', { id }),

@@ -37,7 +37,7 @@ export function usePermissionPrompts(): UseMutationResult<void, Error, { always:
       await location.askWhileUsing();
       const { access } = await permissions.reread();
       if (always && access === 'precise') await location.askAlways().then(permissions.reread);
-      await alerts.ask(t('notices.channel'));
+      await alerts.ask(t('notices.channels', { returnObjects: true }));
     },
     onError: (error) => reportError(error),
   });

@@ -1,15 +1,22 @@
 import {
+  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import type { CallableInput } from '@/domain/callables';
+import { findCity } from '@/domain/cities/cityList';
 import type { Rider } from '@/domain/rider/rider';
 import { DAY_MS } from '@/domain/time';
+import { failureOf } from '@/lib/api/errors';
+import type { RiderSession } from '@/lib/services/riderSession';
 import { useSession } from '@/providers/contexts';
+
+import { useUnsent } from './useUnsent';
 
 export const riderKeys = {
   root: ['riders'] as const,
@@ -17,17 +24,53 @@ export const riderKeys = {
 };
 
 /** Names seldom change, so a marker or a row makes do with an old copy. A profile asks for `fresh`. */
-export function useRider(
-  id: string,
-  { fresh = false }: { fresh?: boolean } = {},
-): UseQueryResult<Rider> {
-  const { api, riderId } = useSession();
-  return useQuery({
+function riderQuery({ api, riderId }: RiderSession, id: string, fresh: boolean) {
+  return queryOptions({
     queryKey: riderKeys.profile(id),
     queryFn: () => api.riders.get(id),
     staleTime: fresh ? 0 : DAY_MS,
     meta: { own: id === riderId },
   });
+}
+
+/** The rider's own profile has their unsent changes in it. */
+export function useRider(
+  id: string | null,
+  { fresh = false }: { fresh?: boolean } = {},
+): UseQueryResult<Rider> {
+  const session = useSession();
+  const unsent = useUnsent('profile', ({ failure }) => id === session.riderId && !failure);
+  const withUnsent = (stored: Rider): Rider =>
+    unsent.reduce((rider, { content: { homeCityId, ...change } }) => {
+      const homeCity = (homeCityId && findCity(homeCityId)) || rider.homeCity;
+      return { ...rider, ...change, homeCity };
+    }, stored);
+  return useQuery({
+    ...riderQuery(session, id ?? '', fresh),
+    enabled: id !== null,
+    select: withUnsent,
+  });
+}
+
+/** Reads the profiles that a page of rows will show, so that no row waits for its name. */
+export function usePrefetchRiders(): (ids: readonly (string | null)[]) => Promise<unknown> {
+  const session = useSession();
+  const client = useQueryClient();
+  return (ids) =>
+    Promise.all(
+      [...new Set(ids)].map(
+        (id) => id && client.prefetchQuery({ ...riderQuery(session, id, false), retry: false }),
+      ),
+    );
+}
+
+/** Rules cannot take a blocked or hidden rider out of a list, so each row asks this. */
+export function useIsShutOut(id: string | null): boolean {
+  const { error } = useRider(id);
+  const blocked = useStore(useSession().ties.state, ({ value }) =>
+    value.blocking.includes(id ?? ''),
+  );
+  return blocked || failureOf(error) === 'denied';
 }
 
 export function useOwnRider(): UseQueryResult<Rider> {

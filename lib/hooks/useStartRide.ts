@@ -24,7 +24,7 @@ export function useStartRide(
       await session.startRide();
       onStarted();
       // For a rider who put this off. The system shows no prompt to one who has answered for good.
-      alerts.ask(t('notices.channel')).catch(reportError);
+      alerts.ask(t('notices.channels', { returnObjects: true })).catch(reportError);
       return null;
     },
     onError(error) {

@@ -1,8 +1,5 @@
 import {
-  type InfiniteData,
   keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -15,13 +12,13 @@ import { useStore } from 'zustand';
 import type { CallableInput } from '@/domain/callables';
 import type { Rider } from '@/domain/rider/rider';
 import type { Block, TieChange, Ties } from '@/domain/social/ties';
-import type { BlockPage } from '@/lib/api/social';
-import { ofKind } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
 import { useAttempt } from './useAttempt';
 import { useIsInFront } from './useIsOnScreen';
+import { type Paged, usePages } from './usePages';
 import { riderKeys } from './useRiders';
+import { useUnsent } from './useUnsent';
 
 export const tieKeys = {
   root: ['ties'] as const,
@@ -70,21 +67,14 @@ export function useFollowsMe(riderId: string): boolean {
   );
 }
 
-export function useBlocks(): UseInfiniteQueryResult<InfiniteData<BlockPage>> {
-  const { api } = useSession();
-  return useInfiniteQuery({
-    queryKey: tieKeys.blocks(),
-    queryFn: ({ pageParam }) => api.social.blocks(pageParam),
-    initialPageParam: null as BlockPage['next'],
-    getNextPageParam: (page) => page.next,
-    staleTime: 0,
-  });
+export function useBlocks(): Paged<Block> {
+  return usePages(tieKeys.blocks(), useSession().api.social.blocks, { staleTime: 0 });
 }
 
 /** A rider is blocked from their profile, so the cache has their names. */
 export function useUnsentBlocks(): Block[] {
   const client = useQueryClient();
-  return ofKind(useStore(useSession().outbox.parcels), 'tie').flatMap(({ content }) => {
+  return useUnsent('tie').flatMap(({ content }) => {
     const rider = client.getQueryData<Rider>(riderKeys.profile(content.riderId));
     return rider && content.change === 'block' ? { ...rider, blockedId: rider.id } : [];
   });

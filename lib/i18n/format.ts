@@ -22,6 +22,9 @@ export interface Format {
   speed(kmh: number): Measure;
   duration(seconds: number): string;
   moment(at: number): string;
+  /** "Just now", "5 min ago", and from a day back as `moment`. */
+  ago(at: number, now: number): string;
+  count(value: number): string;
 }
 
 /** Metres and feet: how many make the long unit, and how they are rounded. */
@@ -32,6 +35,16 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
     const digits = { minimumFractionDigits: fewest, maximumFractionDigits: most };
     const value = inUnits(km, units).toLocaleString(locale, digits);
     return { value, unit, text: t('formats.measure', { value, unit }) };
+  }
+
+  function moment(at: number): string {
+    const then = dayjs(at);
+    const time = then.toDate().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+    if (then.isSame(dayjs(), 'day')) return t('formats.today', { time });
+    if (then.isSame(dayjs().subtract(1, 'day'), 'day')) return t('formats.yesterday', { time });
+    const year = then.isSame(dayjs(), 'year') ? undefined : 'numeric';
+    const day = then.toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
+    return t('formats.dayAndTime', { day, time });
   }
 
   const lengthUnit = t(`units.${units}.length`);
@@ -53,16 +66,14 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
       const rest = `${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
       return hours > 0 ? `${hours}:${rest}` : rest;
     },
-    moment(at) {
-      const then = dayjs(at);
-      const time = then.toDate().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
-      if (then.isSame(dayjs(), 'day')) return t('formats.today', { time });
-      if (then.isSame(dayjs().subtract(1, 'day'), 'day')) return t('formats.yesterday', { time });
-      const year = then.isSame(dayjs(), 'year') ? undefined : 'numeric';
-      const day = then
-        .toDate()
-        .toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
-      return t('formats.dayAndTime', { day, time });
+    moment,
+    ago(at, now) {
+      const minutes = dayjs(now).diff(at, 'minute');
+      if (minutes < 1) return t('formats.justNow');
+      if (minutes < 60) return t('formats.minutesAgo', { minutes });
+      const hours = Math.floor(minutes / 60);
+      return hours < 24 ? t('formats.hoursAgo', { hours }) : moment(at);
     },
+    count: (value) => value.toLocaleString(locale),
   };
 }

@@ -9,7 +9,7 @@ import { i18n } from '.';
 interface Translation {
   /** In the language itself, so that a reader of it can find it from any other. */
   readonly name: string;
-  load(): Record<keyof typeof english, object>;
+  load(): Partial<Record<keyof typeof english, object>>;
 }
 
 /* eslint-disable @typescript-eslint/no-require-imports -- A required language is evaluated only

@@ -8,4 +8,14 @@ import settings from './settings.json';
 import sharing from './sharing.json';
 import social from './social.json';
 
-export const french = { auth, common, map, onboarding, profile, ride, settings, sharing, social };
+export const french = {
+  auth,
+  common,
+  map,
+  onboarding,
+  profile,
+  ride,
+  settings,
+  sharing,
+  social,
+};

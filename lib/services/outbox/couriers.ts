@@ -1,15 +1,27 @@
 import type { RiderApi } from '@/lib/api';
 
+import { feedCouriers } from '../feed/parcels';
+import type { MediaShelf } from '../media/shelf';
 import type { Journals } from '../recorder/journal';
 import type { Couriers } from './parcel';
 
-export function createCouriers(api: RiderApi, journals: Journals): Couriers {
+export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaShelf): Couriers {
   return {
     area: {
       urgent: true,
+      first: true,
       send: ({ id, area }) => (area ? api.privateAreas.save(area) : api.privateAreas.remove(id)),
     },
+    hiddenEnds: { first: true, send: ({ circles }) => api.privateAreas.hideEnds(circles) },
     preferences: { urgent: true, send: (change) => api.preferences.update(change) },
+    profile: {
+      thread: () => 'profile',
+      media: ({ avatar }) => (avatar ? [avatar] : []),
+      async send(change, sending) {
+        const [avatar] = await shelf.upload(change.avatar ? [change.avatar] : [], sending);
+        return api.riders.update(avatar ? { ...change, avatar } : change);
+      },
+    },
     ride: {
       send: async ({ ride: { id }, legs }) =>
         api.rides.submit({ id, legs: [...legs], fixes: (await journals.open(id)).stored }),
@@ -17,5 +29,6 @@ export function createCouriers(api: RiderApi, journals: Journals): Couriers {
     },
     rideRemoval: { send: ({ id }) => api.rides.remove(id) },
     tie: { urgent: true, send: (change) => api.social.changeTie(change) },
+    ...feedCouriers(api, shelf),
   };
 }

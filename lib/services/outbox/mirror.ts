@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { reportError } from '@/lib/utils/reportError';
 
@@ -79,7 +80,10 @@ export async function openMirror<Value, Kind extends ParcelKind>(
     },
   };
   outbox.onArrival(arrivals);
-  outbox.parcels.subscribe(() => state.setState({ value: withUnsent() }));
+  outbox.parcels.subscribe((parcels, before) => {
+    if (!shallow(ofKind(parcels, kind), ofKind(before, kind)))
+      state.setState({ value: withUnsent() });
+  });
 
   return {
     state,

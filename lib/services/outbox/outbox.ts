@@ -1,34 +1,35 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Media } from '@/domain/media/media';
 import { failureOf, mayPass } from '@/lib/api/errors';
 import type { OnlineStore } from '@/lib/stores/online';
 import { backoffMs } from '@/lib/utils/backoff';
 import { reportError } from '@/lib/utils/reportError';
 
 import type { RiderStorage } from '../storage/riderStorage';
-import {
-  type Content,
-  type Couriers,
-  ofKind,
-  type Parcel,
-  type ParcelKind,
-  type Reply,
-} from './parcel';
+import type { Content, Couriers, Parcel, ParcelKind, Reply } from './parcel';
+import { dueByThread, type Setback } from './turns';
 
 const FOLDER = 'outbox/';
+/** Uploads would only slow each other down. Whatever has no media never waits for them. */
+const MOST_UPLOADING = 2;
+const MOST_UNDER_WAY = 6;
 
 export type ArrivalListeners = {
-  [Kind in ParcelKind]?: (content: Content<Kind>, reply: Reply<Kind>) => void | Promise<void>;
+  [Kind in ParcelKind]?: (content: Content<Kind>, reply: Reply<Kind>) => unknown;
 };
 
 /** Writes that must arrive. They outlast restarts and sign-outs; a refused one holds up no other. */
 export interface Outbox {
   readonly parcels: StoreApi<readonly Parcel[]>;
+  /** By subject, how much of its media each parcel under way has uploaded, from 0 to 1. */
+  readonly progress: StoreApi<Readonly<Record<string, number | undefined>>>;
   /** Resolves once the parcel is safely on the phone. */
   post<Kind extends ParcelKind>(subject: string, kind: Kind, content: Content<Kind>): Promise<void>;
   retry(parcel: Parcel): Promise<void>;
   discard(parcel: Parcel): Promise<void>;
+  mediaOf(parcel: Parcel): readonly Media[];
   /** Listeners finish before the parcel leaves the list, so what it carried never blinks out. */
   onArrival(listeners: ArrivalListeners): () => void;
   /** Begins sending, and returns the way to stop. */
@@ -47,10 +48,11 @@ export async function openOutbox(
   const parcels = createStore<readonly Parcel[]>(() =>
     stored.filter((parcel) => parcel !== null).sort(inPostingOrder),
   );
-  const setbacks = new Map<Parcel, { count: number; timer?: ReturnType<typeof setTimeout> }>();
+  const progress: Outbox['progress'] = createStore(() => ({}));
+  const setbacks = new Map<Parcel, Setback>();
+  const underWay = new Map<string, { parcel: Parcel; stop: AbortController }>();
   const listeners = new Set<ArrivalListeners>();
   const editing = new Mutex();
-  const sending = new Mutex();
   let sequence = parcels.getState().reduce((last, parcel) => Math.max(last, parcel.sequence), 0);
   let running = false;
 
@@ -58,11 +60,16 @@ export async function openOutbox(
     await couriers[kind].release?.(content);
   }
 
+  function mediaOf<Kind extends ParcelKind>({ kind, content }: Parcel<Kind>): readonly Media[] {
+    return couriers[kind].media?.(content) ?? [];
+  }
+
   function swap(current: Parcel | undefined, next: Parcel | null): void {
     const others = parcels.getState().filter((parcel) => parcel !== current);
     parcels.setState(next ? [...others, next].sort(inPostingOrder) : others, true);
     if (current) forgetSetback(current);
-    if (next) drain();
+    underWay.forEach(({ parcel, stop }) => parcel === current && stop.abort());
+    drain();
   }
 
   /** Does nothing if `expected` has been replaced meanwhile. */
@@ -81,10 +88,9 @@ export async function openOutbox(
     });
   }
 
-  const failedTries = (parcel: Parcel): number => setbacks.get(parcel)?.count ?? 0;
-
   function postpone(parcel: Parcel): void {
-    const count = failedTries(parcel) + 1;
+    if (!parcels.getState().includes(parcel)) return;
+    const count = (setbacks.get(parcel)?.count ?? 0) + 1;
     const timer = setTimeout(() => {
       setbacks.set(parcel, { count });
       drain();
@@ -99,12 +105,13 @@ export async function openOutbox(
 
   const forgetSetbacks = (): void => [...setbacks.keys()].forEach(forgetSetback);
 
-  async function deliver<Kind extends ParcelKind>(parcel: Parcel<Kind>): Promise<void> {
+  async function deliver<Kind extends ParcelKind>(parcel: Parcel<Kind>, signal: AbortSignal) {
+    const onProgress = (share: number): void => progress.setState({ [parcel.subject]: share });
     let reply: Reply<Kind>;
     try {
-      reply = await couriers[parcel.kind].send(parcel.content);
+      reply = await couriers[parcel.kind].send(parcel.content, { signal, onProgress });
     } catch (error) {
-      if (!running) return;
+      if (!running || signal.aborted) return;
       if (mayPass(error)) return postpone(parcel);
       const failure = failureOf(error) ?? 'unreadable';
       return replace(parcel.subject, { ...parcel, failure }, parcel);
@@ -114,33 +121,36 @@ export async function openOutbox(
     await replace(parcel.subject, null, parcel);
   }
 
-  function nextDue(): Parcel | undefined {
-    if (!running || !online.getState()) return undefined;
-    const waiting = parcels.getState().filter((parcel) => !parcel.failure);
-    // The server must know the private areas before anything that they cut.
-    const areas = ofKind(waiting, 'area');
-    const due = (areas.length > 0 ? areas : waiting).filter(
-      (parcel) => !setbacks.get(parcel)?.timer,
-    );
-    // Two uploads that keep timing out would otherwise take every turn between them.
-    return due.sort((a, b) => failedTries(a) - failedTries(b) || inPostingOrder(a, b))[0];
+  async function carry(thread: string, parcel: Parcel): Promise<void> {
+    const stop = new AbortController();
+    underWay.set(thread, { parcel, stop });
+    await deliver(parcel, stop.signal).catch((error: unknown) => {
+      reportError(error);
+      postpone(parcel);
+    });
+    underWay.delete(thread);
+    const { [parcel.subject]: share, ...others } = progress.getState();
+    if (share !== undefined) progress.setState(others, true);
+    drain();
+  }
+
+  function hasRoomFor(parcel: Parcel): boolean {
+    const uploads = (one: Parcel): boolean => mediaOf(one).length > 0;
+    const uploading = [...underWay.values()].filter((other) => uploads(other.parcel)).length;
+    return uploads(parcel) ? uploading < MOST_UPLOADING : underWay.size < MOST_UNDER_WAY;
   }
 
   function drain(): void {
-    void sending.runExclusive(async () => {
-      for (let parcel = nextDue(); parcel; parcel = nextDue()) {
-        try {
-          await deliver(parcel);
-        } catch (error) {
-          reportError(error);
-          postpone(parcel);
-        }
-      }
-    });
+    if (!running || !online.getState()) return;
+    for (const [thread, parcel] of dueByThread(parcels.getState(), couriers, setbacks)) {
+      if (!underWay.has(thread) && hasRoomFor(parcel)) void carry(thread, parcel);
+    }
   }
 
   return {
     parcels,
+    progress,
+    mediaOf,
     post: (subject, kind, content) =>
       replace(subject, { subject, kind, content, sequence: ++sequence, failure: null }),
     retry: (parcel) => replace(parcel.subject, { ...parcel, failure: null }, parcel),
@@ -160,6 +170,7 @@ export async function openOutbox(
         running = false;
         unsubscribe();
         forgetSetbacks();
+        underWay.forEach(({ stop }) => stop.abort());
       };
     },
   };

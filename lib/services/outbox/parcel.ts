@@ -1,4 +1,5 @@
-import type { CallableOutputs } from '@/domain/callables';
+import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
+import type { Media } from '@/domain/media/media';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import type { Leg } from '@/domain/ride/fix';
 import type { Ride } from '@/domain/ride/ride';
@@ -6,10 +7,19 @@ import type { Preferences } from '@/domain/rider/preferences';
 import type { TieChange } from '@/domain/social/ties';
 import type { Failure } from '@/lib/api/errors';
 
+import type { FeedKinds } from '../feed/parcels';
+
+export interface Carrying<Name extends CallableName> {
+  content: CallableInput<Name>;
+  reply: CallableOutputs[Name];
+}
+
 /** Everything that the outbox carries, and what the server answers to each. */
-interface Kinds {
+interface Kinds extends FeedKinds {
   area: { content: { id: string; area: PrivateArea | null }; reply: void };
+  hiddenEnds: Carrying<'hideEnds'>;
   preferences: { content: Partial<Preferences>; reply: void };
+  profile: Carrying<'updateProfile'>;
   /** The fixes stay in the ride's journal until it has arrived. */
   ride: { content: { ride: Ride; legs: readonly Leg[] }; reply: CallableOutputs['submitRide'] };
   rideRemoval: { content: { id: string }; reply: CallableOutputs['deleteRide'] };
@@ -30,11 +40,25 @@ export interface Parcel<Kind extends ParcelKind = ParcelKind> {
   readonly failure: Failure | 'unreadable' | null;
 }
 
+export interface Sending {
+  /** Aborts when the parcel is replaced or discarded, or the rider signs out. */
+  readonly signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
 export interface Courier<Kind extends ParcelKind> {
   /** May hide the rider, so it holds and is sent even when the phone is too full to store it. */
   readonly urgent?: boolean;
+  /** Cuts lines, so the server must have it before anything else. */
+  readonly first?: boolean;
+  /** The parcels of one thread arrive in the order of their posting, while other threads go on. */
+  thread?(content: Content<Kind>): string;
+  /** The subjects that must have left the outbox before this parcel goes. */
+  needs?(content: Content<Kind>): readonly string[];
+  /** The phone keeps these files for as long as the parcel is in the outbox. */
+  media?(content: Content<Kind>): readonly Media[];
   /** Must be safe to repeat: a reply can be lost. */
-  send(content: Content<Kind>): Promise<Reply<Kind>>;
+  send(content: Content<Kind>, sending: Sending): Promise<Reply<Kind>>;
   /** Frees what the parcel held on to, once it has left the outbox for any reason. */
   release?(content: Content<Kind>): Promise<void>;
 }
@@ -48,6 +72,13 @@ export function ofKind<Kind extends ParcelKind>(
   return parcels.filter((parcel): parcel is Parcel<Kind> => parcel.kind === kind);
 }
 
-export function rideSubject(rideId: string): string {
-  return `ride/${rideId}`;
-}
+const about = (thing: string) => (id: string) => `${thing}/${id}`;
+
+/** Subjects that more than one kind of parcel shares or waits for. */
+export const SUBJECT = {
+  ride: about('ride'),
+  route: about('route'),
+  post: about('post'),
+  like: about('like'),
+  comment: about('comment'),
+} as const;

@@ -9,7 +9,7 @@ import { createCurrentRideStore, type CurrentRideStore } from '@/lib/stores/curr
 import { reportError } from '@/lib/utils/reportError';
 
 import type { Outbox } from '../outbox/outbox';
-import { ofKind, rideSubject } from '../outbox/parcel';
+import { ofKind, SUBJECT } from '../outbox/parcel';
 import type { RiderStorage } from '../storage/riderStorage';
 import type { Journals } from './journal';
 import { createRecording, LOG_NAME, type Recording } from './recording';
@@ -103,7 +103,7 @@ export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
         const { id, closedLegs: legs } = recording.log();
         const { outcome: _, ...figures } = verdict;
         await recording.store();
-        await outbox.post(rideSubject(id), 'ride', { ride: { id, ...figures }, legs });
+        await outbox.post(SUBJECT.ride(id), 'ride', { ride: { id, ...figures }, legs });
         await clear();
       }),
     discard: () => step(clear),

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LineSketch } from '@/components/ride/LineSketch';
+import { useRiderName } from '@/components/social/useRiderName';
+import { CardRow } from '@/components/ui/CardRow';
+import type { Route } from '@/domain/routes/route';
+import { useFormat } from '@/lib/hooks/useFormat';
+
+interface Props {
+  readonly route: Pick<Route, 'name' | 'city' | 'authorId' | 'track'>;
+  onPress(): void;
+}
+
+export function RouteRow({ route: { name, city, authorId, track }, onPress }: Props): ReactElement {
+  const { t } = useTranslation('routes');
+  const by = t('by', { name: useRiderName(authorId) });
+  return (
+    <CardRow
+      picture={<LineSketch line={track.line} />}
+      title={name}
+      value={useFormat().distance(track.distanceKm).text}
+      detail={[city, by].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { I18nManager, Linking } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { Text } from '@/components/ui/Text';
+import type { Mention } from '@/domain/feed/mentions';
+import { directionOf } from '@/domain/text';
+import { type Span, spansOf } from '@/lib/utils/richText';
+
+interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
+  readonly text: string;
+  readonly mentions?: readonly Mention[];
+}
+
+/** What a rider wrote, set in its own direction, with handles and web links that can be tapped. */
+export function RiderText({ text, mentions = [], style, ...look }: Props): ReactElement {
+  const { t } = useTranslation('social');
+  const navigation = useNavigation();
+  const writingDirection = directionOf(text);
+  // React Native swaps left and right in a right-to-left layout.
+  const textAlign = (writingDirection === 'rtl') === Boolean(I18nManager.isRTL) ? 'left' : 'right';
+
+  function open({ url, riderId }: Span): void {
+    if (riderId) navigation.navigate('Rider', { id: riderId });
+    if (url) Linking.openURL(url).catch(() => toast.error(t('linkFailed')));
+  }
+
+  return (
+    <Text {...look} style={[writingDirection && { writingDirection, textAlign }, style]}>
+      {spansOf(text, mentions).map((span, index) =>
+        span.url || span.riderId ? (
+          <Text
+            key={index}
+            role="link"
+            type={look.type}
+            color={look.color ?? 'tint'}
+            style={{ textDecorationLine: 'underline' }}
+            onPress={() => open(span)}
+          >
+            {span.text}
+          </Text>
+        ) : (
+          span.text
+        ),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACE } from '@/constants/layout';
+import { useColors } from '@/lib/hooks/useTheme';
+
+import { Card } from './Card';
+import type { MenuItem } from './Menu';
+import { Press } from './Press';
+import { Text } from './Text';
+
+/** Ways to other screens, two in a row. */
+export function Tiles({ items }: { readonly items: readonly MenuItem[] }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.tiles}>
+      {items.map(({ label, icon: Glyph, onPress }) => (
+        <Press key={label} label={label} style={styles.half} onPress={onPress}>
+          <Card style={styles.tile}>
+            <Glyph size={SIZE.icon} color={colors.tint} />
+            <Text type="smallLabel" style={styles.label}>
+              {label}
+            </Text>
+          </Card>
+        </Press>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.field,
+    paddingVertical: SPACE.sm,
+    paddingEnd: SPACE.sm,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+
+import type { CollectionName } from '@/domain/collections';
+import { type Cursor, type Page, PAGE_SIZE } from '@/domain/page';
+import { QUERIES, type QueryName, type QueryValues } from '@/domain/queries';
+
+import { queryToRead, queryToWatch } from './buildQuery';
+import type { Connection } from './connection';
+import { failureOf } from './errors';
+
+/** Gets only what the server has confirmed. Null means gone or out of reach, and nothing follows a denial. */
+export type Watcher<Value> = (value: Value | null) => void;
+export type Unwatch = () => void;
+
+// Without this, a listener that starts from the cache stays silent when the server agrees.
+const WITH_METADATA = { includeMetadataChanges: true };
+
+/** Null for a document that is missing, or that the rider may not read. */
+export function readOne<Row>(
+  { request, document }: Connection,
+  collection: CollectionName,
+  id: string,
+): Promise<Row | null> {
+  return request(() => lite.getDoc(document(collection, id))).then(
+    (found) => (found.data() as Row | undefined) ?? null,
+    (error: unknown) => (failureOf(error) === 'denied' ? null : Promise.reject(error)),
+  );
+}
+
+export async function readPage<Row, Name extends QueryName>(
+  { backend, request }: Connection,
+  name: Name,
+  values: QueryValues<Name>,
+  after: Cursor | null,
+  size: number = PAGE_SIZE,
+): Promise<Page<Row>> {
+  const bounds = [...(after ? [lite.startAfter(...after)] : []), lite.limit(size)];
+  const { docs } = await request(() => lite.getDocs(queryToRead(backend, name, values, ...bounds)));
+  const last = docs[size - 1];
+  const fields = Object.keys(QUERIES[name].orderBy);
+  return {
+    rows: docs.map((found) => found.data() as Row),
+    next: last ? fields.map((field) => (field === '__name__' ? last.id : last.get(field))) : null,
+  };
+}
+
+export function watchOne<Row>(
+  { backend }: Connection,
+  collection: CollectionName,
+  id: string,
+  watcher: Watcher<Row>,
+): Unwatch {
+  return full.onSnapshot(full.doc(backend.listenDb, collection, id), WITH_METADATA, {
+    next: (found) => found.metadata.fromCache || watcher((found.data() as Row | undefined) ?? null),
+    error: () => watcher(null),
+  });
+}
+
+export function watchRows<Row, Name extends QueryName>(
+  { backend }: Connection,
+  name: Name,
+  values: QueryValues<Name>,
+  size: number,
+  watcher: Watcher<Row[]>,
+): Unwatch {
+  return full.onSnapshot(queryToWatch(backend, name, values, full.limit(size)), WITH_METADATA, {
+    next: ({ docs, metadata }) =>
+      metadata.fromCache || watcher(docs.map((found) => found.data() as Row)),
+    error: () => watcher(null),
+  });
+}

@@ -1,0 +1,84 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
+
+import type { Notification } from '@/domain/inbox/notification';
+import { wordNotification } from '@/lib/i18n/wordNotification';
+import { useSession } from '@/providers/contexts';
+
+import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
+import { useOpenLink } from './useLinks';
+import { type Paged, placeRow, usePages } from './usePages';
+import { useTies } from './useTies';
+
+const INBOX_KEY = ['inbox'] as const;
+
+export function useUnread(): readonly Notification[] {
+  const { blocking } = useTies();
+  return useStore(useSession().inbox.unread).filter(
+    ({ actorId }) => !blocking.includes(actorId ?? ''),
+  );
+}
+
+/** Tells the rider of news as it comes, unless they are riding or already looking at it. */
+export function useNews(): void {
+  const { t, i18n } = useTranslation('inbox');
+  const { inbox, recorder } = useSession();
+  const client = useQueryClient();
+  const inFront = useIsInFront();
+  const open = useOpenLink();
+
+  const tell = useEffectEvent((news: Notification): boolean => {
+    placeRow(client, INBOX_KEY, news.id, news);
+    if (recorder.ride.getState()?.status === 'recording' || inbox.inView.has(news.link))
+      return true;
+    if (!inFront) return false;
+
+    const { title, body } = wordNotification(i18n, news);
+    function view(): void {
+      toast.dismiss(news.id);
+      open(news.link);
+    }
+    toast(title, {
+      id: news.id,
+      description: body || undefined,
+      action: { label: t('view'), onClick: view },
+    });
+    return true;
+  });
+  useEffect(() => inbox.listen((news) => tell(news)), [inbox]);
+}
+
+/** For a screen that shows what a link leads to: news of it is read by being there. */
+export function useReading(link: string): void {
+  const { inbox } = useSession();
+  const onScreen = useIsOnScreen();
+  const unread = useStore(inbox.unread);
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    inbox.inView.add(link);
+    inbox.markRead(unread.filter((news) => news.link === link).map(({ id }) => id));
+    return () => void inbox.inView.delete(link);
+  }, [inbox, link, onScreen, unread]);
+}
+
+/** Marks what it loads as read, while still showing it as new for as long as the screen is open. */
+export function useInbox(): Paged<Notification> {
+  const { api, inbox } = useSession();
+  const { blocking } = useTies();
+  const paged = usePages(INBOX_KEY, api.inbox.page, { staleTime: 0, own: true });
+  const unread = useStore(inbox.unread);
+  const onScreen = useIsOnScreen();
+  const [fresh, setFresh] = useState<readonly string[]>([]);
+  const unnoted = unread.map(({ id }) => id).filter((id) => !fresh.includes(id));
+  if (unnoted.length > 0) setFresh([...fresh, ...unnoted]);
+
+  useEffect(() => {
+    if (onScreen) inbox.markRead(unread.map(({ id }) => id));
+  }, [inbox, onScreen, unread]);
+
+  const shown = paged.rows.filter(({ actorId }) => !blocking.includes(actorId ?? ''));
+  return { ...paged, rows: shown.map((news) => ({ ...news, unread: fresh.includes(news.id) })) };
+}

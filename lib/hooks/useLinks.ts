@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { destinationOf, pathTo, type Section } from '@/domain/links';
+import { useServices, useSession } from '@/providers/contexts';
+
+export function useOpenLink(): (link: string) => void {
+  const { navigate } = useNavigation();
+  const screens: Record<Section, (id: string) => void> = {
+    riders: (id) => navigate('Rider', { id }),
+    posts: (id) => navigate('Post', { id }),
+    routes: (id) => navigate('Route', { kind: 'sharedRoute', id }),
+  };
+  return (link) => {
+    const destination = destinationOf(link);
+    if (destination) screens[destination.section](destination.id);
+  };
+}
+
+/** Opens what a link or a tapped alert leads to, also one that was tapped before signing in. */
+export function useIncomingLinks(): void {
+  const { alerts } = useServices();
+  const open = useEffectEvent(useOpenLink());
+  useEffect(() => {
+    open(getLinkingURL() ?? '');
+    clearInitialURL();
+    const subscription = addEventListener('url', ({ url }) => open(url));
+    return () => subscription.remove();
+  }, []);
+  useEffect(() => alerts.onOpen((link) => open(link)), [alerts]);
+}
+
+/** Offers a link through the system's share sheet, alone or worded. */
+export function useShareLink(): (
+  section: Section,
+  id: string,
+  word?: (link: string) => string,
+) => void {
+  const { t } = useTranslation('social');
+  const { shareSheet } = useServices();
+  return (section, id, word = String) => {
+    const message = word(createURL(pathTo(section, id)));
+    shareSheet.share({ message }).catch(() => toast.error(t('invite.failed')));
+  };
+}
+
+export function useInvite(): () => void {
+  const { t } = useTranslation('social');
+  const { riderId } = useSession();
+  const share = useShareLink();
+  return () => share('riders', riderId, (link) => t('invite.message', { link }));
+}

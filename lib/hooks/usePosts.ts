@@ -1,0 +1,88 @@
+import {
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type SeenPost, withEdit } from '@/domain/feed/post';
+import type { Timeline } from '@/domain/feed/timeline';
+import type { Page } from '@/domain/page';
+import { SUBJECT } from '@/lib/services/outbox/parcel';
+import { useSession } from '@/providers/contexts';
+
+import { afterReadsToo, rewritePages } from './usePages';
+import { useUnsent } from './useUnsent';
+
+export const postKeys = {
+  root: ['posts'] as const,
+  timelines: () => [...postKeys.root, 'timeline'] as const,
+  timeline: ({ kind, of }: Timeline) => [...postKeys.timelines(), kind, of] as const,
+  one: (id: string) => [...postKeys.root, 'one', id] as const,
+};
+
+function rewriteInTimelines(
+  client: QueryClient,
+  id: string,
+  change: Partial<SeenPost> | null,
+): void {
+  rewritePages<SeenPost>(client, postKeys.timelines(), (posts) =>
+    posts.flatMap((post) => (post.id === id ? ((change && { ...post, ...change }) ?? []) : post)),
+  );
+}
+
+/** Changes a post wherever it is shown. Null takes it away. */
+export function rewritePost(
+  client: QueryClient,
+  id: string,
+  change: Partial<SeenPost> | null,
+): void {
+  afterReadsToo(client, postKeys.root, () => {
+    rewriteInTimelines(client, id, change);
+    client.setQueryData<SeenPost | null>(
+      postKeys.one(id),
+      (post) => post && change && { ...post, ...change },
+    );
+  });
+}
+
+function findListed(client: QueryClient, id: string): SeenPost | undefined {
+  return client
+    .getQueriesData<{ pages: Page<SeenPost>[] }>({ queryKey: postKeys.timelines() })
+    .flatMap(([, loaded]) => loaded?.pages.flatMap((page) => page.rows) ?? [])
+    .find((post) => post.id === id);
+}
+
+/** Shows a list's copy at once, and gives the lists what it then reads. Null if the post has gone. */
+export function usePost(id: string): UseQueryResult<SeenPost | null> {
+  const { api, outbox } = useSession();
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: postKeys.one(id),
+    async queryFn({ queryKey }) {
+      const read = await api.feed.post(id);
+      // The count and the rider's own like are two reads, and a like under way can land between them.
+      const liking = outbox.parcels.getState().some(({ subject }) => subject === SUBJECT.like(id));
+      const known = liking ? client.getQueryData<SeenPost | null>(queryKey) : null;
+      const post =
+        read && known ? { ...read, liked: known.liked, likeCount: known.likeCount } : read;
+      rewriteInTimelines(client, id, post);
+      return post;
+    },
+    initialData: () => findListed(client, id),
+    initialDataUpdatedAt: 0,
+    staleTime: 0,
+  });
+}
+
+/** The post with the rider's unsent like and edit already made. */
+export function useWithUnsent(post: SeenPost): SeenPost {
+  const [like] = useUnsent(
+    'like',
+    ({ content, failure }) => content.postId === post.id && !failure,
+  );
+  const [edit] = useUnsent('postEdit', ({ content }) => content.id === post.id);
+  const liked = like?.content.liked ?? post.liked;
+  const likeCount = post.likeCount + Number(liked) - Number(post.liked);
+  return { ...(edit ? withEdit(post, edit.content) : post), liked, likeCount };
+}

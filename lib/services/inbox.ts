@@ -1,0 +1,93 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Notification } from '@/domain/inbox/notification';
+import type { InboxApi } from '@/lib/api/inbox';
+import { i18n } from '@/lib/i18n';
+import { wordNotification } from '@/lib/i18n/wordNotification';
+import { reportError } from '@/lib/utils/reportError';
+
+import type { Device } from './Services';
+
+export interface Inbox {
+  readonly unread: StoreApi<readonly Notification[]>;
+  /** The links whose screens the rider is looking at. */
+  readonly inView: Set<string>;
+  /** `onNews` gets what arrives from now on, and says whether it has told the rider. If not, the phone does. */
+  listen(onNews: (news: Notification) => boolean): () => void;
+  markRead(ids: readonly string[]): void;
+  /** Tells the server where to push. Call it again when the connection returns. */
+  register(): void;
+  close(): Promise<void>;
+}
+
+export function openInbox(riderId: string, api: InboxApi, { alerts, push }: Device): Inbox {
+  const unread = createStore<readonly Notification[]>(() => []);
+  const known = new Map<string, Notification['createdAt']>();
+  let tellOnScreen: ((news: Notification) => boolean) | null = null;
+  let token: string | null = null;
+
+  /** The same news comes by push and by listener, in either order. */
+  function isNew({ id, createdAt }: Notification): boolean {
+    if ((known.get(id) ?? 0) >= createdAt) return false;
+    known.set(id, createdAt);
+    return true;
+  }
+
+  function announce(news: Notification): void {
+    if (tellOnScreen?.(news)) return;
+    const alert = {
+      ...wordNotification(i18n, news),
+      link: news.link,
+      channel: 'activity',
+    } as const;
+    alerts.show(news.id, alert).catch(reportError);
+  }
+
+  // A rider who signed out while offline still has this phone's token.
+  const stopPush = push?.onReceive(
+    (news) => news.userId === riderId && isNew(news) && announce(news),
+  );
+
+  async function register(): Promise<void> {
+    if (!push || token) return;
+    const issued = await push.register();
+    await api.setPushToken({ token: issued, active: true });
+    token = issued;
+  }
+
+  return {
+    unread,
+    inView: new Set(),
+    listen(onNews) {
+      tellOnScreen = onNews;
+      let newestAt: number | null = null;
+      const unwatch = api.watchUnread((found) => {
+        const rows = found ?? [];
+        unread.setState(rows, true);
+        // What was there at the start is no news, nor is what moves up as others are read.
+        const fresh = rows.filter((row) => isNew(row) && row.createdAt > (newestAt ?? Infinity));
+        newestAt ??= rows[0]?.createdAt ?? 0;
+        fresh.reverse().forEach(announce);
+      });
+      return () => {
+        tellOnScreen = null;
+        unwatch();
+      };
+    },
+    markRead(ids) {
+      for (const id of ids) {
+        // If this fails it stays unread, and is marked when it is next seen.
+        api.markRead(id).catch(() => undefined);
+        alerts.dismiss(id).catch(reportError);
+      }
+    },
+    register: () => void register().catch(() => undefined),
+    async close() {
+      stopPush?.();
+      await Promise.allSettled([
+        ...[...known.keys()].map((id) => alerts.dismiss(id)),
+        token && api.setPushToken({ token, active: false }),
+      ]);
+    },
+  };
+}

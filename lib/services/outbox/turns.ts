@@ -1,0 +1,44 @@
+import type { Couriers, Parcel, ParcelKind } from './parcel';
+
+/** Parcels without a thread go one at a time too, but one that keeps failing lets the others pass. */
+const LOOSE = 'loose';
+
+export interface Setback {
+  readonly count: number;
+  /** Set while the parcel waits for its next try. */
+  readonly timer?: ReturnType<typeof setTimeout>;
+}
+
+function threadOf<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kind>): string {
+  return couriers[parcel.kind].thread?.(parcel.content) ?? LOOSE;
+}
+
+function needsOf<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kind>) {
+  return couriers[parcel.kind].needs?.(parcel.content) ?? [];
+}
+
+/** For each thread, the parcel that may go now. A refused parcel holds up no other. */
+export function dueByThread(
+  parcels: readonly Parcel[],
+  couriers: Couriers,
+  setbacks: ReadonlyMap<Parcel, Setback>,
+): Map<string, Parcel> {
+  const waiting = parcels.filter((parcel) => !parcel.failure);
+  const subjects = new Set(waiting.map(({ subject }) => subject));
+  const first = waiting.filter(({ kind }) => couriers[kind].first);
+  const failedTries = (parcel: Parcel): number => setbacks.get(parcel)?.count ?? 0;
+
+  const due = new Map<string, Parcel>();
+  const begun = new Set<string>();
+  for (const parcel of first.length > 0 ? first : waiting) {
+    const thread = threadOf(couriers, parcel);
+    if (begun.has(thread)) continue;
+    if (thread !== LOOSE) begun.add(thread);
+
+    const isHeld =
+      setbacks.get(parcel)?.timer || needsOf(couriers, parcel).some((one) => subjects.has(one));
+    const rival = due.get(thread);
+    if (!isHeld && (!rival || failedTries(parcel) < failedTries(rival))) due.set(thread, parcel);
+  }
+  return due;
+}
