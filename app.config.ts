@@ -11,7 +11,7 @@ const asset = (name: string): string => path.join(__dirname, 'assets', name);
 const config: ExpoConfig = {
   name: 'Voltflock',
   slug: 'voltflock',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'voltflock',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -64,6 +64,21 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: asset('splash-icon.png'), imageWidth: 200, backgroundColor: TEAL },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Voltflock uses the camera for the photos and videos that you choose to share.',
+        microphonePermission: 'Voltflock uses the microphone for the sound of your videos.',
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: 'Voltflock opens only the photos and videos that you choose to share.' },
+    ],
+    'expo-image',
+    'expo-video',
     'expo-font',
     'expo-localization',
     '@rnmapbox/maps',

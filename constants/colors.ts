@@ -129,6 +129,9 @@ const tonal: Record<ColorScheme, Palette> = {
 
 export const PALETTES = { glass, tonal } as const;
 
+/** Around and over photos and videos, the same in light and dark. `onFill` reads on both. */
+export const STAGE = { ground: '#000000', veil: 'rgba(0, 0, 0, 0.6)' } as const;
+
 /** Grounds for initials, each 4.5:1 or more against `onFill`. */
 export const AVATAR_COLORS = [
   '#12708F',

@@ -32,6 +32,9 @@ export const SIZE = {
   glove: 64,
   badge: 64,
   marker: 36,
+  thumbnail: 88,
+  shutter: 76,
+  dot: 6,
   /** Narrower phones do without some decoration. */
   usualScreen: 360,
 } as const;

@@ -1,26 +1,43 @@
-declare namespace ReactNavigation {
-  /** Every screen, with what it is opened with. */
-  interface RootParamList {
-    Welcome: undefined;
-    Email: undefined;
-    Code: { email: string };
+import type { Media } from '@/domain/media/media';
+import type { ReportTarget } from '@/domain/social/report';
 
-    Names: undefined;
-    HomeCity: undefined;
-    AcceptTerms: undefined;
+declare global {
+  namespace ReactNavigation {
+    /** Every screen, with what it is opened with. */
+    interface RootParamList {
+      Welcome: undefined;
+      Email: undefined;
+      Code: { email: string };
 
-    Tabs: { screen: 'Map' | 'You' } | undefined;
-    Map: undefined;
-    You: undefined;
-    CurrentRide: undefined;
-    PastRide: { id: string };
-    Rider: { id: string };
-    FindRiders: undefined;
-    Report: { riderId: string; name: string };
-    BlockedRiders: undefined;
-    EditArea: { id?: string; thenShare?: boolean };
-    PrivateAreas: undefined;
-    Settings: undefined;
-    Terms: undefined;
+      Names: undefined;
+      HomeCity: undefined;
+      AcceptTerms: undefined;
+
+      Tabs: { screen: 'Map' | 'Feed' | 'You' } | undefined;
+      Map: undefined;
+      Feed: undefined;
+      You: undefined;
+      CurrentRide: undefined;
+      PastRide: { id: string };
+      Rider: { id: string };
+      FindRiders: undefined;
+      /** Without a `target`, it is the rider who is reported. */
+      Report: { riderId: string; name: string; target?: ReportTarget };
+      Compose: undefined;
+      AttachTrack: undefined;
+      Post: { id: string };
+      EditPost: { id: string };
+      Route: { kind: 'route' | 'post' | 'sharedRoute'; id: string };
+      Routes: undefined;
+      Inbox: undefined;
+      Viewer: { media: readonly Media[]; index: number };
+      /** `slot` names the control that gets what is captured. */
+      Camera: { slot: string; allowVideo?: boolean; selfie?: boolean };
+      BlockedRiders: undefined;
+      EditArea: { id?: string; thenShare?: boolean };
+      PrivateAreas: undefined;
+      Settings: undefined;
+      Terms: undefined;
+    }
   }
 }

@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { useRideArrivals } from '@/lib/hooks/useRideArrivals';
-import { useLiveTies } from '@/lib/hooks/useTies';
+import { useKeptCurrent } from '@/lib/hooks/useKeptCurrent';
 
+import { AttachTrackScreen } from '../feed/AttachTrackScreen';
+import { ComposeScreen } from '../feed/ComposeScreen';
+import { EditPostScreen } from '../feed/EditPostScreen';
+import { PostScreen } from '../feed/PostScreen';
+import { InboxScreen } from '../inbox/InboxScreen';
+import { CAMERA_OPTIONS, CameraScreen } from '../media/CameraScreen';
+import { VIEWER_OPTIONS, ViewerScreen } from '../media/ViewerScreen';
 import { EditAreaScreen } from '../privacy/EditAreaScreen';
 import { PrivateAreasScreen } from '../privacy/PrivateAreasScreen';
 import { CurrentRideScreen } from '../ride/CurrentRideScreen';
 import { PastRideScreen } from '../ride/PastRideScreen';
+import { RouteScreen } from '../routes/RouteScreen';
+import { RoutesScreen } from '../routes/RoutesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { TermsScreen } from '../settings/TermsScreen';
 import { BlockedRidersScreen } from '../social/BlockedRidersScreen';
@@ -17,8 +25,7 @@ import { Screen, Stack } from './Stack';
 import { Tabs } from './Tabs';
 
 export function RidingJourney(): ReactElement {
-  useRideArrivals();
-  useLiveTies();
+  useKeptCurrent();
   return (
     <Stack>
       <Screen name="Tabs" component={Tabs} />
@@ -34,6 +41,15 @@ export function RidingJourney(): ReactElement {
       <Screen name="Report" component={ReportScreen} />
       <Screen name="FindRiders" component={FindRidersScreen} />
       <Screen name="BlockedRiders" component={BlockedRidersScreen} />
+      <Screen name="Compose" component={ComposeScreen} />
+      <Screen name="AttachTrack" component={AttachTrackScreen} />
+      <Screen name="Post" component={PostScreen} />
+      <Screen name="EditPost" component={EditPostScreen} />
+      <Screen name="Route" component={RouteScreen} />
+      <Screen name="Routes" component={RoutesScreen} />
+      <Screen name="Inbox" component={InboxScreen} />
+      <Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
+      <Screen name="Camera" component={CameraScreen} options={CAMERA_OPTIONS} />
       <Screen name="Settings" component={SettingsScreen} />
       <Screen name="Terms" component={TermsScreen} />
     </Stack>

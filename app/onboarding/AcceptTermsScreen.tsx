@@ -8,16 +8,20 @@ import { CommunityTerms } from '@/components/onboarding/CommunityTerms';
 import { StepBar } from '@/components/onboarding/StepBar';
 import { Button } from '@/components/ui/Button';
 import { FailureCallout } from '@/components/ui/FailureCallout';
-import type { CallableInput } from '@/domain/callables';
 import { failureOf } from '@/lib/api/errors';
+import { useAttempt } from '@/lib/hooks/useAttempt';
 import { useCreateRider } from '@/lib/hooks/useRiders';
+import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
+import type { Answers } from './answers';
 
 export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): ReactElement {
   const { t } = useTranslation('onboarding');
-  const form = useFormContext<CallableInput<'createRider'>>();
+  const form = useFormContext<Answers>();
   const creation = useCreateRider();
+  const { outbox } = useSession();
+  const attempt = useAttempt();
 
   function returnToHandle(error: Error): void {
     if (failureOf(error) !== 'handle_taken') return;
@@ -25,8 +29,16 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
     navigation.popToTop();
   }
 
-  const create = (): void =>
-    creation.mutate({ ...form.getValues(), acceptsTerms: true }, { onError: returnToHandle });
+  function create(): void {
+    const { avatar, ...profile } = form.getValues();
+    // Success takes this screen away, and with it any `onSuccess`.
+    void creation
+      .mutateAsync({ ...profile, acceptsTerms: true })
+      .then(
+        () => avatar && attempt(outbox.post('profile/avatar', 'profile', { avatar })),
+        returnToHandle,
+      );
+  }
 
   return (
     <Page

@@ -7,6 +7,7 @@ import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
 import { Intro } from '@/components/layout/Intro';
 import { Page } from '@/components/layout/Page';
+import { PicturePicker } from '@/components/media/PicturePicker';
 import { StepBar } from '@/components/onboarding/StepBar';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { UnitsRow } from '@/components/settings/UnitsRow';
@@ -19,22 +20,25 @@ import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SIZE, SPACE } from '@/constants/layout';
-import type { CallableInput } from '@/domain/callables';
 import { NAME_LIMITS } from '@/domain/rider/names';
 import { useHandleCheck } from '@/lib/hooks/useRiders';
 import { speak } from '@/lib/i18n/languages';
 import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
+import type { Answers } from './answers';
 
 export function NamesScreen({ navigation }: ScreenProps<'Names'>): ReactElement {
-  const { t } = useTranslation(['onboarding', 'settings']);
+  const { t } = useTranslation(['onboarding', 'settings', 'media']);
   const { riderId } = useSession();
   const { signOut } = useConfirmedSignOut();
   const handleCheck = useHandleCheck();
-  const form = useFormContext<CallableInput<'createRider'>>();
+  const form = useFormContext<Answers>();
   const { control } = form;
-  const [name, lang, units] = useWatch({ control, name: ['displayName', 'lang', 'units'] });
+  const [name, lang, units, avatar] = useWatch({
+    control,
+    name: ['displayName', 'lang', 'units', 'avatar'],
+  });
 
   async function next(): Promise<void> {
     if (!(await form.trigger(['displayName', 'handle'], { shouldFocus: true }))) return;
@@ -68,7 +72,14 @@ export function NamesScreen({ navigation }: ScreenProps<'Names'>): ReactElement 
         <View style={styles.intro}>
           <Intro title={t('names.title')} body={t('names.body')} />
         </View>
-        <Avatar riderId={riderId} name={name} size={SIZE.badge} />
+        <PicturePicker
+          label={t('media:profilePhoto')}
+          selfie
+          value={avatar}
+          onChange={(chosen) => form.setValue('avatar', chosen)}
+        >
+          <Avatar riderId={riderId} name={name} size={SIZE.badge} picture={avatar} />
+        </PicturePicker>
       </View>
       <Card>
         <FormField

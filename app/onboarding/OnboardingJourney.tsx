@@ -2,19 +2,26 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { newRiderSchema } from '@/domain/rider/rider';
 import { deviceLanguage } from '@/lib/i18n/device';
 
+import { CAMERA_OPTIONS, CameraScreen } from '../media/CameraScreen';
 import { Screen, Stack } from '../navigation/Stack';
 import { AcceptTermsScreen } from './AcceptTermsScreen';
+import { answersSchema } from './answers';
 import { HomeCityScreen } from './HomeCityScreen';
 import { NamesScreen } from './NamesScreen';
 
 /** One form across three steps, so that going back loses nothing. */
 export function OnboardingJourney(): ReactElement {
   const form = useForm({
-    resolver: zodResolver(newRiderSchema),
-    defaultValues: { handle: '', displayName: '', lang: deviceLanguage(), units: 'km' },
+    resolver: zodResolver(answersSchema),
+    defaultValues: {
+      handle: '',
+      displayName: '',
+      lang: deviceLanguage(),
+      units: 'km',
+      avatar: null,
+    },
   });
   return (
     <FormProvider {...form}>
@@ -22,6 +29,7 @@ export function OnboardingJourney(): ReactElement {
         <Screen name="Names" component={NamesScreen} />
         <Screen name="HomeCity" component={HomeCityScreen} />
         <Screen name="AcceptTerms" component={AcceptTermsScreen} />
+        <Screen name="Camera" component={CameraScreen} options={CAMERA_OPTIONS} />
       </Stack>
     </FormProvider>
   );

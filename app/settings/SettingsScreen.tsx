@@ -7,6 +7,7 @@ import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 
 import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
+import { AutoplayRow } from '@/components/settings/AutoplayRow';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { UnitsRow } from '@/components/settings/UnitsRow';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <RowGroup caption={t('general')}>
         <UnitsRow value={units} onChange={setUnits} />
         <LanguageRow value={lang} onChange={setLang} />
+        <AutoplayRow />
       </RowGroup>
       <RowGroup caption={t('safety')}>
         <Row

@@ -4,6 +4,7 @@ import StarIcon from 'react-native-heroicons/solid/StarIcon';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useRider } from '@/lib/hooks/useRiders';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 import { useIsFriend } from '@/lib/hooks/useTies';
 
@@ -17,9 +18,10 @@ interface Props {
 export function RiderAvatar({ riderId, name = '', size }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const picture = useRider(riderId).data?.avatar;
   return (
     <View aria-hidden>
-      <Avatar riderId={riderId} name={name} size={size} />
+      <Avatar riderId={riderId} name={name} size={size} picture={picture} />
       {useIsFriend(riderId) && (
         <View style={styles.star}>
           <StarIcon size={SPACE.md} color={colors.onBright} />

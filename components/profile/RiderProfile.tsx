@@ -40,7 +40,12 @@ export function RiderProfile({ riderId, children }: Props): ReactElement {
     <>
       <View style={styles.row}>
         <View style={styles.ring}>
-          <Avatar riderId={riderId} name={rider.displayName} size={SIZE.badge} />
+          <Avatar
+            riderId={riderId}
+            name={rider.displayName}
+            size={SIZE.badge}
+            picture={rider.avatar}
+          />
         </View>
         <View style={styles.names}>
           <Text type="title" numberOfLines={2}>

@@ -5,16 +5,23 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { startApp } from '@/app/startApp';
 import { cryptoRandomness } from '@/lib/adapters/cryptoRandomness';
+import { createBucketStore } from '@/lib/adapters/media/bucketStore';
+import { expoPicker } from '@/lib/adapters/media/expoPicker';
 
 import { connectEmulatedBackend } from '../emulatedBackend';
-import { HOST, PORTS } from './addresses';
+import { relayedPush } from '../push/relayedPush';
+import { HOST, PORTS, TOOLS_URL } from './addresses';
 import { BrowserMap } from './map/BrowserMap';
 import { mountPanel } from './panel/mountPanel';
 import { createSimulation } from './simulator/createSimulation';
 import { fetchStreetRoute } from './simulator/fetchStreetRoute';
 import { createPhoneStore } from './simulator/phoneStore';
+import { browserDarkroom } from './standIns/browserDarkroom';
+import { browserFiles } from './standIns/browserFiles';
+import { browserPut } from './standIns/browserPut';
 import { cutBackendWhileOffline } from './standIns/cutBackendWhileOffline';
 import { simulatedAlerts } from './standIns/simulatedAlerts';
+import { simulatedCamera } from './standIns/simulatedCamera';
 import { simulatedLocation } from './standIns/simulatedLocation';
 import { simulatedMotion } from './standIns/simulatedMotion';
 import { simulatedNetwork } from './standIns/simulatedNetwork';
@@ -40,4 +47,10 @@ startApp({
   motion: simulatedMotion(phone),
   network,
   alerts: simulatedAlerts(phone),
+  push: relayedPush(TOOLS_URL, AsyncStorage),
+  files: browserFiles(),
+  picker: expoPicker,
+  camera: simulatedCamera(phone),
+  darkroom: browserDarkroom,
+  mediaStore: (api) => createBucketStore(api, browserPut(network)),
 });

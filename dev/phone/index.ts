@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import { startApp } from '@/app/startApp';
@@ -6,6 +7,9 @@ import { createPhoneServices } from '@/lib/adapters/phoneServices';
 
 import { connectEmulatedBackend } from '../emulatedBackend';
 import { portsFrom } from '../ports';
+import { relayedPush } from '../push/relayedPush';
+import { documentFolder } from './documentFolder';
+import { createFolderStore } from './folderStore';
 
 const settings = requireSettings({
   EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
@@ -15,11 +19,18 @@ const settings = requireSettings({
 const hostUri = Constants.expoConfig?.hostUri;
 if (!hostUri) throw new Error('This entry runs only from the server of `npm run dev:phone`.');
 const { hostname, port } = new URL(`http://${hostUri}`);
+const ports = portsFrom(Number(port));
 
-startApp(
-  createPhoneServices({
-    connect: (persistence) =>
-      connectEmulatedBackend(hostname, portsFrom(Number(port)), persistence),
-    mapboxToken: settings.EXPO_PUBLIC_MAPBOX_TOKEN,
-  }),
-);
+const services = createPhoneServices({
+  connect: (persistence) => connectEmulatedBackend(hostname, ports, persistence),
+  mapboxToken: settings.EXPO_PUBLIC_MAPBOX_TOKEN,
+});
+
+startApp({
+  ...services,
+  push: relayedPush(`http://${hostname}:${ports.tools}`, AsyncStorage),
+  mediaStore:
+    process.env.EXPO_PUBLIC_MEDIA_STORE === 'folder'
+      ? (_, riderId) => createFolderStore(documentFolder(`uploads/${riderId}`))
+      : services.mediaStore,
+});

@@ -7,5 +7,9 @@ export function createNetInfoMonitor(): NetworkMonitor {
   configure({ reachabilityShouldRun: () => false });
   return {
     watch: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
+    watchMobileData: (listener) =>
+      addEventListener(({ type, details }) =>
+        listener(type === 'cellular' || details?.isConnectionExpensive === true),
+      ),
   };
 }

@@ -10,6 +10,11 @@ import { createExpoAlerts } from './expoAlerts';
 import { expoLocation } from './expoLocation';
 import { expoMotion } from './expoMotion';
 import { createMapboxSurface } from './mapbox/MapboxSurface';
+import { createBucketStore } from './media/bucketStore';
+import { expoCamera } from './media/expoCamera';
+import { expoDarkroom } from './media/expoDarkroom';
+import { expoFiles, putFromDisk } from './media/expoFiles';
+import { expoPicker } from './media/expoPicker';
 import { createNetInfoMonitor } from './netInfo';
 
 interface PhoneSettings {
@@ -29,5 +34,10 @@ export function createPhoneServices({ connect, mapboxToken }: PhoneSettings): Se
     motion: expoMotion,
     network: createNetInfoMonitor(),
     alerts: createExpoAlerts(),
+    files: expoFiles,
+    picker: expoPicker,
+    camera: expoCamera,
+    darkroom: expoDarkroom,
+    mediaStore: (api) => createBucketStore(api, putFromDisk),
   };
 }

@@ -1,11 +1,18 @@
+import type { RiderApi } from '@/lib/api';
 import type { Backend } from '@/lib/api/backend';
+import type { CameraGate } from '@/lib/ports/CameraGate';
 import type { Clock } from '@/lib/ports/Clock';
+import type { Darkroom } from '@/lib/ports/Darkroom';
 import type { DeviceAlerts } from '@/lib/ports/DeviceAlerts';
+import type { KeptFiles } from '@/lib/ports/KeptFiles';
 import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
 import type { LocationSource } from '@/lib/ports/LocationSource';
 import type { MapSurface } from '@/lib/ports/MapSurface';
+import type { MediaPicker } from '@/lib/ports/MediaPicker';
+import type { MediaStore } from '@/lib/ports/MediaStore';
 import type { MotionSensor } from '@/lib/ports/MotionSensor';
 import type { NetworkMonitor } from '@/lib/ports/NetworkMonitor';
+import type { PushService } from '@/lib/ports/PushService';
 import type { Randomness } from '@/lib/ports/Randomness';
 import type { ShareSheet } from '@/lib/ports/ShareSheet';
 
@@ -17,6 +24,13 @@ export interface Device {
   readonly motion: MotionSensor;
   readonly network: NetworkMonitor;
   readonly alerts: DeviceAlerts;
+  /** Without one, notifications reach a rider only while the app runs. */
+  readonly push?: PushService;
+  readonly files: KeptFiles;
+  readonly picker: MediaPicker;
+  readonly camera: CameraGate;
+  readonly darkroom: Darkroom;
+  mediaStore(api: RiderApi['media'], riderId: string): MediaStore;
 }
 
 /** All that an entry hands to `startApp`. */

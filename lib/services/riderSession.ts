@@ -1,20 +1,26 @@
-import type { StoreApi } from 'zustand/vanilla';
+import type { ExtractState, StoreApi } from 'zustand/vanilla';
 
 import type { Fix } from '@/domain/ride/fix';
 import type { RiderApi } from '@/lib/api';
 import { type MapLook, USUAL_LOOK } from '@/lib/stores/mapLook';
 import type { OnlineStore } from '@/lib/stores/online';
+import { type Playback, USUAL_PLAYBACK } from '@/lib/stores/playback';
 
+import { type Composer, openComposer } from './feed/postDraft';
+import { type Inbox, openInbox } from './inbox';
 import { restoreAppearance } from './live/appearance';
 import { startAskingAlert } from './live/askingAlert';
 import { startOneRideSharing } from './live/oneRideSharing';
 import { type Publisher, startPublisher } from './live/publisher';
 import { createServerClock } from './live/serverClock';
 import { openStartGuard, type StartGuard } from './live/startGuard';
+import { createIntake, type Intake } from './media/intake';
+import { type MediaShelf, openMediaShelf } from './media/shelf';
 import { createNearbyRiders, type NearbyRiders } from './nearby/nearbyRiders';
 import { createCouriers } from './outbox/couriers';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import { openOwnAreas, type OwnAreas } from './ownAreas';
+import { openOwnHiddenEnds, type OwnHiddenEnds } from './ownHiddenEnds';
 import { openOwnPreferences, type OwnPreferences } from './ownPreferences';
 import { openOwnTies, type OwnTies } from './ownTies';
 import { createJournals } from './recorder/journal';
@@ -33,7 +39,17 @@ export interface RiderSession {
   readonly outbox: Outbox;
   readonly preferences: OwnPreferences;
   readonly areas: OwnAreas;
+  readonly hiddenEnds: OwnHiddenEnds;
   readonly ties: OwnTies;
+  readonly shelf: MediaShelf;
+  readonly intake: Intake;
+  readonly playback: StoreApi<Playback>;
+  readonly composer: Composer;
+  /** Comments and messages that are typed and not yet sent, by where they were typed. */
+  readonly typed: StoreApi<Readonly<Record<string, string | undefined>>>;
+  readonly inbox: Inbox;
+  /** The line that the rider has chosen to follow on one ride. */
+  readonly guide: StoreApi<{ readonly rideId: string | null; readonly line: readonly string[] }>;
   readonly mapLook: StoreApi<MapLook>;
   readonly recorder: Recorder;
   readonly startGuard: StartGuard;
@@ -55,7 +71,8 @@ export async function openRiderSession(
   const { clock, random } = device;
   const storage = openRiderStorage(device.storage, riderId);
   const journals = createJournals(storage);
-  const outbox = await openOutbox(storage, createCouriers(api, journals), online);
+  const shelf = await openMediaShelf(riderId, api.media, storage, device);
+  const outbox = await openOutbox(storage, createCouriers(api, journals, shelf), online);
   const [preferences, areas, ties, mapLook, recorder, appearance, startGuard] = await Promise.all([
     openOwnPreferences(storage, outbox, api.preferences),
     openOwnAreas(storage, outbox, api.privateAreas),
@@ -65,6 +82,17 @@ export async function openRiderSession(
     restoreAppearance(storage, api.presence, random),
     openStartGuard(storage),
   ]);
+  const [hiddenEnds, composer, playback, typed, guide] = await Promise.all([
+    openOwnHiddenEnds(storage, outbox, api.privateAreas, random),
+    openComposer(storage, outbox, random),
+    openKeptStore(storage, 'playback', USUAL_PLAYBACK),
+    openKeptStore(storage, 'typed', {}),
+    openKeptStore<ExtractState<RiderSession['guide']>>(storage, 'guide', {
+      rideId: null,
+      line: [],
+    }),
+  ]);
+  const inbox = openInbox(riderId, api.inbox, device);
 
   const { ride } = recorder;
   const serverClock = createServerClock(api.presence.serverTime);
@@ -75,9 +103,13 @@ export async function openRiderSession(
   startAskingAlert(publisher.visibility, device.alerts);
   const nearby = createNearbyRiders({ ...live, api: api.sightings });
 
-  const refresh = (): void => [preferences, areas].forEach((mirror) => void mirror.refresh());
+  function refresh(): void {
+    [preferences, areas, hiddenEnds].forEach((mirror) => void mirror.refresh());
+    inbox.register();
+  }
   refresh();
   const running = [
+    shelf.start(outbox, composer.draft, online),
     outbox.start(),
     startOneRideSharing(preferences, ride),
     startRideAlerts(ride, device.alerts),
@@ -91,7 +123,15 @@ export async function openRiderSession(
     outbox,
     preferences,
     areas,
+    hiddenEnds,
     ties,
+    shelf,
+    intake: createIntake(storage, device.picker),
+    playback,
+    composer,
+    typed,
+    inbox,
+    guide,
     mapLook,
     recorder,
     startGuard,
@@ -115,7 +155,7 @@ export async function openRiderSession(
       running.forEach((stop) => stop());
       nearby.stop();
       await recorder.pause();
-      await Promise.all([sensors.stop(), publisher.stop()]);
+      await Promise.all([sensors.stop(), publisher.stop(), inbox.close()]);
     },
   };
 }

@@ -1,10 +1,13 @@
 import type { Fix } from '@/domain/ride/fix';
+import { createBucketStore, type PutFile } from '@/lib/adapters/media/bucketStore';
 import type { Api } from '@/lib/api';
 import { ApiError } from '@/lib/api/errors';
 import type { Notice } from '@/lib/ports/LocationSource';
+import type { PickedFile } from '@/lib/ports/MediaPicker';
 import { type Runtime, startRuntime } from '@/lib/services/runtime';
 import type { Device } from '@/lib/services/Services';
 
+import { PhoneFiles } from './phoneMedia';
 import { apiOf, type Line, never, ServerAccount } from './phoneServer';
 import { PhoneStorage } from './phoneStorage';
 
@@ -31,10 +34,14 @@ export const clearLine: Line = async (_, serve) => serve();
 /** A phone and its server in memory. The app's real services run on it, and can be killed. */
 export class MemoryPhone {
   readonly storage = new PhoneStorage();
+  readonly files = new PhoneFiles();
   readonly notices = new Map<string, Notice>();
   /** The name of each request that left the phone. */
   readonly requests: string[] = [];
   line = clearLine;
+  /** Carries an upload's bytes, and gives the bucket's answer. */
+  uplink: PutFile = async () => 200;
+  pickedWhileClosed: PickedFile[] = [];
   riderId: string | null = 'ann';
   clockErrorMs = 0;
   locating = false;
@@ -124,6 +131,7 @@ export class MemoryPhone {
         this.locating = locating;
       });
     const silent = () => () => undefined;
+    const { files } = this;
 
     return {
       storage: {
@@ -146,7 +154,37 @@ export class MemoryPhone {
         stopRecording: () => locate(false),
       },
       motion: { watch: silent },
+      files: {
+        uriOf: files.uriOf,
+        namesIn: (folder) => run.act(() => files.namesIn(folder)),
+        keep: (uri, path) => run.act(() => files.keep(uri, path)),
+        edit: (path, work) => run.act(() => files.edit(path, work)),
+        remove: (path) => run.act(() => files.remove(path)),
+        bytesAt: (uri) => run.act(() => files.bytesAt(uri)),
+        dropCached: (uri) => run.act(() => files.dropCached(uri)),
+      },
+      darkroom: files,
+      picker: { pick: never, recover: () => run.act(() => this.pickedWhileClosed.splice(0)) },
+      camera: {
+        recordsVideo: true,
+        read: async () => 'allowed',
+        ask: async () => 'allowed',
+        askMicrophone: async () => true,
+        onStale: silent,
+      },
+      mediaStore: (api, riderId) =>
+        createBucketStore(api, async (request) => {
+          const status = await run.act(() => this.uplink(request));
+          if (status !== 200) return status;
+          await run.act(() => this.requests.push('put'));
+          this.server(riderId).files.set(request.uploadUrl, files.at(request.uri));
+          return status;
+        }),
       network: {
+        watchMobileData: (listener) => {
+          listener(false);
+          return silent();
+        },
         watch: (listener) => {
           listener(this.online);
           return run.listen('onNetwork', listener);
@@ -155,6 +193,7 @@ export class MemoryPhone {
       alerts: {
         ask: async () => undefined,
         show: (id, notice) => run.act(() => void this.notices.set(id, notice)),
+        onOpen: silent,
         dismiss: (id) => run.act(() => void this.notices.delete(id)),
       },
     };

@@ -1,4 +1,7 @@
+import type { CallableInput } from '@/domain/callables';
+import { FEED_INPUTS } from '@/domain/feed/callables';
 import type { LivePosition } from '@/domain/live/position';
+import { filesOf } from '@/domain/media/media';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { judgeRide } from '@/domain/ride/judge';
 import { unpackFixes } from '@/domain/ride/packedFixes';
@@ -19,6 +22,9 @@ export class ServerAccount {
   preferences: Preferences | null = { lang: 'en', units: 'km', ...PRIVATE_BY_DEFAULT };
   readonly areas = new Map<string, PrivateArea>();
   readonly rides = new Map<string, Verdict>();
+  readonly posts = new Map<string, CallableInput<'publishPost'>>();
+  /** The rider's folder of the bucket, by address. */
+  readonly files = new Map<string, Buffer>();
   positionsPublished = 0;
   onPublish?: (position: LivePosition, liveId: string, geohash: string | null) => void;
   isLive = false;
@@ -37,6 +43,14 @@ export class ServerAccount {
     if (isKept(verdict.outcome) && !this.deleted.has(id)) this.rides.set(id, verdict);
     const { outcome, flag, distanceKm } = verdict;
     return { outcome, flag, distanceKm, totals: this.totals() };
+  }
+
+  publish(post: CallableInput<'publishPost'>) {
+    if (!FEED_INPUTS.publishPost.safeParse(post).success) throw new ApiError('invalid_input');
+    if (!filesOf(post.media).every((url) => this.files.has(url)))
+      throw new ApiError('foreign_media');
+    if (!this.posts.has(post.id)) this.posts.set(post.id, post);
+    return { post: null };
   }
 
   delete(id: string) {
@@ -73,6 +87,21 @@ export function apiOf(account: ServerAccount, line: Line): RiderApi {
       remove: (id) => line('deleteRide', () => account.delete(id)),
     }),
     social: partly<'social'>({ changeTie: () => line('changeTie', () => null) }),
+    feed: partly<'feed'>({
+      publishPost: (post) => line('publishPost', () => account.publish(post)),
+    }),
+    media: {
+      signUpload: ({ id }) =>
+        line('signUpload', () => {
+          const url = `https://bucket.test/${id}`;
+          return { url, uploadUrl: url, headers: {} };
+        }),
+      removeUpload: ({ url }) =>
+        line('removeUpload', () => {
+          account.files.delete(url);
+          return null;
+        }),
+    },
     presence: partly<'presence'>({
       serverTime: () => line('tellTime', () => Date.now()),
       open: (appearanceId) => line('openLive', () => `live-${appearanceId}`),

@@ -6,8 +6,8 @@ import { Menu, Segments } from './Choice';
 import type { Controls } from './controls';
 
 const SIGNALS = { good: 'Good', weak: 'Weak', lost: 'Lost' };
-const NETWORK = { online: 'Online', offline: 'Offline' };
-const ALERT_ACCESS = { unasked: 'Not asked yet', allowed: 'Allowed', denied: 'Denied' };
+const NETWORK = { wifi: 'Wi-Fi', mobile: 'Mobile', offline: 'Offline' };
+const ACCESS = { unasked: 'Not asked yet', allowed: 'Allowed', denied: 'Denied' };
 const LOCATION_ACCESS: Record<LocationAccess, string> = {
   unasked: 'Not asked yet',
   precise: 'Precise',
@@ -17,15 +17,19 @@ const LOCATION_ACCESS: Record<LocationAccess, string> = {
 };
 
 export function PhoneSection({ phone, simulator }: Controls) {
-  const { gps, offline, access, alertAccess } = useStore(phone);
+  const { gps, offline, mobileData, access, alertAccess, cameraAccess } = useStore(phone);
+  const connection = mobileData ? 'mobile' : 'wifi';
   return (
     <section aria-label="Phone">
       <Segments label="GPS signal" options={SIGNALS} value={gps} onChange={simulator.setGps} />
       <Segments
         label="Network"
         options={NETWORK}
-        value={offline ? 'offline' : 'online'}
-        onChange={(network) => simulator.setOffline(network === 'offline')}
+        value={offline ? 'offline' : connection}
+        onChange={(network) => {
+          simulator.setMobileData(network === 'mobile');
+          simulator.setOffline(network === 'offline');
+        }}
       />
       <Menu
         label="Location access"
@@ -35,9 +39,15 @@ export function PhoneSection({ phone, simulator }: Controls) {
       />
       <Menu
         label="Notifications"
-        options={ALERT_ACCESS}
+        options={ACCESS}
         value={alertAccess}
         onChange={simulator.setAlertAccess}
+      />
+      <Menu
+        label="Camera access"
+        options={ACCESS}
+        value={cameraAccess}
+        onChange={simulator.setCameraAccess}
       />
     </section>
   );

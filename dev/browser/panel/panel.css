@@ -212,6 +212,15 @@
     background: var(--warningWash);
     color: var(--warning);
   }
+  button.notice {
+    width: 100%;
+    height: auto;
+    justify-content: start;
+    border: 0;
+    font: inherit;
+    text-align: start;
+    cursor: pointer;
+  }
   .problem {
     color: var(--danger);
     overflow-wrap: anywhere;

@@ -1,5 +1,7 @@
 import type { LatLng } from '@/domain/geo/point';
-import type { LocationAccess, Notice } from '@/lib/ports/LocationSource';
+import type { CameraAccess } from '@/lib/ports/CameraGate';
+import type { Alert } from '@/lib/ports/DeviceAlerts';
+import type { LocationAccess } from '@/lib/ports/LocationSource';
 
 export type GpsSignal = 'good' | 'weak' | 'lost';
 export type AlertAccess = 'unasked' | 'allowed' | 'denied';
@@ -26,11 +28,15 @@ export interface Simulator {
 
   setGps(signal: GpsSignal): void;
   setOffline(offline: boolean): void;
+  setMobileData(onMobileData: boolean): void;
   setLocationAccess(access: LocationAccess): void;
   setAlertAccess(access: AlertAccess): void;
+  setCameraAccess(access: CameraAccess): void;
 
   /** The notifications now showing, oldest first. */
-  alerts(): Notice[];
+  alerts(): Alert[];
+  /** Taps the newest notification with this title. Throws if none is showing. */
+  openAlert(title: string): void;
   /** How often the app has asked to open the system's Settings since the page loaded. */
   settingsOpened(): number;
   place(): LatLng;

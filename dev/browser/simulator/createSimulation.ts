@@ -8,7 +8,7 @@ import { fixesAlong } from '../../city/pathFollower';
 import type { RouteWish } from '../../city/route';
 import { parseTrack } from '../../replay/trackFile';
 import { GpsReceiver } from './GpsReceiver';
-import type { Activity, PhoneStore } from './phoneStore';
+import { type Activity, type PhoneStore, tapAlert } from './phoneStore';
 import { Player } from './Player';
 import { type Script, trackScript, waitScript } from './scripts';
 import { SimulatedClock } from './SimulatedClock';
@@ -91,9 +91,16 @@ export function createSimulation(
     skip: (seconds) => player.skip(Math.round(checked(secondsSchema, seconds) * SECOND_MS)),
     setGps: (gps) => phone.setState({ gps }),
     setOffline: (offline) => phone.setState({ offline }),
+    setMobileData: (mobileData) => phone.setState({ mobileData }),
     setLocationAccess: (access) => phone.setState({ access, always: false, isInSettings: false }),
     setAlertAccess: (alertAccess) => phone.setState({ alertAccess, isInSettings: false }),
+    setCameraAccess: (cameraAccess) => phone.setState({ cameraAccess, isInSettings: false }),
     alerts: () => phone.getState().alerts.map(({ notice }) => notice),
+    openAlert(title) {
+      const alert = phone.getState().alerts.findLast(({ notice }) => notice.title === title);
+      if (!alert) throw new RangeError(`No notification is titled "${title}".`);
+      tapAlert(phone, alert);
+    },
     settingsOpened: () => phone.getState().settingsOpened,
   };
   return { simulator, clock, receiver };

@@ -2,7 +2,9 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LatLng } from '@/domain/geo/point';
-import type { LocationAccess, Notice } from '@/lib/ports/LocationSource';
+import type { CameraAccess } from '@/lib/ports/CameraGate';
+import type { Alert } from '@/lib/ports/DeviceAlerts';
+import type { LocationAccess } from '@/lib/ports/LocationSource';
 
 import { DEFAULT_PLACE } from '../../city/chicago';
 import type { AlertAccess, GpsSignal } from './Simulator';
@@ -15,7 +17,9 @@ interface Lasting {
   readonly access: LocationAccess;
   readonly always: boolean;
   readonly alertAccess: AlertAccess;
+  readonly cameraAccess: CameraAccess;
   readonly offline: boolean;
+  readonly mobileData: boolean;
   readonly clockOffsetMs: number;
   readonly recording: boolean;
   /** When the last recording ended, on the simulated clock. */
@@ -30,7 +34,9 @@ interface Passing {
   readonly activity: Activity;
   /** The share of the ride or wait that has been played. */
   readonly progress: number;
-  readonly alerts: readonly { readonly id: string; readonly notice: Notice }[];
+  readonly alerts: readonly { readonly id: string; readonly notice: Alert }[];
+  /** A new object for each tap on a notification. */
+  readonly tapped: Pick<Alert, 'link'>;
   readonly settingsOpened: number;
   /** The app opened Settings, and no permission has been changed since. */
   readonly isInSettings: boolean;
@@ -44,7 +50,9 @@ const NEW_PHONE: Lasting = {
   access: 'unasked',
   always: false,
   alertAccess: 'unasked',
+  cameraAccess: 'unasked',
   offline: false,
+  mobileData: false,
   clockOffsetMs: 0,
   recording: false,
   recordedUntil: 0,
@@ -57,9 +65,15 @@ const AT_LAUNCH: Passing = {
   activity: 'standing',
   progress: 0,
   alerts: [],
+  tapped: {},
   settingsOpened: 0,
   isInSettings: false,
 };
+
+export function tapAlert(phone: PhoneStore, alert: PhoneState['alerts'][number]): void {
+  const alerts = phone.getState().alerts.filter(({ id }) => id !== alert.id);
+  phone.setState({ alerts, tapped: { link: alert.notice.link } });
+}
 
 export function createPhoneStore(storage: StateStorage): PhoneStore {
   return createStore<PhoneState>()(

@@ -12,6 +12,10 @@ export function simulatedAlerts(phone: PhoneStore): DeviceAlerts {
     async show(id, notice) {
       if (isAllowed()) phone.setState({ alerts: [...allBut(id), { id, notice }] });
     },
+    onOpen: (listener) =>
+      phone.subscribe(({ tapped }, before) => {
+        if (tapped !== before.tapped && tapped.link) listener(tapped.link);
+      }),
     async dismiss(id) {
       phone.setState({ alerts: allBut(id) });
     },

@@ -5,6 +5,12 @@ import type { PhoneStore } from '../simulator/phoneStore';
 /** Online while both the browser and the panel's switch say so. */
 export function simulatedNetwork(phone: PhoneStore): NetworkMonitor {
   return {
+    watchMobileData(listener) {
+      listener(phone.getState().mobileData);
+      return phone.subscribe(({ mobileData }, before) => {
+        if (mobileData !== before.mobileData) listener(mobileData);
+      });
+    },
     watch(listener) {
       let reported: boolean | undefined;
       const report = (): void => {

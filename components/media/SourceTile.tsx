@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import type { Icon } from '@/components/ui/Icon';
+import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
+import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+
+interface Props {
+  readonly title: string;
+  readonly label?: string;
+  readonly icon: Icon;
+  readonly disabled: boolean;
+  onPress(): void;
+}
+
+export function SourceTile({ title, label, icon: Glyph, disabled, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Press
+      label={label ?? title}
+      disabled={disabled}
+      style={[styles.tile, disabled && styles.disabled]}
+      onPress={onPress}
+    >
+      <Glyph size={SIZE.icon} color={useColors().tint} />
+      <Text type="smallLabel" color="tint" centred>
+        {title}
+      </Text>
+    </Press>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.hair,
+    minHeight: SIZE.glove,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.tintWash,
+  },
+  disabled: { opacity: OPACITY.disabled },
+}));
