@@ -21,6 +21,8 @@ export interface SampleRider {
   readonly audience?: Preferences['audience'];
 }
 
+export const sampleUid = (handle: string): string => `sample-${handle.replaceAll('_', '-')}`;
+
 const away = (bearing: number, metres: number, radiusM: number): Patch => ({
   centre: travel(DEFAULT_PLACE, bearing, metres),
   radiusM,

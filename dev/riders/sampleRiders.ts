@@ -11,7 +11,7 @@ import { seededRandom } from '../city/seededRandom';
 import { streetsWithin } from '../city/streetGraph';
 import type { Ports } from '../ports';
 import type { Running } from '../stack/running';
-import { CAST, type SampleRider } from './cast';
+import { CAST, type SampleRider, sampleUid } from './cast';
 import { followBack } from './followBack';
 import { LiveRide } from './LiveRide';
 import { pastRide, pastRideCount } from './pastRides';
@@ -26,7 +26,7 @@ interface Riding {
 
 async function setOff(ports: Ports, sample: SampleRider): Promise<Riding> {
   const { handle, name, patch, seed, kmh, audience } = sample;
-  const account = new RestAccount(ports, `sample-${handle.replaceAll('_', '-')}`);
+  const account = new RestAccount(ports, sampleUid(handle));
   const { rider } = await account.call('createRider', {
     handle,
     displayName: name,

@@ -1,6 +1,11 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
 import { startInbox } from '../mailbox/inbox';
+import { mediaUrl } from '../media/permits';
 import { prepareFileServer } from '../media/prepareFileServer';
+import { readdressUploads } from '../media/readdressUploads';
 import type { Ports } from '../ports';
+import { adminApp } from '../riders/adminApp';
 import { LOOPBACK } from './addresses';
 import {
   buildDevFunctions,
@@ -42,6 +47,7 @@ export function startBackend(options: BackendOptions): Promise<Running> {
 
     log('Starting the Firebase emulators…');
     keep(await startEmulators(ports, host, dataDir));
+    if (dataDir) await readdressUploads(getFirestore(adminApp(ports)), mediaUrl(media));
 
     log('Warming up the functions…');
     await warmFunctions(ports);

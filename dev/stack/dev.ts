@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { FIRST_PORTS, type Ports } from '../ports';
 import { startSampleRiders } from '../riders/sampleRiders';
+import { startSamples } from '../samples';
 import { choosePorts, EVERY_INTERFACE, LOOPBACK, pageUrl } from './addresses';
 import { startBackend } from './backend';
 import { emulatorLog } from './emulators';
@@ -44,10 +45,15 @@ runCommand(async (interrupted) => {
     interrupted.throwIfAborted();
     log('Sending the sample riders out…');
     keep(await startSampleRiders({ ports }));
+    const samples = keep(startSamples(ports));
 
     log('Starting Expo. The first bundle takes about a minute…');
     const metro = keep(await (phone ? startPhoneMetro : startBrowserMetro)(ports, interrupted));
     if (!phone) await buildWebBundle(ports);
+
+    log('Finishing the sample posts…');
+    await Promise.race([samples.made, metro.ended]);
+    interrupted.throwIfAborted();
 
     log(directions(ports, phone));
     await metro.ended;

@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@/domain/time';
@@ -35,11 +36,12 @@ export async function serve(
   listener: RequestListener,
   port: number,
   host: string,
-): Promise<Running & { server: Server }> {
+): Promise<Running & { server: Server; port: number }> {
   const server = createServer(listener).listen(port, host);
   await once(server, 'listening');
   return {
     server,
+    port: (server.address() as AddressInfo).port,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');
@@ -61,8 +63,9 @@ const POLL_MS = 250;
 export async function becomesReady(
   child: ChildProcess,
   isReady: () => Promise<boolean>,
+  patienceMs = START_PATIENCE_MS,
 ): Promise<boolean> {
-  const deadline = Date.now() + START_PATIENCE_MS;
+  const deadline = Date.now() + patienceMs;
   while (!hasEnded(child) && Date.now() < deadline) {
     if (await isReady().catch(() => false)) return true;
     await sleep(POLL_MS);

@@ -1,0 +1,95 @@
+const day = {
+  isDark: false,
+  sky: ['#58B9E0', '#A9E0EE', '#F4F8E6'],
+  orb: '#FFF3B8',
+  cloud: '#FFFFFF',
+  far: '#A5D2DF',
+  mid: '#63A9C2',
+  near: '#22688A',
+  window: '#DFF4F8',
+  water: ['#6FD0DD', '#1F93B8'],
+  grass: '#6DBE7F',
+  path: '#F6EBD3',
+  leaves: ['#3FA577', '#2A8A6E', '#8ACB74'],
+  frame: '#12303F',
+};
+
+/** The colours of a time of day. */
+export type Light = typeof day;
+
+export const LIGHTS = {
+  day,
+  dawn: {
+    ...day,
+    sky: ['#7FA9D6', '#F7C9C0', '#FFE9B5'],
+    orb: '#FFFBE6',
+    cloud: '#FFEDE2',
+    far: '#D9B3BF',
+    mid: '#A18DB5',
+    near: '#5C5F96',
+    window: '#FFE7C2',
+    water: ['#FBD5B8', '#6C9CC8'],
+    grass: '#4F9486',
+    path: '#F7DDCB',
+    leaves: ['#3C8580', '#2C686F', '#6BA88F'],
+  },
+  golden: {
+    ...day,
+    sky: ['#6FC0CE', '#DDEBD0', '#FFE3A3'],
+    far: '#D9CFAE',
+    mid: '#A9B5A6',
+    near: '#5F858B',
+    window: '#FFF3D0',
+    grass: '#B9B55B',
+    leaves: ['#EE8F3C', '#D4583A', '#F6BE45'],
+  },
+  dusk: {
+    isDark: true,
+    sky: ['#33307A', '#D9628A', '#FFC46E'],
+    orb: '#FFE9A6',
+    cloud: '#F79C9B',
+    far: '#C56C8E',
+    mid: '#77467F',
+    near: '#33275C',
+    window: '#FFD67E',
+    water: ['#F29A7E', '#3E3582'],
+    grass: '#2A2856',
+    path: '#8E6A9E',
+    leaves: ['#2F3568', '#22244D', '#484585'],
+    frame: '#17142E',
+  },
+  night: {
+    isDark: true,
+    sky: ['#06162B', '#0F3A5C', '#23788E'],
+    orb: '#FFF3CC',
+    cloud: '#1C4F70',
+    far: '#1A5873',
+    mid: '#11405B',
+    near: '#0A2439',
+    window: '#FFD873',
+    water: ['#1C6581', '#071B30'],
+    grass: '#0C3440',
+    path: '#2F6478',
+    leaves: ['#176260', '#0F4A50', '#238072'],
+    frame: '#CFE6EE',
+  },
+} satisfies Record<string, Light>;
+
+export const PAINTS = {
+  gold: '#F6BE3C',
+  coral: '#F0705A',
+  teal: '#1596A8',
+  cream: '#FFF6E3',
+  plum: '#7B4FA3',
+  mint: '#6FD3AE',
+  pink: '#F291B4',
+  navy: '#1B3A5C',
+  black: '#101C26',
+} as const;
+
+export const SKINS = {
+  fair: '#F5CBAA',
+  tan: '#DDA377',
+  brown: '#B0724A',
+  dark: '#7C4B30',
+} as const;

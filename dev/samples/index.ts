@@ -1,0 +1,54 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { Ports } from '../ports';
+import { adminApp } from '../riders/adminApp';
+import { sampleUid } from '../riders/cast';
+import { RestAccount } from '../riders/RestAccount';
+import type { Running } from '../stack/running';
+import { cheerOn } from './feed/cheerOn';
+import { POSTS } from './feed/posts';
+import { REACTIONS } from './feed/reactions';
+import { HANDLES } from './looks';
+import { PROFILES } from './profiles';
+import type { Habit, Sample, Stage } from './stage';
+
+/** Made in this order. */
+const SAMPLES: readonly Sample[] = [...PROFILES, ...POSTS, ...REACTIONS];
+const HABITS: readonly Habit[] = [cheerOn];
+
+/** One at a time, which leaves the functions free for the app. */
+async function makeMissing(stage: Stage): Promise<void> {
+  const marks = stage.db.collection('devSamples');
+  const made = new Set((await marks.get()).docs.map(({ id }) => id));
+  for (const sample of SAMPLES.filter(({ id }) => !made.has(id))) {
+    if (stage.stopping.aborted) return;
+    try {
+      await sample.make(stage);
+      await marks.doc(sample.id).set({});
+    } catch (error) {
+      console.error(`The sample ${sample.id} was not made. The next start tries again. ${error}`);
+    }
+  }
+}
+
+/** Needs the sample riders to have signed up. It works in the background until `made` resolves. */
+export function startSamples(ports: Ports): Running & { made: Promise<void> } {
+  const stopping = new AbortController();
+  const accounts = new Map(
+    HANDLES.map((handle) => [handle, new RestAccount(ports, sampleUid(handle))]),
+  );
+  const stage: Stage = {
+    as: (handle) => accounts.get(handle)!,
+    db: getFirestore(adminApp(ports)),
+    stopping: stopping.signal,
+  };
+  const made = makeMissing(stage).catch(console.error);
+  const habits = HABITS.map((start) => start(stage));
+  return {
+    made,
+    async stop() {
+      stopping.abort();
+      await Promise.all([made, ...habits.map((habit) => habit.stop())]);
+    },
+  };
+}
