@@ -1,13 +1,18 @@
 import { z } from 'zod';
 
+import { FEED_INPUTS, type FeedOutputs } from './feed/callables';
 import { idSchema } from './id';
+import { INBOX_INPUTS, type InboxOutputs } from './inbox/callables';
 import { LIVE_LIMITS } from './live/limits';
 import type { Sighting } from './live/sighting';
+import { MEDIA_INPUTS, type MediaOutputs } from './media/callables';
+import { hiddenEndsSchema } from './privacy/hiddenEnds';
 import type { Verdict } from './ride/ride';
 import { rideUploadSchema } from './ride/upload';
 import { handlePrefixSchema, handleSchema } from './rider/names';
 import type { Preferences } from './rider/preferences';
-import { newRiderSchema, type Rider } from './rider/rider';
+import { newRiderSchema, profileChangeSchema, type Rider } from './rider/rider';
+import { ROUTE_INPUTS, type RouteOutputs } from './routes/callables';
 import { codeSchema, emailSchema } from './signIn/signIn';
 import { reportSchema } from './social/report';
 import { TIE_CHANGES } from './social/ties';
@@ -18,6 +23,7 @@ export const CALLABLE_INPUTS = {
   verifySignInCode: z.strictObject({ email: emailSchema, code: codeSchema }),
   checkHandle: z.strictObject({ handle: handleSchema }),
   createRider: newRiderSchema,
+  updateProfile: profileChangeSchema,
   submitRide: rideUploadSchema,
   deleteRide: z.strictObject({ id: idSchema }),
   /**
@@ -35,15 +41,21 @@ export const CALLABLE_INPUTS = {
   changeTie: z.strictObject({ riderId: idSchema, change: z.enum(TIE_CHANGES) }),
   searchRiders: z.strictObject({ prefix: handlePrefixSchema }),
   report: reportSchema,
+  hideEnds: z.strictObject({ circles: hiddenEndsSchema }),
+  ...MEDIA_INPUTS,
+  ...FEED_INPUTS,
+  ...ROUTE_INPUTS,
+  ...INBOX_INPUTS,
 } as const;
 
 export type RiderTotals = Pick<Rider, 'totalKm' | 'rankLevel' | 'rideCount'>;
 
-export interface CallableOutputs {
+export interface CallableOutputs extends MediaOutputs, FeedOutputs, RouteOutputs, InboxOutputs {
   requestSignInCode: null;
   verifySignInCode: { token: string };
   checkHandle: { available: boolean };
   createRider: { rider: Rider; preferences: Preferences };
+  updateProfile: { rider: Rider };
   submitRide: Pick<Verdict, 'outcome' | 'flag' | 'distanceKm'> & { totals: RiderTotals };
   deleteRide: { totals: RiderTotals };
   openLive: { liveId: string };
@@ -53,8 +65,16 @@ export interface CallableOutputs {
   changeTie: null;
   searchRiders: { riders: Rider[] };
   report: null;
+  hideEnds: null;
 }
 
 export type CallableName = keyof typeof CALLABLE_INPUTS;
 export type CallableInput<Name extends CallableName> = z.input<(typeof CALLABLE_INPUTS)[Name]>;
 export type CheckedInput<Name extends CallableName> = z.output<(typeof CALLABLE_INPUTS)[Name]>;
+
+/**
+ * The deployed function that answers a callable, given `{ name, input }`. Sharing one means that a
+ * rare action finds a warm instance. Judging a ride needs far more memory, so it has its own.
+ */
+export const functionFor = (name: CallableName): 'api' | 'rideApi' =>
+  name === 'submitRide' ? 'rideApi' : 'api';

@@ -1,8 +1,20 @@
 import { idSchema } from './id';
 
-export const riderPath = (riderId: string): string => `riders/${riderId}`;
+const SECTIONS = ['riders', 'posts', 'routes'] as const;
+export type Section = (typeof SECTIONS)[number];
 
-/** The rider that a link leads to, whatever its scheme and host. */
-export function riderIn(url: string): string | null {
-  return idSchema.safeParse(/\/riders\/([^/?#]+)/.exec(url)?.[1]).data ?? null;
+export interface Destination {
+  readonly section: Section;
+  readonly id: string;
+}
+
+const PATH = new RegExp(`(?:^|/)(${SECTIONS.join('|')})/([^/?#]+)`);
+
+export const pathTo = (section: Section, id: string): string => `${section}/${id}`;
+
+/** Where a link or a bare path leads, whatever its scheme and host. */
+export function destinationOf(link: string): Destination | null {
+  const [, section, written] = PATH.exec(link) ?? [];
+  const id = idSchema.safeParse(written).data;
+  return id ? { section: section as Section, id } : null;
 }

@@ -16,6 +16,16 @@ export const REFUSALS = [
   'rider_unavailable',
   'too_many_follows',
   'too_many_blocks',
+  /** Deleted, hidden, or not meant for the caller. */
+  'gone',
+  /** A file that the caller did not upload. */
+  'foreign_media',
+  /** Private areas and hidden ends leave nothing of a line. */
+  'nothing_visible',
+  /** Its author showed the line only to some riders. */
+  'not_shareable',
+  'not_in_clan',
+  'route_limit',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

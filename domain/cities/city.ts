@@ -13,3 +13,12 @@ export interface ListedCity extends City {
   /** What tells namesakes apart, in English: "Illinois, United States". */
   readonly area: string;
 }
+
+/** A fit to about 12,000 real boundaries. */
+export function estimatedAreaKm2({ population }: Pick<City, 'population'>): number {
+  return 0.0432 * population ** 0.639;
+}
+
+export function estimatedRadiusM(city: Pick<City, 'population'>): number {
+  return 1000 * Math.sqrt(estimatedAreaKm2(city) / Math.PI);
+}

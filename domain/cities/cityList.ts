@@ -1,4 +1,5 @@
-import type { City, ListedCity } from './city';
+import { type LatLng, metresBetween } from '../geo/point';
+import { type City, estimatedRadiusM, type ListedCity } from './city';
 import { cityMatches } from './cityMatches';
 import { type AreaRow, type CityRow, cityTable } from './cityTable';
 
@@ -29,4 +30,15 @@ export function findCity(id: number): City | undefined {
 export function searchCities(typed: string, limit = 20): ListedCity[] {
   if (!(limit >= 0)) throw new RangeError(`The limit must be zero or more, not ${limit}.`);
   return cityMatches(typed).slice(0, limit).map(toListedCity);
+}
+
+/** The name of the largest city that reaches a place, or else of the one whose edge is nearest. */
+export function cityNameAt(place: LatLng): string {
+  let nearest = { name: '', gapM: Infinity };
+  for (const [, name, lat, lng, population] of cityTable().cities) {
+    const gapM = metresBetween(place, { lat, lng }) - estimatedRadiusM({ population });
+    if (gapM <= 0) return name;
+    if (gapM < nearest.gapM) nearest = { name, gapM };
+  }
+  return nearest.name;
 }

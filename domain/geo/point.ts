@@ -44,3 +44,18 @@ export function travel(from: LatLng, bearingDeg: number, metres: number): LatLng
   );
   return { lat: lat / RADIANS_PER_DEGREE, lng: wrapLng(from.lng + turn / RADIANS_PER_DEGREE) };
 }
+
+export function metresAlong(path: readonly LatLng[]): number {
+  return path.reduce(
+    (sum, place, index) => sum + metresBetween(path[index - 1] ?? place, place),
+    0,
+  );
+}
+
+/** The place that lies `share` of the way along a short, straight step. */
+export function partWay(from: LatLng, to: LatLng, share: number): LatLng {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lng: wrapLng(from.lng + wrapLng(to.lng - from.lng) * share),
+  };
+}

@@ -28,8 +28,3 @@ export interface Ride extends RideFigures {
 export function isKept(outcome: RideOutcome): outcome is 'counted' | 'flagged' {
   return outcome === 'counted' || outcome === 'flagged';
 }
-
-/** Phones make ride ids, so the owner's id keeps two riders' apart. */
-export function rideDocumentId(userId: string, rideId: string): string {
-  return `${userId}_${rideId}`;
-}

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import type { City } from '../cities/city';
-import { displayNameSchema, handleSchema } from './names';
+import { type Media, photoSchema } from '../media/media';
+import { proseOf } from '../text';
+import { displayNameSchema, handleSchema, NAME_LIMITS } from './names';
 import { preferencesSchema } from './preferences';
 
 export type RiderStatus = 'active' | 'hidden' | 'deleted';
@@ -11,6 +13,8 @@ export interface Rider {
   readonly id: string;
   readonly handle: string;
   readonly displayName: string;
+  readonly avatar?: Media | null;
+  readonly bio?: string;
   /** A copy of the list's entry, so that a profile outlives changes to the list. */
   readonly homeCity: City;
   readonly rankLevel: number;
@@ -29,3 +33,9 @@ export const newRiderSchema = z.strictObject({
   units: preferencesSchema.shape.units,
   acceptsTerms: z.boolean().refine(Boolean, 'termsNotAccepted'),
 });
+
+export const profileSchema = newRiderSchema
+  .pick({ displayName: true, homeCityId: true })
+  .extend({ bio: proseOf(NAME_LIMITS.longestBio), avatar: photoSchema.nullable() });
+
+export const profileChangeSchema = profileSchema.partial();

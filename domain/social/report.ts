@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../id';
+import { proseOf } from '../text';
 import { SOCIAL_LIMITS } from './limits';
 
 export const REPORT_REASONS = [
@@ -13,11 +14,10 @@ export const REPORT_REASONS = [
 ] as const;
 
 export const reportSchema = z.strictObject({
-  targetType: z.enum(['rider']),
+  targetType: z.enum(['rider', 'post', 'comment']),
   targetId: idSchema,
   reason: z.enum(REPORT_REASONS),
-  note: z
-    .string()
-    .trim()
-    .refine((note) => note.length <= SOCIAL_LIMITS.longestReportNote, 'noteLength'),
+  note: proseOf(SOCIAL_LIMITS.longestReportNote, 'noteLength'),
 });
+
+export type ReportTarget = Pick<z.output<typeof reportSchema>, 'targetType' | 'targetId'>;

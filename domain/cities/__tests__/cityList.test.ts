@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findCity, searchCities } from '../cityList';
+import { cityNameAt, findCity, searchCities } from '../cityList';
 import { cityTable, NAME_END } from '../cityTable';
 import { foldName } from '../foldName';
 
@@ -132,4 +132,13 @@ describe('the shipped list', () => {
     const otherNames = cities.flatMap((row) => row[6]?.split(NAME_END) ?? []);
     expect(otherNames.filter((name) => foldName(name) !== name)).toEqual([]);
   });
+});
+
+test.each([
+  ['the Loop', 41.88, -87.63, 'Chicago'],
+  ['Montmartre', 48.887, 2.34, 'Paris'],
+  ['a town beside a large city', 42.045, -87.69, 'Evanston'],
+  ['the desert', -23.9, 133.6, 'Alice Springs'],
+])('a place in %s is named after its city', (_, lat, lng, name) => {
+  expect(cityNameAt({ lat, lng })).toBe(name);
 });

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { geohashOf } from '../geo/geohash';
+import type { LatLng } from '../geo/point';
+import { decodePath } from '../geo/polyline';
+import { idSchema } from '../id';
+import { filled, lineOf } from '../text';
+import type { Track } from './track';
+
+export const ROUTE_LIMITS = { longestRouteName: 60, startCellLength: 5 } as const;
+
+export const ROUTE_VISIBILITIES = ['private', 'public'] as const;
+
+export const routeNameSchema = filled(lineOf(ROUTE_LIMITS.longestRouteName));
+
+/** Where the server finds a line: in the caller's ride or saved route, or in what they may read. */
+export const trackSourceSchema = z.strictObject({
+  kind: z.enum(['ride', 'route', 'post', 'sharedRoute']),
+  id: idSchema,
+});
+export type TrackSource = z.output<typeof trackSourceSchema>;
+
+/** `routes/{userId}_{id}`: a route that a rider has saved, which only they can read. */
+export interface Route {
+  readonly id: string;
+  readonly userId: string;
+  /** Who rode it. */
+  readonly authorId: string;
+  readonly name: string;
+  readonly city: string;
+  readonly track: Track;
+  readonly visibility: (typeof ROUTE_VISIBILITIES)[number];
+  /** False for a line that its author showed only to some riders. */
+  readonly shareable: boolean;
+  readonly createdAt: number;
+}
+
+/** `sharedRoutes/{id}`: what others get of a route. Whoever has the id can read it. */
+export interface SharedRoute extends Pick<Route, 'id' | 'userId' | 'authorId' | 'name' | 'city'> {
+  readonly track: Track;
+  /** Of its visible start, if the route is public. */
+  readonly geohash: string | null;
+  /** A meeting point, around which no end is hidden. */
+  readonly openAround: LatLng | null;
+  readonly hidden: boolean;
+}
+
+/** Saving the same line twice gives one route. */
+export const routeIdFor = ({ id }: TrackSource): string => id;
+
+export const startOf = ({ line }: Track): LatLng | undefined => decodePath(line[0] ?? '')[0];
+
+export function startCellOf(track: Track): string | null {
+  const start = startOf(track);
+  return start ? geohashOf(start, ROUTE_LIMITS.startCellLength) : null;
+}
