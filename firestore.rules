@@ -79,6 +79,20 @@ service cloud.firestore {
       return audience == 'clan' || audience == 'meetup';
     }
 
+    function isCallersClan(clanId) {
+      return clanId != null && clanId == callerAccess().clanId;
+    }
+
+    function callerMayRead(post) {
+      return !post.hidden
+        && callerIsActive()
+        && (post.authorId == null || noBlockWith(post.authorId))
+        && (post.audience == 'everyone'
+          || isCaller(post.authorId)
+          || (post.audience == 'friends' && post.authorId in callerAccess().friends)
+          || (post.audience == 'clan' && isCallersClan(post.clanId)));
+    }
+
     match /users/{uid} {
       allow get: if isCaller(uid)
         || (callerIsActive() && noBlockWith(uid) && resource.data.status == 'active');
@@ -145,6 +159,46 @@ service cloud.firestore {
         && callerIsActive();
     }
 
+    match /hiddenEnds/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    match /routes/{documentId} {
+      allow get: if isNamedAfterCaller(documentId);
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    // Nothing that holds a shared line can be listed, since a list cannot leave out a blocker.
+    match /sharedRoutes/{routeId} {
+      allow get: if !resource.data.hidden && callerIsActive() && noBlockWith(resource.data.userId);
+    }
+
+    match /posts/{postId} {
+      allow get: if callerMayRead(resource.data);
+    }
+
+    // Outside a rider's own home, an entry names nobody.
+    match /timelines/{entryId} {
+      allow list: if (signedIn() && resource.data.kind in ['city', 'world'])
+        || (isCaller(resource.data.of) && resource.data.kind == 'home');
+    }
+
+    match /likes/{documentId} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /comments/{commentId} {
+      allow list: if callerMayRead(
+        get(/databases/$(database)/documents/posts/$(resource.data.postId)).data);
+    }
+
+    match /notifications/{documentId} {
+      allow list: if isCaller(resource.data.userId);
+      allow update: if isCaller(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['unread'])
+        && request.resource.data.unread == false;
+    }
+
     match /beacons/{liveId} {
       function isBeacon(data) {
         return hasExactly(data, ['geohash', 'updatedAt'])
@@ -197,6 +251,8 @@ service cloud.firestore {
 
     // The server's own.
     match /access/{uid} { allow read, write: if false; }
+    match /errands/{errandId} { allow read, write: if false; }
+    match /pushTokens/{tokenHash} { allow read, write: if false; }
     match /handles/{handle} { allow read, write: if false; }
     match /reports/{reportId} { allow read, write: if false; }
     match /signInCodes/{addressHash} { allow read, write: if false; }

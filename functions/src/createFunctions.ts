@@ -1,29 +1,26 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
-import type { CallableName } from '@/domain/callables';
-
-import { callable } from './core/callable';
+import { publish } from './core/callable';
+import { collection, type Documents } from './core/documents';
 import type { Server, Services } from './core/services';
+import { retryErrands, runWhenDue } from './errands/runErrand';
+import { HANDLERS } from './handlers';
 import { sweepExpired } from './jobs/sweepExpired';
-import { closeLive, openLive } from './live/appearances';
-import { readPositions } from './live/readPositions';
-import { checkHandle, createRider } from './riders/onboarding';
-import { deleteRide } from './rides/deleteRide';
-import { submitRide } from './rides/submitRide';
-import { requestSignInCode } from './signIn/requestSignInCode';
-import { verifySignInCode } from './signIn/verifySignInCode';
-import { changeTie } from './social/changeTie';
-import { report } from './social/report';
-import { searchRiders } from './social/searchRiders';
+import { recutLines } from './privacy/recutLines';
 
-export const JOB_NAMES = ['sweepExpired'] as const;
+export const JOB_NAMES = ['sweepExpired', 'retryErrands'] as const;
 
-export type Functions = Record<CallableName, HttpsFunction> &
-  Record<(typeof JOB_NAMES)[number], ScheduleFunction>;
+export type Functions = Record<'api' | 'rideApi', HttpsFunction> &
+  Record<(typeof JOB_NAMES)[number], ScheduleFunction> &
+  Record<'onErrand' | 'onPrivateArea', unknown>;
+
+const EVERY_MINUTE = 'every 1 minutes';
+const UNHURRIED = { memory: '512MiB', timeoutSeconds: 540 } as const;
 
 export function createFunctions(services: Services): Functions {
   const app = initializeApp();
@@ -31,21 +28,24 @@ export function createFunctions(services: Services): Functions {
   const { clock, db } = server;
 
   return {
-    requestSignInCode: callable(server, 'requestSignInCode', requestSignInCode),
-    verifySignInCode: callable(server, 'verifySignInCode', verifySignInCode),
-    checkHandle: callable(server, 'checkHandle', checkHandle),
-    createRider: callable(server, 'createRider', createRider),
+    api: publish(server, HANDLERS, 'api', { memory: '512MiB' }),
     // A day-long ride unpacks to some 170,000 fixes, so an instance takes few at a time.
-    submitRide: callable(server, 'submitRide', submitRide, { memory: '1GiB', concurrency: 8 }),
-    deleteRide: callable(server, 'deleteRide', deleteRide),
-    openLive: callable(server, 'openLive', openLive),
-    closeLive: callable(server, 'closeLive', closeLive),
-    readPositions: callable(server, 'readPositions', readPositions),
-    tellTime: callable(server, 'tellTime', async () => ({ now: clock.now() })),
-    changeTie: callable(server, 'changeTie', changeTie),
-    searchRiders: callable(server, 'searchRiders', searchRiders),
-    report: callable(server, 'report', report),
+    rideApi: publish(server, HANDLERS, 'rideApi', { memory: '1GiB', concurrency: 8 }),
 
-    sweepExpired: onSchedule('every 1 minutes', () => sweepExpired(db, clock.now())),
+    onErrand: onDocumentCreated({ document: 'errands/{id}', ...UNHURRIED }, async (event) => {
+      const errand = event.data?.data() as Documents['errands'] | undefined;
+      if (errand) await runWhenDue(server, collection(db, 'errands').doc(event.params.id), errand);
+    }),
+    onPrivateArea: onDocumentWritten(
+      { document: 'privateAreas/{id}', retry: true, ...UNHURRIED },
+      async ({ data }) => {
+        const area = data?.after.data() as Documents['privateAreas'] | undefined;
+        if (!area || area.outline === data?.before.get('outline')) return;
+        await recutLines(server, { riderId: area.userId });
+      },
+    ),
+
+    sweepExpired: onSchedule(EVERY_MINUTE, () => sweepExpired(db, clock.now())),
+    retryErrands: onSchedule({ schedule: EVERY_MINUTE, ...UNHURRIED }, () => retryErrands(server)),
   };
 }

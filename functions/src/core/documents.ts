@@ -9,11 +9,20 @@ import type {
 
 import type { CheckedInput } from '@/domain/callables';
 import type { CollectionName } from '@/domain/collections';
+import type { Comment } from '@/domain/feed/comment';
+import type { Post } from '@/domain/feed/post';
+import type { TimelineEntry } from '@/domain/feed/timeline';
+import { ownedId } from '@/domain/id';
+import type { Notification } from '@/domain/inbox/notification';
 import type { LivePosition } from '@/domain/live/position';
+import type { HiddenEnd } from '@/domain/privacy/hiddenEnds';
 import type { Ride } from '@/domain/ride/ride';
 import type { Preferences } from '@/domain/rider/preferences';
 import type { Rider, RiderStatus } from '@/domain/rider/rider';
+import type { Route, SharedRoute } from '@/domain/routes/route';
 import type { Block, Ties } from '@/domain/social/ties';
+
+import type { Errand } from '../errands/errand';
 
 /** All that the rules need to know about a rider, so that a rule costs one look-up. */
 export interface AccessDocument {
@@ -29,6 +38,8 @@ export interface AccessDocument {
   readonly liveId: string | null;
   readonly appearanceId: string | null;
   readonly termsAcceptedAt: Timestamp;
+  /** Raised by transactions that must not overlap. */
+  readonly turns?: number;
 }
 
 export type UserDocument = Omit<Rider, 'id'> & { readonly createdAt: Timestamp };
@@ -65,17 +76,47 @@ export interface Documents {
   reports: ReportDocument;
   rides: FinishedRide | DiscardedRide;
   privateAreas: { userId: string; id: string; name: string; outline: string };
+  hiddenEnds: { circles: readonly HiddenEnd[] };
+  routes: Route;
+  sharedRoutes: SharedRoute;
+  /** A deleted post stays, hidden and empty, so that a late resend cannot bring it back. */
+  posts: Post & { deleted?: true };
+  timelines: TimelineEntry;
+  /** It outlasts an unlike, so that only a rider's first like is announced. */
+  likes: { userId: string; postId: string; liked: boolean };
+  comments: Comment;
+  notifications: Notification;
+  pushTokens: { userId: string; token: string };
+  errands: Errand;
   beacons: { geohash: string; updatedAt: Timestamp };
   livePositions: Omit<LivePosition, 'fixAt'> & { fixAt: Timestamp; updatedAt: Timestamp };
   signInCodes: { codeHash: string; triesLeft: number; expiresAt: Timestamp };
   rateLimits: { used: number; expiresAt: Timestamp };
 }
 
+/** A transaction or a batch. */
+export interface Writer {
+  set<Data extends DocumentData>(ref: DocumentReference<Data>, data: NoInfer<Data>): unknown;
+  delete(ref: DocumentReference): unknown;
+}
+
+/** For a transaction on documents that many may want at once. */
+export const PATIENT = { maxAttempts: 10 } as const;
+
 export function collection<Name extends CollectionName>(
   db: Firestore,
   name: Name,
 ): CollectionReference<Documents[Name]> {
   return db.collection(name) as CollectionReference<Documents[Name]>;
+}
+
+export function ownedRef<Name extends CollectionName>(
+  db: Firestore,
+  name: Name,
+  ownerId: string,
+  id: string,
+): DocumentReference<Documents[Name]> {
+  return collection(db, name).doc(ownedId(ownerId, id));
 }
 
 /** Reads documents of different kinds in one round trip. A missing one is undefined. */

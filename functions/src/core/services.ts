@@ -1,6 +1,9 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { CallableOutputs, CheckedInput } from '@/domain/callables';
+import type { Notification } from '@/domain/inbox/notification';
+
 export interface Mail {
   readonly to: string;
   readonly subject: string;
@@ -13,10 +16,27 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** Where riders' files are kept, each rider's in a folder of their own. */
+export interface MediaVault {
+  /** The permit is short-lived, and holds for this file's place, type and size alone. */
+  permit(riderId: string, file: CheckedInput<'signUpload'>): Promise<CallableOutputs['signUpload']>;
+  isUploadOf(riderId: string, url: string): boolean;
+  /** These two succeed where there is nothing to remove. */
+  remove(url: string): Promise<void>;
+  removeFolder(riderId: string): Promise<void>;
+}
+
+/** The server's half of `PushService`. */
+export interface PushGateway {
+  send(token: string, notification: Notification): Promise<'sent' | 'unknown_token'>;
+}
+
 /** What an entry hands to `createFunctions`. */
 export interface Services {
   readonly clock: { now(): number };
   readonly mailer: Mailer;
+  readonly vault: MediaVault;
+  readonly push?: PushGateway;
   /** Functions, because a secret has no value until a request arrives. */
   readonly secrets: { signInKey(): string };
 }

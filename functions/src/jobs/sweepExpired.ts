@@ -3,7 +3,7 @@ import { type DocumentData, type Firestore, type Query, Timestamp } from 'fireba
 import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
 
 import { buildQuery } from '../core/buildQuery';
-import { deleteUnchanged } from './deleteUnchanged';
+import { deleteUnchanged } from '../core/unchanged';
 
 export const SWEEP_PAGE_SIZE = 200;
 

@@ -2,7 +2,7 @@ import { LIVE_LIMITS } from '@/domain/live/limits';
 import { toSighting } from '@/domain/live/sighting';
 
 import type { Handler } from '../core/callable';
-import { requireActive, requireSignedIn } from '../core/caller';
+import { viewerOf } from '../core/viewer';
 import { type AccessDocument, collection, type Documents } from '../core/documents';
 import { hasNoBlockWith } from '../social/blockers';
 
@@ -31,8 +31,7 @@ export const readPositions: Handler<'readPositions'> = async (
   { liveIds },
   caller,
 ) => {
-  const uid = requireSignedIn(caller);
-  const access = requireActive((await collection(db, 'access').doc(uid).get()).data());
+  const { uid, access } = await viewerOf(db, caller);
   const found = await db.getAll(...liveIds.map((id) => collection(db, 'livePositions').doc(id)));
 
   const shown = await Promise.all(

@@ -1,5 +1,6 @@
-import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
 
+import type { City } from '@/domain/cities/city';
 import { findCity } from '@/domain/cities/cityList';
 import { PRIVATE_BY_DEFAULT } from '@/domain/rider/preferences';
 import { rankLevelFor } from '@/domain/rider/ranks';
@@ -7,11 +8,24 @@ import type { Rider } from '@/domain/rider/rider';
 
 import type { Handler } from '../core/callable';
 import { requireSignedIn } from '../core/caller';
-import { type AccessDocument, collection, readAll, type UserDocument } from '../core/documents';
+import {
+  type AccessDocument,
+  collection,
+  type Documents,
+  readAll,
+  type UserDocument,
+} from '../core/documents';
 import { refusal } from '../core/refusal';
 
 // Firestore reserves ids like `__ann__`, which is a valid handle; the @ makes it a valid id too.
-const claimOn = (db: Firestore, handle: string) => collection(db, 'handles').doc(`@${handle}`);
+export const claimOn = (db: Firestore, handle: string): DocumentReference<Documents['handles']> =>
+  collection(db, 'handles').doc(`@${handle}`);
+
+export function requireCity(id: number): City {
+  const city = findCity(id);
+  if (!city) throw refusal('invalid_input', `No city has the id ${id}`);
+  return city;
+}
 
 export const toRider = (id: string, { createdAt, ...profile }: UserDocument): Rider => ({
   id,
@@ -42,8 +56,7 @@ export const checkHandle: Handler<'checkHandle'> = async ({ db }, { handle }, ca
 
 export const createRider: Handler<'createRider'> = async ({ db, clock }, input, caller) => {
   const uid = requireSignedIn(caller);
-  const homeCity = findCity(input.homeCityId);
-  if (!homeCity) throw refusal('invalid_input', `No city has the id ${input.homeCityId}`);
+  const homeCity = requireCity(input.homeCityId);
 
   const userRef = collection(db, 'users').doc(uid);
   const preferencesRef = collection(db, 'preferences').doc(uid);

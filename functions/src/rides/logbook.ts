@@ -1,10 +1,9 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { RiderTotals } from '@/domain/callables';
-import { rideDocumentId } from '@/domain/ride/ride';
 
 import { requireActive } from '../core/caller';
-import { collection, type Documents, readAll } from '../core/documents';
+import { collection, type Documents, ownedRef, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 
 interface LogbookEntry {
@@ -23,7 +22,7 @@ export async function openLogbook(
 ): Promise<LogbookEntry> {
   const accessRef = collection(db, 'access').doc(userId);
   const userRef = collection(db, 'users').doc(userId);
-  const rideRef = collection(db, 'rides').doc(rideDocumentId(userId, rideId));
+  const rideRef = ownedRef(db, 'rides', userId, rideId);
   const [access, profile, stored] = await readAll(transaction, accessRef, userRef, rideRef);
   requireActive(access);
   if (!profile) throw refusal('not_active');

@@ -1,6 +1,7 @@
 import { type Firestore, type Query, Timestamp } from 'firebase-admin/firestore';
 
 import type { CallableOutputs, RiderTotals } from '@/domain/callables';
+import { pathTo } from '@/domain/links';
 import { judgeRide } from '@/domain/ride/judge';
 import { RIDE_LIMITS } from '@/domain/ride/limits';
 import { MalformedFixesError, unpackFixes } from '@/domain/ride/packedFixes';
@@ -11,6 +12,7 @@ import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
 import { requireSignedIn } from '../core/caller';
 import { refusal } from '../core/refusal';
+import { notify } from '../inbox/notify';
 import { openLogbook } from './logbook';
 import { withRide } from './totals';
 
@@ -45,7 +47,8 @@ function receiptForKept(
   return { outcome: flag === null ? 'counted' : 'flagged', flag, distanceKm, totals };
 }
 
-export const submitRide: Handler<'submitRide'> = async ({ db, clock }, upload, caller) => {
+export const submitRide: Handler<'submitRide'> = async (server, upload, caller) => {
+  const { db, clock } = server;
   const userId = requireSignedIn(caller);
   const { outcome, ...figures } = judgeUpload(upload, clock.now());
 
@@ -72,6 +75,10 @@ export const submitRide: Handler<'submitRide'> = async ({ db, clock }, upload, c
     } as const;
     const raised = withRide(totals, ride);
     write(ride, raised);
+    if (raised.rankLevel > totals.rankLevel) {
+      const about = { link: pathTo('riders', userId), count: raised.rankLevel };
+      notify(server, transaction, userId, { id: `rank-${about.count}`, kind: 'rank', ...about });
+    }
     return receiptForKept(ride, raised);
   });
 };

@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { AccessDocument } from '../core/documents';
+import { type AccessDocument, ownedRef } from '../core/documents';
+import type { Viewer } from '../core/viewer';
 import { MOST_LISTED_BLOCKERS } from './limits';
-import { pairRef } from './pairs';
 
 type Blockers = Pick<AccessDocument, 'blockedBy' | 'unlistedBlockers'>;
 
@@ -28,9 +28,9 @@ export function countBlocks({ blocking, blockedBy, unlistedBlockers = 0 }: Acces
 /** The rules' `noBlockWith`, for the server. It costs a read only past the cap on `blockedBy`. */
 export async function hasNoBlockWith(
   db: Firestore,
-  { uid, access }: { uid: string; access: AccessDocument },
+  { uid, access }: Viewer,
   otherId: string,
 ): Promise<boolean> {
   if (access.blocking.includes(otherId) || access.blockedBy.includes(otherId)) return false;
-  return !access.unlistedBlockers || !(await pairRef(db, 'blocks', otherId, uid).get()).exists;
+  return !access.unlistedBlockers || !(await ownedRef(db, 'blocks', otherId, uid).get()).exists;
 }

@@ -1,21 +1,29 @@
 import { type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
+import { reachesHome } from '@/domain/feed/timeline';
+import { pathTo } from '@/domain/links';
 import { SOCIAL_LIMITS } from '@/domain/social/limits';
 import { NO_TIES, type TieChange, type Ties } from '@/domain/social/ties';
 
 import { spend } from '../core/allowances';
 import type { Handler } from '../core/callable';
 import { requireActive, requireSignedIn } from '../core/caller';
-import { type AccessDocument, collection, readAll, type UserDocument } from '../core/documents';
+import {
+  type AccessDocument,
+  collection,
+  ownedRef,
+  PATIENT,
+  readAll,
+  type UserDocument,
+} from '../core/documents';
 import { refusal } from '../core/refusal';
+import { queue } from '../errands/errand';
+import { runErrand } from '../errands/runErrand';
+import { notify } from '../inbox/notify';
 import { NOT_LIVE, takeOffMap } from '../live/appearances';
 import { withBlocker, withoutBlocker } from './blockers';
 import { bothSidesAfter, isAlreadySo } from './bothSides';
-import { pairRef } from './pairs';
-
-/** Many riders may follow or block the same one at once, and each needs that rider's documents. */
-const PATIENT = { maxAttempts: 10 };
 
 interface Side {
   readonly id: string;
@@ -42,12 +50,12 @@ const STEPS: Record<TieChange['change'], (pair: Pair) => AccessChanges> = {
     if (own.ties.following.length >= SOCIAL_LIMITS.mostFollows) throw refusal('too_many_follows');
 
     const follow = { followerId: own.id, followeeId: other.id, createdAt };
-    transaction.set(pairRef(db, 'follows', own.id, other.id), follow);
+    transaction.set(ownedRef(db, 'follows', own.id, other.id), follow);
     return {};
   },
 
   unfollow({ db, transaction, own, other }) {
-    transaction.delete(pairRef(db, 'follows', own.id, other.id));
+    transaction.delete(ownedRef(db, 'follows', own.id, other.id));
     return {};
   },
 
@@ -59,16 +67,16 @@ const STEPS: Record<TieChange['change'], (pair: Pair) => AccessChanges> = {
     const { handle, displayName } = other.profile;
     const block = { blockerId: own.id, blockedId: other.id, handle, displayName, createdAt };
     transaction
-      .set(pairRef(db, 'blocks', own.id, other.id), block)
-      .delete(pairRef(db, 'follows', own.id, other.id))
-      .delete(pairRef(db, 'follows', other.id, own.id));
+      .set(ownedRef(db, 'blocks', own.id, other.id), block)
+      .delete(ownedRef(db, 'follows', own.id, other.id))
+      .delete(ownedRef(db, 'follows', other.id, own.id));
     // The blocked rider may know whose live id this is, and anyone can follow its beacon.
     takeOffMap(db, transaction, liveId);
     return { own: NOT_LIVE, other: withBlocker(other.access, own.id) };
   },
 
   unblock({ db, transaction, own, other }) {
-    transaction.delete(pairRef(db, 'blocks', own.id, other.id));
+    transaction.delete(ownedRef(db, 'blocks', own.id, other.id));
     return { other: other.access && withoutBlocker(other.access, own.id) };
   },
 };
@@ -88,6 +96,14 @@ function save(
   }
 }
 
+function homeToSync({ id: readerId, ties }: Side, after: Ties, authorId: string) {
+  const standing = (some: Ties) => [
+    reachesHome(authorId, readerId, some),
+    some.friends.includes(authorId),
+  ];
+  return isDeepStrictEqual(standing(ties), standing(after)) ? null : { readerId, authorId };
+}
+
 export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
   const { db, clock } = server;
   const { riderId, change } = tie;
@@ -95,24 +111,38 @@ export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
   if (riderId === uid) throw refusal('invalid_input', `A rider cannot ${change} themselves`);
   if (change === 'follow') await spend(server, [{ limit: 'followsPerRider', holder: uid }]);
 
-  await db.runTransaction(async (transaction) => {
-    const [ownAccess, otherAccess, profile, ownTies = NO_TIES, otherTies = NO_TIES] = await readAll(
+  const newsId = `follow-${uid}`;
+  const errands = await db.runTransaction(async (transaction) => {
+    const [ownAccess, otherAccess, ownTies = NO_TIES, otherTies = NO_TIES, ...more] = await readAll(
       transaction,
       collection(db, 'access').doc(uid),
       collection(db, 'access').doc(riderId),
-      collection(db, 'users').doc(riderId),
       collection(db, 'ties').doc(uid),
       collection(db, 'ties').doc(riderId),
+      collection(db, 'users').doc(uid),
+      collection(db, 'users').doc(riderId),
+      ownedRef(db, 'notifications', riderId, newsId),
     );
-    if (isAlreadySo(ownTies, tie)) return;
+    const [profile, otherProfile, toldBefore] = more;
+    if (isAlreadySo(ownTies, tie)) return [];
 
     const own = { id: uid, ties: ownTies, access: ownAccess };
-    const other = { id: riderId, ties: otherTies, access: otherAccess, profile };
+    const other = { id: riderId, ties: otherTies, access: otherAccess, profile: otherProfile };
     const pair = { db, transaction, createdAt: Timestamp.fromMillis(clock.now()), own, other };
     const accessChanges = STEPS[change](pair);
     const [ownAfter, otherAfter] = bothSidesAfter([ownTies, otherTies], uid, tie);
     save(pair, own, ownAfter, accessChanges.own);
     save(pair, other, otherAfter, accessChanges.other);
+
+    if (change === 'follow' && profile && !toldBefore) {
+      const about = { actor: { uid, profile }, link: pathTo('riders', uid) };
+      notify(server, transaction, riderId, { id: newsId, kind: 'follow', ...about });
+    }
+    return [homeToSync(own, ownAfter, riderId), homeToSync(other, otherAfter, uid)]
+      .filter((task) => task !== null)
+      .map((task) => queue(server, transaction, 'syncHome', task, null));
   }, PATIENT);
+  // Before the reply, so that the feed which the app then reads has the change in it.
+  await Promise.all(errands.map((errand) => runErrand(server, errand)));
   return null;
 };

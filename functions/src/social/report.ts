@@ -7,6 +7,8 @@ import { requireActive, requireSignedIn } from '../core/caller';
 import { collection } from '../core/documents';
 import { refusal } from '../core/refusal';
 
+const TARGETS = { rider: 'users', post: 'posts', comment: 'comments' } as const;
+
 /** Asks nothing about blocks: a rider often blocks first and reports afterwards. */
 export const report: Handler<'report'> = async (server, input, caller) => {
   const { db, clock } = server;
@@ -16,11 +18,11 @@ export const report: Handler<'report'> = async (server, input, caller) => {
 
   const [access, target] = await Promise.all([
     collection(db, 'access').doc(reporterId).get(),
-    collection(db, 'users').doc(targetId).get(),
+    collection(db, TARGETS[targetType]).doc(targetId).get(),
   ]);
   requireActive(access.data());
   await spend(server, [{ limit: 'reportsPerRider', holder: reporterId }]);
-  if (!target.exists) throw refusal('rider_unavailable');
+  if (!target.exists) throw refusal(targetType === 'rider' ? 'rider_unavailable' : 'gone');
 
   // A report is named after what it says, so that a retry finds it.
   const name = createHash('sha256')

@@ -3,8 +3,7 @@ import { SOCIAL_LIMITS } from '@/domain/social/limits';
 import { spend } from '../core/allowances';
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
-import { requireActive, requireSignedIn } from '../core/caller';
-import { collection } from '../core/documents';
+import { viewerOf } from '../core/viewer';
 import { toRider } from '../riders/onboarding';
 import { countBlocks, hasNoBlockWith } from './blockers';
 import { MOST_SPARE_MATCHES } from './limits';
@@ -13,8 +12,7 @@ const AFTER_EVERY_HANDLE_CHARACTER = '~';
 
 export const searchRiders: Handler<'searchRiders'> = async (server, { prefix }, caller) => {
   const { db } = server;
-  const uid = requireSignedIn(caller);
-  const access = requireActive((await collection(db, 'access').doc(uid).get()).data());
+  const { uid, access } = await viewerOf(db, caller);
   await spend(server, [{ limit: 'searchesPerRider', holder: uid }]);
 
   // One more than the blocks, since the caller may match too.

@@ -1,0 +1,27 @@
+import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+export const ERRAND_PAGE_SIZE = 500;
+
+interface Page<Data extends DocumentData> {
+  readonly docs: QueryDocumentSnapshot<Data>[];
+  /** The id that the next page follows. Null on the last page. */
+  readonly next: string | null;
+}
+
+/** For a query that is ordered by name. */
+export async function pageOf<Data extends DocumentData>(
+  query: Query<Data>,
+  after: string | null,
+  size: number = ERRAND_PAGE_SIZE,
+): Promise<Page<Data>> {
+  const { docs } = await (after === null ? query : query.startAfter(after)).limit(size).get();
+  return { docs, next: docs[size - 1]?.id ?? null };
+}
+
+/** If it is cut short, running it again finishes the work. */
+export async function deleteAll(query: Query): Promise<void> {
+  const { docs } = await query.select().limit(ERRAND_PAGE_SIZE).get();
+  if (docs.length === 0) return;
+  await docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit();
+  if (docs.length === ERRAND_PAGE_SIZE) await deleteAll(query);
+}

@@ -1,0 +1,52 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import type { Notification } from '@/domain/inbox/notification';
+import { MINUTE_MS } from '@/domain/time';
+
+import { collection, type Writer } from '../core/documents';
+import type { Server } from '../core/services';
+
+/** What each kind of errand needs to know. */
+export interface Tasks {
+  fanOut: { postId: string; after: string | null };
+  syncHome: { readerId: string; authorId: string };
+  clearPost: { postId: string };
+  clearComment: { postId: string; commentId: string };
+  recutLines: { riderId: string };
+  removeFiles: { urls: readonly string[] };
+  push: { notification: Notification };
+}
+
+export type ErrandKind = keyof Tasks;
+
+/**
+ * Work that follows from a change, stored by the transaction that makes the change, so that it
+ * cannot be lost. It runs at least once, and perhaps twice at the same time.
+ */
+export interface Errand<Kind extends ErrandKind = ErrandKind> {
+  readonly kind: Kind;
+  readonly task: Tasks[Kind];
+  /** When the trigger runs it. Null where the callable that queued it will. */
+  readonly dueAt: number | null;
+  /** If it is still there by then, the scheduled job runs it. */
+  readonly retryAt: number;
+  readonly tries: number;
+}
+
+/** Does a step of the work, and returns the task that is left, if any is. */
+export type Runner<Kind extends ErrandKind> = (
+  server: Server,
+  task: Tasks[Kind],
+) => Promise<Tasks[Kind] | void>;
+
+export function queue<Kind extends ErrandKind>(
+  { db, clock }: Server,
+  writer: Writer,
+  kind: Kind,
+  task: Tasks[Kind],
+  dueAt: number | null = clock.now(),
+): DocumentReference<Errand> {
+  const ref = collection(db, 'errands').doc();
+  writer.set(ref, { kind, task, dueAt, retryAt: (dueAt ?? clock.now()) + MINUTE_MS, tries: 0 });
+  return ref;
+}

@@ -1,0 +1,28 @@
+import type { Media } from '@/domain/media/media';
+
+import type { Handler } from '../core/callable';
+import { collection } from '../core/documents';
+import { refusal } from '../core/refusal';
+import { viewerOf } from '../core/viewer';
+import { dropMedia, requireOwnMedia } from '../media/ownMedia';
+import { requireCity, toRider } from './onboarding';
+
+const pictures = ({ avatar }: { avatar?: Media | null }): Media[] => (avatar ? [avatar] : []);
+
+export const updateProfile: Handler<'updateProfile'> = async (server, change, caller) => {
+  const { db } = server;
+  const { uid } = await viewerOf(db, caller);
+  const { homeCityId, ...fields } = change;
+  const moved = homeCityId === undefined ? {} : { homeCity: requireCity(homeCityId) };
+  requireOwnMedia(server, uid, pictures(change));
+
+  const ref = collection(db, 'users').doc(uid);
+  return db.runTransaction(async (transaction) => {
+    const before = (await transaction.get(ref)).data();
+    if (before?.status !== 'active') throw refusal('not_active');
+    const after = { ...before, ...fields, ...moved };
+    transaction.set(ref, after);
+    dropMedia(server, transaction, pictures(before), pictures(after));
+    return { rider: toRider(uid, after) };
+  });
+};
