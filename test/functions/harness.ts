@@ -4,19 +4,28 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { type Inbox, startInbox } from '@/dev/mailbox/inbox';
 import { PROJECT_ID } from '@/dev/ports';
 import { LOOPBACK } from '@/dev/stack/addresses';
+import type { CollectionName } from '@/domain/collections';
+import type { Notification } from '@/domain/inbox/notification';
 import type { Media } from '@/domain/media/media';
 import type { Refusal } from '@/domain/refusals';
 import { spend } from '@/functions/src/core/allowances';
+import { answer } from '@/functions/src/core/callable';
 import type { Caller } from '@/functions/src/core/caller';
-import type { MediaVault, Server } from '@/functions/src/core/services';
+import type { MediaVault, PushGateway, Server } from '@/functions/src/core/services';
+import { HANDLERS } from '@/functions/src/handlers';
 import { smtpMailer, type SmtpSettings } from '@/functions/src/mail/smtpMailer';
 import { isInFolder, placeFor } from '@/functions/src/media/storedFiles';
 import { createRider } from '@/functions/src/riders/onboarding';
 import { SOCIAL_RATE_LIMITS } from '@/functions/src/social/limits';
 
-import { adminApp, adminAuth, riderForm, uniqueName } from '../support/backend';
+import { adminApp, adminAuth, riderForm, type TestAccount, uniqueName } from '../support/backend';
+import { runErrands, runErrandsTwice } from './queuedErrands';
 
 export type SignedIn = Caller & { uid: string };
+
+export interface Onboarded extends SignedIn, Pick<TestAccount, 'call'> {
+  readonly handle: string;
+}
 
 export const newCaller = (): SignedIn => ({ uid: uniqueName(), network: uniqueName() });
 
@@ -41,6 +50,17 @@ function notingVault(removed: string[], removedFolders: string[]): MediaVault {
   };
 }
 
+type Push = Notification & { token: string };
+
+/** Knows every token but those that begin with "stale". */
+const notingGateway = (pushed: Push[]): PushGateway => ({
+  async send(token, notification) {
+    if (token.startsWith('stale')) return 'unknown_token';
+    pushed.push({ ...notification, token });
+    return 'sent';
+  },
+});
+
 /**
  * Runs handlers in this process against the emulators, with a database, an SMTP server and a
  * clock that the test file has to itself. Calls made at once truly race here, where the Functions
@@ -61,14 +81,22 @@ export function setUpServer() {
   const signInKey = uniqueName();
   const removed: string[] = [];
   const removedFolders: string[] = [];
+  const pushed: Push[] = [];
   const server: Server = {
     db,
     auth: adminAuth,
     clock: { now: () => now },
     mailer: smtpMailer(smtp),
     vault: notingVault(removed, removedFolders),
+    push: notingGateway(pushed),
     secrets: { signInKey: () => signInKey },
   };
+
+  /** Calls as the deployed function would, with the check of the input and the pace. */
+  const callsBy =
+    (caller: Caller): TestAccount['call'] =>
+    (name, input) =>
+      answer(server, HANDLERS, { name, input }, caller);
 
   beforeAll(async () => {
     inbox = await startInbox(0);
@@ -88,10 +116,19 @@ export function setUpServer() {
     pass(ms: number) {
       now += ms;
     },
-    async onboard(form?: { handle: string }): Promise<SignedIn> {
+    pushed,
+    callsBy,
+    /** The documents of a collection whose field has this value. */
+    async find(name: CollectionName, field: string, value: unknown) {
+      const { docs } = await db.collection(name).where(field, '==', value).get();
+      return docs.map((found) => found.data());
+    },
+    runErrands: () => runErrands(server),
+    runErrandsTwice: () => runErrandsTwice(server),
+    async onboard(form?: { handle: string }): Promise<Onboarded> {
       const caller = newCaller();
-      await createRider(server, riderForm(form), caller);
-      return caller;
+      const { rider } = await createRider(server, riderForm(form), caller);
+      return { ...caller, handle: rider.handle, call: callsBy(caller) };
     },
     hide: ({ uid }: SignedIn) =>
       Promise.all(

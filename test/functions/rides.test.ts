@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { RIDE_LIMITS } from '@/domain/ride/limits';
-import { rideDocumentId } from '@/domain/ride/ride';
+import { ownedId } from '@/domain/id';
 import type { RideUpload } from '@/domain/ride/upload';
 import { rankAt } from '@/domain/rider/ranks';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 const submit = (ride: RideUpload, rider = ann) => submitRide(server, ride, rider);
 const remove = ({ id }: RideUpload, rider = ann) => deleteRide(server, { id }, rider);
-const stored = ({ id }: RideUpload) => read(`rides/${rideDocumentId(ann.uid, id)}`);
+const stored = ({ id }: RideUpload) => read(`rides/${ownedId(ann.uid, id)}`);
 const profile = () => read(`users/${ann.uid}`);
 const between = (fromS: number, toS: number) =>
   upload({ from: LAST_WEEK + fromS * SECOND_MS, seconds: toS - fromS });

@@ -1,5 +1,5 @@
 import { DEAD_BEACON_MS, LIVE_LIMITS } from '@/domain/live/limits';
-import { deleteUnchanged } from '@/functions/src/jobs/deleteUnchanged';
+import { deleteUnchanged } from '@/functions/src/core/unchanged';
 import { SWEEP_PAGE_SIZE, sweepExpired } from '@/functions/src/jobs/sweepExpired';
 
 import { setUpServer } from './harness';

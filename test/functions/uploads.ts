@@ -8,7 +8,7 @@ import { uniqueName } from '../support/backend';
 
 export const LAST_WEEK = Date.now() - 7 * DAY_MS;
 
-const START = { lat: 41.88, lng: -87.63 };
+export const START = { lat: 41.88, lng: -87.63 };
 
 interface Trip {
   readonly from?: number;

@@ -34,9 +34,10 @@ test('every constant in the rules equals its source in domain/', () => {
   });
 });
 
-test("the rules look up nothing but the caller's access document and blocks of the caller", () => {
+test("the rules look up nothing but the caller's access, blocks of the caller, and a comment's post", () => {
   expect(RULES.match(/\b(get|exists)(After)?\(\/.*/g)).toEqual([
     expect.stringContaining('/access/$(request.auth.uid))'),
     expect.stringContaining("/blocks/$(uid + '_' + request.auth.uid))"),
+    expect.stringContaining('/posts/$(resource.data.postId))'),
   ]);
 });

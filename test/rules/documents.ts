@@ -1,9 +1,11 @@
 import { type DocumentData, serverTimestamp } from 'firebase/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import type { Post } from '@/domain/feed/post';
 import { geohashOf } from '@/domain/geo/geohash';
 import { travel } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
+import type { Notification } from '@/domain/inbox/notification';
 import { toGrid } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import { PRIVATE_BY_DEFAULT } from '@/domain/rider/preferences';
@@ -86,6 +88,41 @@ export const position = (userId: string, changes?: DocumentData): DocumentData =
   audienceId: null,
   fixAt: new Date(),
   updatedAt: serverTimestamp(),
+  ...changes,
+});
+
+export const postIdOf = (uid: string): string => `post-of-${uid}`;
+
+export const post = (authorId: string, changes?: Partial<Post>): Post => ({
+  id: postIdOf(authorId),
+  authorId,
+  text: 'Evening ride',
+  mentions: [],
+  media: [],
+  track: null,
+  routeName: null,
+  audience: 'everyone',
+  clanId: null,
+  likeCount: 0,
+  commentCount: 0,
+  hidden: false,
+  createdAt: 1,
+  editedAt: null,
+  ...changes,
+});
+
+export const notification = (userId: string, changes?: Partial<Notification>): Notification => ({
+  id: 'follow-friend',
+  userId,
+  kind: 'follow',
+  actorId: 'friend',
+  actorName: 'Friend',
+  link: 'riders/friend',
+  sourceId: null,
+  detail: '',
+  count: 1,
+  createdAt: 1,
+  unread: true,
   ...changes,
 });
 

@@ -1,9 +1,17 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
+  collection,
+  connectFirestoreEmulator,
   doc,
   type DocumentData,
   type Firestore,
+  getDocsFromServer,
+  getFirestore,
+  orderBy,
+  query,
   setLogLevel,
+  where,
   writeBatch,
 } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
@@ -12,6 +20,7 @@ import path from 'node:path';
 import { PROJECT_ID } from '@/dev/ports';
 import { LOOPBACK } from '@/dev/stack/addresses';
 import { ROOT } from '@/dev/stack/folders';
+import { QUERIES, type QueryName, type QueryShape, type QueryValues } from '@/domain/queries';
 
 import { ports, uniqueName } from '../support/backend';
 
@@ -21,18 +30,23 @@ export const RULES = readFileSync(path.join(ROOT, 'firestore.rules'), 'utf8');
 export function setUpRules() {
   let environment: RulesTestEnvironment;
   const clients = new Map<string | null, Firestore>();
+  const projectId = `${PROJECT_ID}-${uniqueName()}`;
+  const pastRules = getFirestore(initializeApp({ projectId }, projectId));
+  connectFirestoreEmulator(pastRules, LOOPBACK, ports.firestore, { mockUserToken: 'owner' });
 
   beforeAll(async () => {
     // The SDK logs every denial.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `${PROJECT_ID}-${uniqueName()}`,
+      projectId,
       firestore: { host: LOOPBACK, port: ports.firestore, rules: RULES },
     });
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(pastRules.app)]));
 
   return {
+    projectId,
+
     /** A client signed in as `uid`, or signed out. */
     clientOf(uid: string | null, claims: Record<string, unknown> = {}): Firestore {
       const context = uid
@@ -44,16 +58,14 @@ export function setUpRules() {
     },
 
     /** Writes documents by path, past the rules. Null deletes. */
-    seed: (documents: Record<string, DocumentData | null>): Promise<void> =>
-      environment.withSecurityRulesDisabled(async (context) => {
-        const db = context.firestore() as unknown as Firestore;
-        const batch = writeBatch(db);
-        for (const [name, data] of Object.entries(documents)) {
-          if (data) batch.set(doc(db, name), data);
-          else batch.delete(doc(db, name));
-        }
-        await batch.commit();
-      }),
+    seed(documents: Record<string, DocumentData | null>): Promise<void> {
+      const batch = writeBatch(pastRules);
+      for (const [name, data] of Object.entries(documents)) {
+        if (data) batch.set(doc(pastRules, name), data);
+        else batch.delete(doc(pastRules, name));
+      }
+      return batch.commit();
+    },
   };
 }
 
@@ -63,5 +75,21 @@ export function isAllowed(request: Promise<unknown>): Promise<boolean> {
     () => true,
     (error: { code?: string }) =>
       error.code === 'permission-denied' ? false : Promise.reject(error),
+  );
+}
+
+/** Whether the rules let a client run one of `QUERIES`. */
+export function mayList<Name extends QueryName>(
+  db: Firestore,
+  name: Name,
+  values: QueryValues<Name>,
+): Promise<boolean> {
+  const shape: QueryShape = QUERIES[name];
+  const filters = Object.entries(shape.where).map(([field, operator]) =>
+    where(field, operator, values[field as keyof QueryValues<Name>]),
+  );
+  const orders = Object.entries(shape.orderBy).map((order) => orderBy(...order));
+  return isAllowed(
+    getDocsFromServer(query(collection(db, shape.collection), ...filters, ...orders)),
   );
 }

@@ -35,17 +35,22 @@ function needsOf({ where, orderBy }: QueryShape) {
   const pinned: Column[] = [];
   const walked = Object.entries(orderBy).map(([field, way]): Column => [field, DIRECTIONS[way]]);
   for (const [field, operator] of Object.entries(where).sort()) {
-    if (operator === '==') pinned.push([field, 'ASCENDING']);
+    if (operator === '==' || operator === 'in') pinned.push([field, 'ASCENDING']);
     else if (operator === 'array-contains') pinned.push([field, 'CONTAINS']);
     else if (!(field in orderBy)) walked.push([field, walked.at(-1)?.[1] ?? 'ASCENDING']);
   }
   return { pinned, walked: endedByName(walked) };
 }
 
-function hasSingleFieldIndex(file: IndexFile, collection: string, [field, kind]: Column): boolean {
+export function hasSingleFieldIndex(
+  file: IndexFile,
+  collection: string,
+  [field, kind]: Column,
+): boolean {
   const overrideFor = (name: string) =>
     file.fieldOverrides.find((one) => one.collectionGroup === collection && one.fieldPath === name);
-  const override = overrideFor(field) ?? overrideFor('*');
+  // A field in a map inherits the map's exemption.
+  const override = overrideFor(field) ?? overrideFor(field.replace(/\..*/, '')) ?? overrideFor('*');
   if (!override) return true;
   return override.indexes.some(
     (one) => kindOf(one) === kind && one.queryScope !== 'COLLECTION_GROUP',

@@ -6,7 +6,7 @@ import { ROOT } from '@/dev/stack/folders';
 import { QUERIES, type QueryShape } from '@/domain/queries';
 import deployed from '@/firestore.indexes.json';
 
-import { type IndexFile, isIndexed } from './indexCheck';
+import { hasSingleFieldIndex, type IndexFile, isIndexed } from './indexCheck';
 
 const unindexedWith = (file: IndexFile) =>
   Object.entries(QUERIES)
@@ -18,8 +18,30 @@ test('firestore.indexes.json serves every query', () => {
 });
 
 // A document may have 40,000 index entries, and each id in an indexed list takes some.
-test.each(['access', 'ties'])('the long lists in %s are not indexed', (collectionGroup) => {
-  expect(deployed.fieldOverrides).toContainEqual({ collectionGroup, fieldPath: '*', indexes: [] });
+test.each(['access', 'ties', 'hiddenEnds'])(
+  'the long lists in %s are not indexed',
+  (collectionGroup) => {
+    expect(deployed.fieldOverrides).toContainEqual({
+      collectionGroup,
+      fieldPath: '*',
+      indexes: [],
+    });
+  },
+);
+
+// An index of its own on a rising time caps a collection at 500 writes a second.
+test.each([
+  ['timelines', ['createdAt']],
+  ['posts', ['createdAt', 'editedAt', 'text', 'media', 'track.line']],
+  ['comments', ['createdAt', 'changedAt', 'text']],
+  ['notifications', ['createdAt', 'detail']],
+  ['routes', ['createdAt', 'track.line']],
+  ['sharedRoutes', ['track.line']],
+  ['errands', ['dueAt', 'task.urls']],
+  ['users', ['bio', 'avatar.url']],
+])('in %s, %j have no index of their own', (name, fields) => {
+  const isSingle = (field: string) => hasSingleFieldIndex(deployed, name, [field, 'ASCENDING']);
+  expect(fields.filter(isSingle)).toEqual([]);
 });
 
 describe('the check', () => {
@@ -32,6 +54,7 @@ describe('the check', () => {
     ['beacons', 'geohash', 'beaconsByGeohash'],
     ['privateAreas', 'userId', 'privateAreasOfRider'],
     ['rateLimits', '*', 'expiredRateLimits'],
+    ['posts', 'track', 'postsCutFor'],
   ])('fails when %s.%s is exempted', (collectionGroup, fieldPath, name) => {
     const fieldOverrides = [{ collectionGroup, fieldPath, indexes: [] }];
     expect(unindexedWith({ ...deployed, fieldOverrides })).toContain(name);

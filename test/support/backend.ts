@@ -1,12 +1,17 @@
 import { type App, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { type DocumentData, getFirestore } from 'firebase-admin/firestore';
 import { randomBytes } from 'node:crypto';
 
 import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import { FIRST_PORTS, PROJECT_ID } from '@/dev/ports';
 import { choosePorts, functionUrl, localUrl, LOOPBACK } from '@/dev/stack/addresses';
-import type { CallableInput, CallableName, CallableOutputs } from '@/domain/callables';
+import {
+  type CallableInput,
+  type CallableName,
+  type CallableOutputs,
+  functionFor,
+} from '@/domain/callables';
 import type { Refusal } from '@/domain/refusals';
 import type { Rider } from '@/domain/rider/rider';
 
@@ -49,10 +54,11 @@ function post(url: string, body: unknown, headers: Record<string, string> = {}):
 /** Calls a callable over HTTP, signed out unless the headers say otherwise. */
 export async function call<Name extends CallableName>(
   name: Name,
-  data: CallableInput<Name>,
+  input: CallableInput<Name>,
   headers?: Record<string, string>,
 ): Promise<CallableOutputs[Name]> {
-  const { result, error } = await (await post(functionUrl(ports, name), { data }, headers)).json();
+  const url = functionUrl(ports, functionFor(name));
+  const { result, error } = await (await post(url, { data: { name, input } }, headers)).json();
   if (error) throw new CallableError(`${name}: ${error.message}`, error.status, error.details);
   return result;
 }
@@ -106,4 +112,18 @@ export async function createTestRider({
   const account = await createAccount(email);
   const { rider } = await account.call('createRider', riderForm(changes));
   return { ...account, rider };
+}
+
+/** Waits for a trigger to bring a document into some state. */
+export function untilStored(
+  path: string,
+  isReady: (data: DocumentData | undefined) => boolean = Boolean,
+): Promise<DocumentData | undefined> {
+  return new Promise((resolve, reject) => {
+    const stop = adminDb.doc(path).onSnapshot((found) => {
+      if (!isReady(found.data())) return;
+      stop();
+      resolve(found.data());
+    }, reject);
+  });
 }

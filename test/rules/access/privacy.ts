@@ -1,0 +1,11 @@
+import { area } from '../documents';
+import { OWNERS, type Rows } from './row';
+
+export const PRIVACY = {
+  privateAreas: {
+    id: (owner) => `${owner}_home`,
+    data: area,
+    allowed: { get: OWNERS, list: OWNERS, create: ['owner'], update: ['owner'], delete: OWNERS },
+  },
+  hiddenEnds: { id: (owner) => owner, data: () => ({ circles: ['??'] }), allowed: { get: OWNERS } },
+} satisfies Rows;
