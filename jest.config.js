@@ -33,7 +33,7 @@ module.exports = {
       // Needs the emulators, which `npm run test:backend` starts.
       ...inNode,
       displayName: 'backend',
-      testMatch: ['<rootDir>/test/{rules,functions}/*.test.ts'],
+      testMatch: ['<rootDir>/test/{rules,functions,contracts}/*.test.ts'],
     },
   ],
 };

@@ -3,7 +3,6 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { ROOT, stackFolder } from '@/dev/stack/folders';
-import { CALLABLE_INPUTS } from '@/domain/callables';
 import { preparePackage } from '@/functions/bundle';
 import { JOB_NAMES } from '@/functions/src/createFunctions';
 
@@ -18,6 +17,11 @@ const SETTINGS = {
   SMTP_PASSWORD: 'a password',
   MAIL_FROM: 'codes@voltflock.test',
   SIGN_IN_SECRET: 's'.repeat(32),
+  BUCKET_URL: 'https://bucket.voltflock.test/media',
+  BUCKET_PUBLIC_URL: 'https://media.voltflock.test/',
+  BUCKET_REGION: 'us-east-1',
+  BUCKET_KEY_ID: 'a key',
+  BUCKET_SECRET: 'its secret',
 };
 
 beforeAll(async () => {
@@ -34,13 +38,14 @@ function runWith(settings: Partial<typeof SETTINGS>, script: string) {
 const firstCallWith = (settings: Partial<typeof SETTINGS>) =>
   runWith(
     settings,
-    `require('./').tellTime.run({ data: {}, rawRequest: { get: () => '127.0.0.1' } })
+    `require('./').api.run({ data: { name: 'tellTime', input: {} }, rawRequest: { get: () => '127.0.0.1' } })
       .then(() => 'answered', (error) => error.message).then(console.log)`,
   ).stdout.trim();
 
 test('it loads without settings, as deploying needs, and exports nothing for development', () => {
   const { stdout } = runWith({}, "console.log(JSON.stringify(Object.keys(require('./'))))");
-  expect(JSON.parse(stdout).sort()).toEqual([...Object.keys(CALLABLE_INPUTS), ...JOB_NAMES].sort());
+  const released = ['api', 'rideApi', 'onErrand', 'onPrivateArea', ...JOB_NAMES];
+  expect(JSON.parse(stdout).sort()).toEqual(released.sort());
 });
 
 test('it answers when every setting is there', () => {
@@ -55,7 +60,12 @@ test.each([
 });
 
 test('it names unusable settings without showing them', () => {
-  const message = firstCallWith({ ...SETTINGS, SMTP_PORT: 'smtp', SIGN_IN_SECRET: 'guessable' });
-  expect(message).toMatch(/Unusable settings.*SMTP_PORT.*SIGN_IN_SECRET/s);
+  const message = firstCallWith({
+    ...SETTINGS,
+    SMTP_PORT: 'smtp',
+    SIGN_IN_SECRET: 'guessable',
+    BUCKET_URL: 'http://bucket.voltflock.test',
+  });
+  expect(message).toMatch(/Unusable settings.*SMTP_PORT.*SIGN_IN_SECRET.*BUCKET_URL/s);
   expect(message).not.toContain('guessable');
 });
