@@ -93,6 +93,10 @@ service cloud.firestore {
           || (post.audience == 'clan' && isCallersClan(post.clanId)));
     }
 
+    function isOnShow(data, ownerId) {
+      return !data.hidden && callerIsActive() && noBlockWith(ownerId);
+    }
+
     match /users/{uid} {
       allow get: if isCaller(uid)
         || (callerIsActive() && noBlockWith(uid) && resource.data.status == 'active');
@@ -130,6 +134,7 @@ service cloud.firestore {
     // Goes by the name `{followerId}_{followeeId}`, so that both can also learn that there is none.
     match /follows/{documentId} {
       allow get: if signedIn() && request.auth.uid in documentId.split('_');
+      allow list: if isCaller(resource.data.followeeId);
     }
 
     match /blocks/{documentId} {
@@ -170,7 +175,7 @@ service cloud.firestore {
 
     // Nothing that holds a shared line can be listed, since a list cannot leave out a blocker.
     match /sharedRoutes/{routeId} {
-      allow get: if !resource.data.hidden && callerIsActive() && noBlockWith(resource.data.userId);
+      allow get: if isOnShow(resource.data, resource.data.userId);
     }
 
     match /posts/{postId} {
@@ -197,6 +202,84 @@ service cloud.firestore {
       allow update: if isCaller(resource.data.userId)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['unread'])
         && request.resource.data.unread == false;
+    }
+
+    match /scooters/{documentId} {
+      allow list: if isCaller(resource.data.userId) || isOnShow(resource.data, resource.data.userId);
+    }
+
+    match /cells/{documentId} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /worldTiles/{documentId} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /worlds/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    // The owner's choice is looked up, so that narrowing it holds at once.
+    match /sharedTiles/{documentId} {
+      function sharesWorldWithCaller(uid) {
+        let sharing = get(/databases/$(database)/documents/preferences/$(uid)).data.worldSharing;
+        return sharing == 'everyone' || (sharing == 'friends' && uid in callerAccess().friends);
+      }
+
+      allow list: if isCaller(resource.data.userId)
+        || (callerIsActive()
+          && noBlockWith(resource.data.userId)
+          && sharesWorldWithCaller(resource.data.userId));
+    }
+
+    match /boundaries/{cityId} {
+      allow get: if signedIn();
+    }
+
+    match /conversations/{conversationId} {
+      // A direct one goes by its name, so that it can be read before its first message.
+      function callerIsPartner() {
+        let parts = conversationId.split('_');
+        return parts[0] == 'direct' && request.auth.uid in parts;
+      }
+
+      allow get: if callerIsActive()
+        && (callerIsPartner() || request.auth.uid in resource.data.memberIds);
+      allow list: if callerIsActive() && request.auth.uid in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        allow list: if callerIsActive() && (callerIsPartner() || request.auth.uid in
+          get(/databases/$(database)/documents/conversations/$(conversationId)).data.memberIds);
+      }
+    }
+
+    match /readMarks/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    match /calls/{callId} {
+      allow read: if isCaller(resource.data.calleeId) || isCaller(resource.data.callerId);
+    }
+
+    match /meetups/{meetupId} {
+      allow get: if isOnShow(resource.data, resource.data.organiserId)
+        || (callerIsActive() && request.auth.uid in resource.data.attendeeIds);
+    }
+
+    match /clans/{clanId} {
+      allow get: if callerIsActive() && (!resource.data.hidden || isCallersClan(clanId));
+      allow list: if callerIsActive() && resource.data.hidden == false;
+    }
+
+    match /clanRequests/{documentId} {
+      allow list: if isCaller(resource.data.userId)
+        || (callerIsActive() && isCallersClan(resource.data.clanId));
+    }
+
+    match /listings/{listingId} {
+      allow get: if isOnShow(resource.data, resource.data.sellerId);
+      allow read: if isCaller(resource.data.sellerId);
     }
 
     match /beacons/{liveId} {
@@ -253,6 +336,8 @@ service cloud.firestore {
     match /access/{uid} { allow read, write: if false; }
     match /errands/{errandId} { allow read, write: if false; }
     match /pushTokens/{tokenHash} { allow read, write: if false; }
+    match /formats/{store} { allow read, write: if false; }
+    match /groupRides/{meetupId} { allow read, write: if false; }
     match /handles/{handle} { allow read, write: if false; }
     match /reports/{reportId} { allow read, write: if false; }
     match /signInCodes/{addressHash} { allow read, write: if false; }

@@ -1,5 +1,14 @@
 import { z } from 'zod';
 
+import { GARAGE_INPUTS, type GarageOutputs } from './garage/scooter';
+import { RANKING_INPUTS, type RankingOutputs } from './ranking/ranking';
+import { WORLD_INPUTS, type WorldOutputs } from './world/callables';
+import { CHAT_INPUTS, type ChatOutputs } from './chat/callables';
+import { MEETUP_INPUTS, type MeetupOutputs } from './meetups/callables';
+import { CLAN_INPUTS, type ClanOutputs } from './clans/callables';
+import { MARKET_INPUTS, type MarketOutputs } from './market/callables';
+import { TRUST_INPUTS, type TrustOutputs } from './trust/callables';
+import { GROUP_RIDE_INPUTS, type GroupRideOutputs } from './groupRide/callables';
 import { FEED_INPUTS, type FeedOutputs } from './feed/callables';
 import { idSchema } from './id';
 import { INBOX_INPUTS, type InboxOutputs } from './inbox/callables';
@@ -46,11 +55,34 @@ export const CALLABLE_INPUTS = {
   ...FEED_INPUTS,
   ...ROUTE_INPUTS,
   ...INBOX_INPUTS,
+  ...GARAGE_INPUTS,
+  ...RANKING_INPUTS,
+  ...WORLD_INPUTS,
+  ...CHAT_INPUTS,
+  ...MEETUP_INPUTS,
+  ...CLAN_INPUTS,
+  ...MARKET_INPUTS,
+  ...TRUST_INPUTS,
+  ...GROUP_RIDE_INPUTS,
 } as const;
 
 export type RiderTotals = Pick<Rider, 'totalKm' | 'rankLevel' | 'rideCount'>;
 
-export interface CallableOutputs extends MediaOutputs, FeedOutputs, RouteOutputs, InboxOutputs {
+export interface CallableOutputs
+  extends
+    MediaOutputs,
+    FeedOutputs,
+    RouteOutputs,
+    InboxOutputs,
+    GarageOutputs,
+    RankingOutputs,
+    WorldOutputs,
+    ChatOutputs,
+    MeetupOutputs,
+    ClanOutputs,
+    MarketOutputs,
+    TrustOutputs,
+    GroupRideOutputs {
   requestSignInCode: null;
   verifySignInCode: { token: string };
   checkHandle: { available: boolean };
@@ -77,4 +109,4 @@ export type CheckedInput<Name extends CallableName> = z.output<(typeof CALLABLE_
  * rare action finds a warm instance. Judging a ride needs far more memory, so it has its own.
  */
 export const functionFor = (name: CallableName): 'api' | 'rideApi' =>
-  name === 'submitRide' ? 'rideApi' : 'api';
+  name === 'submitRide' || name === 'submitExploration' ? 'rideApi' : 'api';

@@ -1,6 +1,7 @@
+import { conversationIdSchema } from './chat/conversation';
 import { idSchema } from './id';
 
-const SECTIONS = ['riders', 'posts', 'routes'] as const;
+const SECTIONS = ['riders', 'posts', 'routes', 'meetups', 'clans', 'listings', 'chats'] as const;
 export type Section = (typeof SECTIONS)[number];
 
 export interface Destination {
@@ -15,6 +16,6 @@ export const pathTo = (section: Section, id: string): string => `${section}/${id
 /** Where a link or a bare path leads, whatever its scheme and host. */
 export function destinationOf(link: string): Destination | null {
   const [, section, written] = PATH.exec(link) ?? [];
-  const id = idSchema.safeParse(written).data;
+  const id = (section === 'chats' ? conversationIdSchema : idSchema).safeParse(written).data;
   return id ? { section: section as Section, id } : null;
 }

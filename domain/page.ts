@@ -6,7 +6,7 @@ export const PAGE_SIZE = 20;
 export type Cursor = readonly (string | number)[];
 
 /** A time and a document's name. */
-export const newestFirstCursor: z.ZodType<Cursor | null, Cursor | null> = z
+export const cursorSchema: z.ZodType<Cursor | null, Cursor | null> = z
   .tuple([z.number(), z.string().regex(/^[a-z0-9-][\w-]{0,200}$/i)])
   .nullable();
 

@@ -1,16 +1,13 @@
-import type { CollectionName } from './collections';
-
-export interface QueryShape {
-  readonly collection: CollectionName;
-  readonly where: Readonly<
-    Record<string, '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains'>
-  >;
-  readonly orderBy: Readonly<Record<string, 'asc' | 'desc'>>;
-}
-
-const NEWEST_FIRST = { createdAt: 'desc', __name__: 'desc' } as const;
-const OLDEST_FIRST = { createdAt: 'asc', __name__: 'asc' } as const;
-const BY_NAME = { __name__: 'asc' } as const;
+import { GARAGE_QUERIES } from './garage/scooter';
+import { RANKING_QUERIES } from './ranking/ranking';
+import { WORLD_QUERIES } from './world/callables';
+import { CHAT_QUERIES } from './chat/callables';
+import { MEETUP_QUERIES } from './meetups/callables';
+import { CLAN_QUERIES } from './clans/callables';
+import { MARKET_QUERIES } from './market/callables';
+import { TRUST_QUERIES } from './trust/callables';
+import { GROUP_RIDE_QUERIES } from './groupRide/callables';
+import { BY_NAME, NEWEST_FIRST, OLDEST_FIRST, type QueryShapes } from './queryShape';
 
 /**
  * Every query of the app and the server. Both build their queries from this table alone, so a
@@ -31,6 +28,7 @@ export const QUERIES = {
     where: { userId: '==', endedAt: '>', startedAt: '<' },
     orderBy: { endedAt: 'asc', startedAt: 'asc' },
   },
+  everyRide: { collection: 'rides', where: {}, orderBy: BY_NAME },
   everyBeacon: { collection: 'beacons', where: {}, orderBy: {} },
   everyLivePosition: { collection: 'livePositions', where: {}, orderBy: {} },
   expiredSignInCodes: {
@@ -82,6 +80,11 @@ export const QUERIES = {
   commentsOfPost: { collection: 'comments', where: { postId: '==' }, orderBy: {} },
 
   savedRoutes: { collection: 'routes', where: { userId: '==' }, orderBy: NEWEST_FIRST },
+  publicRoutes: {
+    collection: 'sharedRoutes',
+    where: { geohash: 'in', hidden: '==' },
+    orderBy: NEWEST_FIRST,
+  },
   postsCutFor: { collection: 'posts', where: { 'track.cutFor': '==' }, orderBy: BY_NAME },
   routesCutFor: { collection: 'routes', where: { 'track.cutFor': '==' }, orderBy: BY_NAME },
   sharedRoutesCutFor: {
@@ -99,12 +102,23 @@ export const QUERIES = {
   notificationsLinkingTo: { collection: 'notifications', where: { link: '==' }, orderBy: {} },
   notificationsQuoting: { collection: 'notifications', where: { sourceId: '==' }, orderBy: {} },
   pushTokensOfRider: { collection: 'pushTokens', where: { userId: '==' }, orderBy: {} },
-} as const satisfies Record<string, QueryShape>;
+
+  ...GARAGE_QUERIES,
+  ...RANKING_QUERIES,
+  ...WORLD_QUERIES,
+  ...CHAT_QUERIES,
+  ...MEETUP_QUERIES,
+  ...CLAN_QUERIES,
+  ...MARKET_QUERIES,
+  ...TRUST_QUERIES,
+  ...GROUP_RIDE_QUERIES,
+} as const satisfies QueryShapes;
 
 export type QueryName = keyof typeof QUERIES;
 
 /** The value to compare with, for each field in the query's `where`. */
 export type QueryValues<Name extends QueryName> = Record<
-  keyof (typeof QUERIES)[Name]['where'],
+  | keyof (typeof QUERIES)[Name]['where']
+  | ((typeof QUERIES)[Name] extends { scope: 'conversation' } ? 'conversationId' : never),
   unknown
 >;

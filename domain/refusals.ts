@@ -26,6 +26,23 @@ export const REFUSALS = [
   'not_shareable',
   'not_in_clan',
   'route_limit',
+  'scooter_limit',
+  /** Over a free limit since the subscription lapsed. */
+  'read_only',
+  'needs_subscription',
+  'featured_already',
+  /** For the organiser, the leader or the seller alone. */
+  'not_allowed',
+  'meetup_full',
+  'meetup_closed',
+  'meetup_barred',
+  /** In the past, or too far ahead. */
+  'meetup_time',
+  'too_many_meetups',
+  'capacity_too_low',
+  'in_a_clan',
+  'rider_in_clan',
+  'clan_full',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

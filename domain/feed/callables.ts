@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import { idSchema } from '../id';
 import { mediaSchema } from '../media/media';
-import { newestFirstCursor, type Page } from '../page';
+import { cursorSchema, type Page } from '../page';
 import { type Comment, newCommentSchema } from './comment';
 import { FEED_LIMITS } from './limits';
 import { newPostSchema, type Post, postTextSchema, type SeenPost } from './post';
 import { timelineSchema } from './timeline';
 
 export const FEED_INPUTS = {
-  readFeed: z.strictObject({ timeline: timelineSchema, after: newestFirstCursor }),
+  readFeed: z.strictObject({ timeline: timelineSchema, after: cursorSchema }),
   publishPost: newPostSchema,
   /** `alts` describe the post's media, in their order. */
   editPost: z.strictObject({

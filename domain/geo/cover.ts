@@ -1,4 +1,4 @@
-import { cellTable } from './geohash';
+import { type CellTable, cellTable } from './geohash';
 import {
   EARTH_RADIUS_M,
   type LatLng,
@@ -23,9 +23,7 @@ function reachBetween(centre: LatLng, radiusM: number, south: number, north: num
   return Math.acos(Math.max(-1, Math.min(1, cosine))) / RADIANS;
 }
 
-/** The cells that a circle touches and no others, as few ranges as their order allows. */
-export function coverCircle(centre: LatLng, radiusM: number, length: number): GeohashRange[] {
-  const table = cellTable(length);
+function ordersInCircle(centre: LatLng, radiusM: number, table: CellTable): number[] {
   const radiusDeg = radiusM / METRES_PER_DEGREE;
   const orders = new Set<number>();
   const lastRow = table.rowOf(centre.lat + radiusDeg);
@@ -37,9 +35,20 @@ export function coverCircle(centre: LatLng, radiusM: number, length: number): Ge
       orders.add(table.orderOf(row, (col + table.cols) % table.cols));
     }
   }
+  return [...orders].sort((a, b) => a - b);
+}
 
+/** The cells that a circle touches, and no others. */
+export function cellsInCircle(centre: LatLng, radiusM: number, length: number): string[] {
+  const table = cellTable(length);
+  return ordersInCircle(centre, radiusM, table).map(table.geohashAt);
+}
+
+/** The same cells, as few ranges as their order allows. */
+export function coverCircle(centre: LatLng, radiusM: number, length: number): GeohashRange[] {
+  const table = cellTable(length);
   const runs: { first: number; last: number }[] = [];
-  for (const order of [...orders].sort((a, b) => a - b)) {
+  for (const order of ordersInCircle(centre, radiusM, table)) {
     const run = runs.at(-1);
     if (run?.last === order - 1) run.last = order;
     else runs.push({ first: order, last: order });

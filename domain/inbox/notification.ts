@@ -1,4 +1,21 @@
-export type NotificationKind = 'like' | 'comment' | 'reply' | 'mention' | 'follow' | 'rank';
+export type NotificationKind =
+  | 'like'
+  | 'comment'
+  | 'reply'
+  | 'mention'
+  | 'follow'
+  | 'rank'
+  | 'badge'
+  | 'message'
+  | 'call'
+  | 'missedCall'
+  | 'meetupSoon'
+  | 'meetupChanged'
+  | 'meetupCancelled'
+  | 'clanRequest'
+  | 'clanInvite'
+  | 'clanAccepted'
+  | 'clanLead';
 
 /** `notifications/{userId}_{id}`. It holds facts, which the app words in its rider's language. */
 export interface Notification {
@@ -12,7 +29,7 @@ export interface Notification {
   readonly link: string;
   /** The comment or message that `detail` quotes, so that deleting it can delete this too. */
   readonly sourceId: string | null;
-  /** An excerpt or a title. */
+  /** An excerpt, a title, or a badge's code. */
   readonly detail: string;
   /** How many likes, or which rank. */
   readonly count: number;

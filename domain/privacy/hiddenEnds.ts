@@ -23,10 +23,17 @@ export const hiddenEndsSchema = z
 
 export const centresOf = (circles: readonly HiddenEnd[]): LatLng[] => circles.flatMap(decodePath);
 
-function endsOf(line: readonly string[]): LatLng[] {
+export function endsOf(line: readonly string[]): LatLng[] {
   const start = decodePath(line[0] ?? '')[0];
   const finish = decodePath(line.at(-1) ?? '').at(-1);
   return [start, finish].filter((end) => end !== undefined);
+}
+
+const REACH_M = HIDDEN_END.radiusM - HIDDEN_END.leastDepthM;
+
+export function isHiddenEnd(circles: readonly HiddenEnd[]): (end: LatLng) => boolean {
+  const centres = centresOf(circles);
+  return (end) => centres.some((centre) => metresBetween(centre, end) <= REACH_M);
 }
 
 const WIDEST_LEAN_DEG = 30;
@@ -45,13 +52,12 @@ export function circlesToAdd(
   circles: readonly HiddenEnd[],
   random: () => number,
 ): HiddenEnd[] {
-  const reachM = HIDDEN_END.radiusM - HIDDEN_END.leastDepthM;
   const known = centresOf(circles);
   const added: LatLng[] = [];
   for (const end of endsOf(line)) {
     const centreWithin = (metres: number): LatLng | undefined =>
       [...known, ...added].find((centre) => metresBetween(centre, end) <= metres);
-    if (centreWithin(reachM)) continue;
+    if (centreWithin(REACH_M)) continue;
 
     const [shift, earlier] = [drawShift(random), centreWithin(HIDDEN_END.radiusM)];
     added.push(centreToHide(end, earlier ? leaning(shift, bearingBetween(end, earlier)) : shift));

@@ -23,6 +23,8 @@ export const rideUploadSchema = z.strictObject({
   id: idSchema,
   legs: legsSchema,
   fixes: z.string().max(RIDE_LIMITS.mostPackedChars),
+  /** One of the rider's scooters, whose odometer the ride raises. */
+  scooterId: idSchema.nullish(),
 });
 
 export type RideUpload = z.infer<typeof rideUploadSchema>;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { City } from '../cities/city';
 import { type Media, photoSchema } from '../media/media';
 import { proseOf } from '../text';
+import type { Badge } from './badges';
 import { displayNameSchema, handleSchema, NAME_LIMITS } from './names';
 import { preferencesSchema } from './preferences';
 
@@ -21,6 +22,7 @@ export interface Rider {
   readonly totalKm: number;
   /** Rides that count toward `totalKm`. */
   readonly rideCount: number;
+  readonly badges?: readonly Badge[];
   readonly isSubscriber: boolean;
   readonly status: RiderStatus;
 }

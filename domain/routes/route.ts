@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { geohashOf } from '../geo/geohash';
+import { districtOf } from '../geo/district';
 import type { LatLng } from '../geo/point';
 import { decodePath } from '../geo/polyline';
 import { idSchema } from '../id';
 import { filled, lineOf } from '../text';
 import type { Track } from './track';
 
-export const ROUTE_LIMITS = { longestRouteName: 60, startCellLength: 5 } as const;
+export const ROUTE_LIMITS = { longestRouteName: 60, nearbyM: 30_000 } as const;
 
 export const ROUTE_VISIBILITIES = ['private', 'public'] as const;
 
@@ -30,15 +30,20 @@ export interface Route {
   readonly city: string;
   readonly track: Track;
   readonly visibility: (typeof ROUTE_VISIBILITIES)[number];
+  /** The shared route that others find, while this one is public. */
+  readonly sharedId?: string | null;
   /** False for a line that its author showed only to some riders. */
   readonly shareable: boolean;
   readonly createdAt: number;
 }
 
 /** `sharedRoutes/{id}`: what others get of a route. Whoever has the id can read it. */
-export interface SharedRoute extends Pick<Route, 'id' | 'userId' | 'authorId' | 'name' | 'city'> {
+export interface SharedRoute extends Pick<
+  Route,
+  'id' | 'userId' | 'authorId' | 'name' | 'city' | 'createdAt'
+> {
   readonly track: Track;
-  /** Of its visible start, if the route is public. */
+  /** The district of its visible start, if the route is public. */
   readonly geohash: string | null;
   /** A meeting point, around which no end is hidden. */
   readonly openAround: LatLng | null;
@@ -52,5 +57,5 @@ export const startOf = ({ line }: Track): LatLng | undefined => decodePath(line[
 
 export function startCellOf(track: Track): string | null {
   const start = startOf(track);
-  return start ? geohashOf(start, ROUTE_LIMITS.startCellLength) : null;
+  return start ? districtOf(start) : null;
 }

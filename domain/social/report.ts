@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { idSchema } from '../id';
 import { proseOf } from '../text';
 import { SOCIAL_LIMITS } from './limits';
 
@@ -14,8 +13,9 @@ export const REPORT_REASONS = [
 ] as const;
 
 export const reportSchema = z.strictObject({
-  targetType: z.enum(['rider', 'post', 'comment']),
-  targetId: idSchema,
+  targetType: z.enum(['rider', 'post', 'comment', 'message', 'route', 'meetup', 'clan', 'listing']),
+  /** A message's is its conversation's id, a full stop, and its own. */
+  targetId: z.string().regex(/^[a-z0-9][\w-]{0,140}(\.[a-z0-9-]{1,64})?$/i),
   reason: z.enum(REPORT_REASONS),
   note: proseOf(SOCIAL_LIMITS.longestReportNote, 'noteLength'),
 });

@@ -5,6 +5,10 @@ export interface Ties {
   readonly friends: readonly string[];
   readonly blocking: readonly string[];
   readonly clanmates: readonly string[];
+  /** These two are missing until the rider first joins one. */
+  readonly clanId?: string | null;
+  /** Those that are not over. */
+  readonly meetupIds?: readonly string[];
 }
 
 export const NO_TIES: Ties = { following: [], friends: [], blocking: [], clanmates: [] };

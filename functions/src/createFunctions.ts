@@ -1,10 +1,19 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
+import { expireCalls } from './chat/calls';
+import { migrate } from './jobs/migrate';
+import { expireListings } from './market/listings';
+import { advanceMeetups } from './meetups/advanceMeetups';
+import { queue } from './errands/errand';
 import { publish } from './core/callable';
 import { collection, type Documents } from './core/documents';
 import type { Server, Services } from './core/services';
@@ -13,11 +22,11 @@ import { HANDLERS } from './handlers';
 import { sweepExpired } from './jobs/sweepExpired';
 import { recutLines } from './privacy/recutLines';
 
-export const JOB_NAMES = ['sweepExpired', 'retryErrands'] as const;
+export const JOB_NAMES = ['sweepExpired', 'retryErrands', 'meetDeadlines'] as const;
 
 export type Functions = Record<'api' | 'rideApi', HttpsFunction> &
   Record<(typeof JOB_NAMES)[number], ScheduleFunction> &
-  Record<'onErrand' | 'onPrivateArea', unknown>;
+  Record<'onErrand' | 'onPrivateArea' | 'onPreferences', unknown>;
 
 const EVERY_MINUTE = 'every 1 minutes';
 const UNHURRIED = { memory: '512MiB', timeoutSeconds: 540 } as const;
@@ -44,7 +53,24 @@ export function createFunctions(services: Services): Functions {
         await recutLines(server, { riderId: area.userId });
       },
     ),
+    onPreferences: onDocumentUpdated(
+      { document: 'preferences/{userId}', retry: true },
+      async ({ data, params }) => {
+        const [wasOff, isOff] = [data?.before, data?.after].map(
+          (one) => one?.get('worldSharing') === 'off',
+        );
+        if (wasOff === isOff) return;
+        const batch = db.batch();
+        queue(server, batch, 'rebuildWorld', { userId: params.userId, after: null });
+        await batch.commit();
+      },
+    ),
 
+    meetDeadlines: onSchedule({ schedule: EVERY_MINUTE, ...UNHURRIED }, async () => {
+      await Promise.all(
+        [advanceMeetups, expireCalls, expireListings, migrate].map((job) => job(server)),
+      );
+    }),
     sweepExpired: onSchedule(EVERY_MINUTE, () => sweepExpired(db, clock.now())),
     retryErrands: onSchedule({ schedule: EVERY_MINUTE, ...UNHURRIED }, () => retryErrands(server)),
   };

@@ -1,3 +1,13 @@
+import { WORLD_HANDLERS } from './world/handlers';
+import { CHAT_HANDLERS } from './chat/handlers';
+import { MEETUP_HANDLERS } from './meetups/handlers';
+import { CLAN_HANDLERS } from './clans/handlers';
+import { MARKET_HANDLERS } from './market/handlers';
+import { TRUST_HANDLERS } from './trust/handlers';
+import { GROUP_RIDE_HANDLERS } from './groupRide/handlers';
+import { deleteScooter, saveScooter } from './garage/scooters';
+import { readRanking } from './ranking/readRanking';
+import { findRoutes } from './routes/sharedRoutes';
 import type { Handler, Handlers } from './core/callable';
 import { addComment, deleteComment } from './feed/comments';
 import { setLike } from './feed/likes';
@@ -12,7 +22,7 @@ import { checkHandle, createRider } from './riders/onboarding';
 import { updateProfile } from './riders/updateProfile';
 import { deleteRide } from './rides/deleteRide';
 import { submitRide } from './rides/submitRide';
-import { deleteRoute, saveRoute } from './routes/savedRoutes';
+import { changeRoute, deleteRoute, saveRoute } from './routes/savedRoutes';
 import { requestSignInCode } from './signIn/requestSignInCode';
 import { verifySignInCode } from './signIn/verifySignInCode';
 import { changeTie } from './social/changeTie';
@@ -33,7 +43,12 @@ export const HANDLERS: Handlers = {
   deleteRide: [deleteRide, 'often'],
   hideEnds: [hideEnds, 'often'],
   saveRoute: [saveRoute, 'often'],
+  changeRoute: [changeRoute, 'seldom'],
   deleteRoute: [deleteRoute, 'often'],
+  findRoutes: [findRoutes, 'unpaced'],
+  readRanking: [readRanking, 'unpaced'],
+  saveScooter: [saveScooter, 'seldom'],
+  deleteScooter: [deleteScooter, 'seldom'],
 
   openLive: [openLive, 'constantly'],
   closeLive: [closeLive, 'unpaced'],
@@ -54,4 +69,12 @@ export const HANDLERS: Handlers = {
   addComment: [addComment, 'often'],
   deleteComment: [deleteComment, 'constantly'],
   setPushToken: [setPushToken, 'seldom'],
+
+  ...WORLD_HANDLERS,
+  ...CHAT_HANDLERS,
+  ...MEETUP_HANDLERS,
+  ...CLAN_HANDLERS,
+  ...MARKET_HANDLERS,
+  ...TRUST_HANDLERS,
+  ...GROUP_RIDE_HANDLERS,
 };

@@ -1,7 +1,8 @@
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
-import { QUERIES, type QueryName, type QueryShape, type QueryValues } from '@/domain/queries';
+import { QUERIES, type QueryName, type QueryValues } from '@/domain/queries';
+import { pathOf, type QueryShape } from '@/domain/queryShape';
 
 import type { Backend } from './backend';
 
@@ -28,7 +29,7 @@ export function queryToRead<Name extends QueryName>(
   ...bounds: (lite.QueryStartAtConstraint | lite.QueryLimitConstraint)[]
 ): lite.Query {
   const clauses = clausesOf<lite.QueryConstraint>(lite, QUERIES[name], values);
-  return lite.query(lite.collection(db, QUERIES[name].collection), ...clauses, ...bounds);
+  return lite.query(lite.collection(db, pathOf(QUERIES[name], values)), ...clauses, ...bounds);
 }
 
 export function queryToWatch<Name extends QueryName>(
@@ -38,5 +39,9 @@ export function queryToWatch<Name extends QueryName>(
   ...bounds: (full.QueryStartAtConstraint | full.QueryEndAtConstraint | full.QueryLimitConstraint)[]
 ): full.Query {
   const clauses = clausesOf<full.QueryConstraint>(full, QUERIES[name], values);
-  return full.query(full.collection(listenDb, QUERIES[name].collection), ...clauses, ...bounds);
+  return full.query(
+    full.collection(listenDb, pathOf(QUERIES[name], values)),
+    ...clauses,
+    ...bounds,
+  );
 }

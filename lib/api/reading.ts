@@ -4,6 +4,7 @@ import * as lite from 'firebase/firestore/lite';
 import type { CollectionName } from '@/domain/collections';
 import { type Cursor, type Page, PAGE_SIZE } from '@/domain/page';
 import { QUERIES, type QueryName, type QueryValues } from '@/domain/queries';
+import { cursorAt } from '@/domain/queryShape';
 
 import { queryToRead, queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
@@ -37,11 +38,9 @@ export async function readPage<Row, Name extends QueryName>(
 ): Promise<Page<Row>> {
   const bounds = [...(after ? [lite.startAfter(...after)] : []), lite.limit(size)];
   const { docs } = await request(() => lite.getDocs(queryToRead(backend, name, values, ...bounds)));
-  const last = docs[size - 1];
-  const fields = Object.keys(QUERIES[name].orderBy);
   return {
     rows: docs.map((found) => found.data() as Row),
-    next: last ? fields.map((field) => (field === '__name__' ? last.id : last.get(field))) : null,
+    next: cursorAt(QUERIES[name], docs[size - 1]),
   };
 }
 

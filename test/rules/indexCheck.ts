@@ -1,4 +1,4 @@
-import type { QueryShape } from '@/domain/queries';
+import type { QueryShape } from '@/domain/queryShape';
 
 interface IndexKind {
   readonly order?: string;

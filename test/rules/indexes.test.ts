@@ -3,7 +3,8 @@ import path from 'node:path';
 import * as ts from 'typescript';
 
 import { ROOT } from '@/dev/stack/folders';
-import { QUERIES, type QueryShape } from '@/domain/queries';
+import { QUERIES } from '@/domain/queries';
+import type { QueryShape } from '@/domain/queryShape';
 import deployed from '@/firestore.indexes.json';
 
 import { hasSingleFieldIndex, type IndexFile, isIndexed } from './indexCheck';

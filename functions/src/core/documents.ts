@@ -8,6 +8,13 @@ import type {
 } from 'firebase-admin/firestore';
 
 import type { CheckedInput } from '@/domain/callables';
+import type { Call } from '@/domain/chat/call';
+import type { Conversation, Message, ReadMarks } from '@/domain/chat/conversation';
+import type { Clan, ClanRequest } from '@/domain/clans/clan';
+import type { Scooter } from '@/domain/garage/scooter';
+import type { Listing } from '@/domain/market/listing';
+import type { Meetup } from '@/domain/meetups/meetup';
+import type { Standing } from '@/domain/ranking/ranking';
 import type { CollectionName } from '@/domain/collections';
 import type { Comment } from '@/domain/feed/comment';
 import type { Post } from '@/domain/feed/post';
@@ -23,6 +30,8 @@ import type { Route, SharedRoute } from '@/domain/routes/route';
 import type { Block, Ties } from '@/domain/social/ties';
 
 import type { Errand } from '../errands/errand';
+import type { GroupRideDocuments } from '../groupRide/documents';
+import type { WorldDocuments } from '../world/documents';
 
 /** All that the rules need to know about a rider, so that a rule costs one look-up. */
 export interface AccessDocument {
@@ -38,17 +47,26 @@ export interface AccessDocument {
   readonly liveId: string | null;
   readonly appearanceId: string | null;
   readonly termsAcceptedAt: Timestamp;
+  /** The rider's latest call, which may be over. */
+  readonly callId?: string;
+  /** Until then, the rider can feature no other listing. */
+  readonly featuredUntil?: number;
   /** Raised by transactions that must not overlap. */
   readonly turns?: number;
 }
 
 export type UserDocument = Omit<Rider, 'id'> & { readonly createdAt: Timestamp };
 
-interface FinishedRide extends Omit<Ride, 'startedAt' | 'endedAt'> {
+export interface FinishedRide extends Omit<Ride, 'startedAt' | 'endedAt'> {
   readonly userId: string;
   readonly status: 'finished';
   readonly startedAt: Timestamp;
   readonly endedAt: Timestamp;
+  readonly scooterId?: string;
+  /** It counts toward its week, month and scooter. */
+  readonly credited?: true;
+  /** Its cells have had their visit. */
+  readonly explored?: true;
 }
 
 /** Stands where a deleted ride was, so that a late resend cannot bring it back. */
@@ -65,7 +83,7 @@ interface ReportDocument extends CheckedInput<'report'> {
   readonly createdAt: Timestamp;
 }
 
-export interface Documents {
+export interface Documents extends WorldDocuments, GroupRideDocuments {
   users: UserDocument;
   preferences: Preferences;
   handles: { userId: string };
@@ -88,6 +106,17 @@ export interface Documents {
   notifications: Notification;
   pushTokens: { userId: string; token: string };
   errands: Errand;
+  formats: { version: number };
+  standings: Standing;
+  scooters: Scooter;
+  conversations: Conversation;
+  messages: Message;
+  readMarks: ReadMarks;
+  calls: Call;
+  meetups: Meetup;
+  clans: Clan;
+  clanRequests: ClanRequest;
+  listings: Listing & { keys: readonly string[] };
   beacons: { geohash: string; updatedAt: Timestamp };
   livePositions: Omit<LivePosition, 'fixAt'> & { fixAt: Timestamp; updatedAt: Timestamp };
   signInCodes: { codeHash: string; triesLeft: number; expiresAt: Timestamp };

@@ -1,6 +1,8 @@
 import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions';
 
 export const ERRAND_PAGE_SIZE = 500;
+const DUE_AT_ONCE = 50;
 
 interface Page<Data extends DocumentData> {
   readonly docs: QueryDocumentSnapshot<Data>[];
@@ -24,4 +26,16 @@ export async function deleteAll(query: Query): Promise<void> {
   if (docs.length === 0) return;
   await docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit();
   if (docs.length === ERRAND_PAGE_SIZE) await deleteAll(query);
+}
+
+/** For a query that each document leaves once it is dealt with. One failure holds up no other. */
+export async function forEachDue<Data extends DocumentData>(
+  query: Query<Data>,
+  act: (found: QueryDocumentSnapshot<Data>) => Promise<unknown>,
+): Promise<void> {
+  const { docs } = await query.limit(DUE_AT_ONCE).get();
+  await Promise.all(
+    docs.map((found) => act(found).catch((error: unknown) => logger.error(found.ref.path, error))),
+  );
+  if (docs.length === DUE_AT_ONCE) await forEachDue(query.startAfter(docs.at(-1)), act);
 }

@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { type Caller, requireActive, requireSignedIn } from './caller';
 import { type AccessDocument, collection, type UserDocument } from './documents';
@@ -32,4 +32,17 @@ export async function actorOf(db: Firestore, caller: Caller): Promise<Actor> {
   const profile = stored.data();
   if (!profile) throw refusal('not_active');
   return { ...viewer, profile };
+}
+
+/** The transaction then holds the caller's access document, so that it cannot change meanwhile. */
+export async function viewerIn(
+  db: Firestore,
+  transaction: Transaction,
+  caller: Caller,
+): Promise<Viewer> {
+  const uid = requireSignedIn(caller);
+  return {
+    uid,
+    access: requireActive((await transaction.get(collection(db, 'access').doc(uid))).data()),
+  };
 }

@@ -14,6 +14,14 @@ export interface Tasks {
   clearComment: { postId: string; commentId: string };
   recutLines: { riderId: string };
   removeFiles: { urls: readonly string[] };
+  creditOldRides: { after: string | null };
+  exploreRide: { userId: string; rideId: string };
+  rebuildWorld: { userId: string; after: string | null };
+  expireCall: { callId: string; at: number };
+  clearChat: { conversationId: string };
+  sumClanWeek: { clanId: string };
+  syncClanHomes: { riderId: string; otherIds: readonly string[] };
+  clearClan: { clanId: string };
   push: { notification: Notification };
 }
 

@@ -1,3 +1,8 @@
+import { expireCall } from '../chat/calls';
+import { clearChat } from '../chat/messages';
+import { clearClan, sumClanWeek, syncClanHomes } from '../clans/errands';
+import { creditOldRides } from '../rides/credit';
+import { exploreRide, rebuildWorld } from '../world/exploring';
 import { clearComment, clearPost } from '../feed/clearing';
 import { fanOut, syncHome } from '../feed/timelines';
 import { push } from '../inbox/push';
@@ -12,5 +17,13 @@ export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {
   clearComment,
   recutLines,
   removeFiles,
+  creditOldRides,
+  exploreRide,
+  rebuildWorld,
+  expireCall,
+  clearChat,
+  sumClanWeek,
+  syncClanHomes,
+  clearClan,
   push,
 };

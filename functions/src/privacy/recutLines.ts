@@ -7,7 +7,8 @@ import { sharedTrack, type Track } from '@/domain/routes/track';
 
 import { buildQuery } from '../core/buildQuery';
 import { pageOf } from '../core/pages';
-import type { Runner } from '../errands/errand';
+import type { Runner, Tasks } from '../errands/errand';
+import { rebuildWorld } from '../world/exploring';
 import { readSecrets } from './secrets';
 
 const HOLDERS = ['postsCutFor', 'routesCutFor', 'sharedRoutesCutFor'] as const;
@@ -26,8 +27,9 @@ function changesTo(holder: Holder | undefined, riderId: string, secrets: Secrets
   return holder.geohash ? { track, geohash: startCellOf(track) } : { track };
 }
 
-/** Cuts every line that a rider has shared by their secrets of today, copies that others saved too. */
-export const recutLines: Runner<'recutLines'> = async ({ db }, { riderId }) => {
+/** Cuts all that a rider has shared by their secrets of today: lines, copies that others saved, and cells. */
+export const recutLines: Runner<'recutLines'> = async (server, { riderId }) => {
+  const { db } = server;
   const secrets = await db.runTransaction((transaction) => readSecrets(db, transaction, riderId));
 
   async function recut(query: Query<Holder>, after: string | null): Promise<void> {
@@ -45,4 +47,7 @@ export const recutLines: Runner<'recutLines'> = async ({ db }, { riderId }) => {
   await Promise.all(
     HOLDERS.map((name) => recut(buildQuery(db, name, { 'track.cutFor': riderId }), null)),
   );
+
+  let tiles: Tasks['rebuildWorld'] | void = { userId: riderId, after: null };
+  while (tiles) tiles = await rebuildWorld(server, tiles);
 };

@@ -1,7 +1,8 @@
 import type { Media } from '@/domain/media/media';
+import { periodsOf, rankedOf } from '@/domain/ranking/ranking';
 
 import type { Handler } from '../core/callable';
-import { collection } from '../core/documents';
+import { collection, ownedRef } from '../core/documents';
 import { refusal } from '../core/refusal';
 import { viewerOf } from '../core/viewer';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
@@ -21,6 +22,12 @@ export const updateProfile: Handler<'updateProfile'> = async (server, change, ca
     const before = (await transaction.get(ref)).data();
     if (before?.status !== 'active') throw refusal('not_active');
     const after = { ...before, ...fields, ...moved };
+    const periods = periodsOf(server.clock.now()).map((period) =>
+      ownedRef(db, 'standings', uid, period),
+    );
+    for (const standing of await transaction.getAll(...periods)) {
+      if (standing.exists) transaction.update(standing.ref, { ...rankedOf(after) });
+    }
     transaction.set(ref, after);
     dropMedia(server, transaction, pictures(before), pictures(after));
     return { rider: toRider(uid, after) };

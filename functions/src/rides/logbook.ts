@@ -5,8 +5,10 @@ import type { RiderTotals } from '@/domain/callables';
 import { requireActive } from '../core/caller';
 import { collection, type Documents, ownedRef, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
+import type { Actor } from '../core/viewer';
 
 interface LogbookEntry {
+  readonly rider: Actor;
   readonly stored: Documents['rides'] | undefined;
   readonly totals: RiderTotals;
   /** Always writes the profile too, which makes one rider's parallel changes take turns. */
@@ -24,11 +26,11 @@ export async function openLogbook(
   const userRef = collection(db, 'users').doc(userId);
   const rideRef = ownedRef(db, 'rides', userId, rideId);
   const [access, profile, stored] = await readAll(transaction, accessRef, userRef, rideRef);
-  requireActive(access);
   if (!profile) throw refusal('not_active');
 
   const { totalKm, rideCount, rankLevel } = profile;
   return {
+    rider: { uid: userId, access: requireActive(access), profile },
     stored,
     totals: { totalKm, rideCount, rankLevel },
     write(document, totals) {

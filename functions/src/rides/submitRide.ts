@@ -13,12 +13,13 @@ import type { Handler } from '../core/callable';
 import { requireSignedIn } from '../core/caller';
 import { refusal } from '../core/refusal';
 import { notify } from '../inbox/notify';
+import { credit } from './credit';
 import { openLogbook } from './logbook';
 import { withRide } from './totals';
 
 type Receipt = CallableOutputs['submitRide'];
 
-function judgeUpload({ legs, fixes }: RideUpload, now: number): Verdict {
+export function judgeUpload({ legs, fixes }: RideUpload, now: number): Verdict {
   if (legs.some((leg) => leg.to > now + RIDE_LIMITS.clockLeadMs)) throw refusal('ride_in_future');
   try {
     return judgeRide(legs, unpackFixes(fixes));
@@ -53,7 +54,7 @@ export const submitRide: Handler<'submitRide'> = async (server, upload, caller) 
   const { outcome, ...figures } = judgeUpload(upload, clock.now());
 
   return db.runTransaction<Receipt>(async (transaction) => {
-    const { stored, totals, write } = await openLogbook(db, transaction, userId, upload.id);
+    const { rider, stored, totals, write } = await openLogbook(db, transaction, userId, upload.id);
     if (stored?.status === 'finished') return receiptForKept(stored, totals);
     if (stored?.status === 'discarded' || !isKept(outcome)) {
       return { outcome, flag: figures.flag, distanceKm: figures.distanceKm, totals };
@@ -72,8 +73,17 @@ export const submitRide: Handler<'submitRide'> = async (server, upload, caller) 
       maxSpeedKmh: figures.maxSpeedKmh,
       line: figures.line,
       flag: figures.flag ?? ((await overlaps()) ? 'overlap' : null),
+      ...(upload.scooterId && { scooterId: upload.scooterId }),
+      credited: true,
     } as const;
     const raised = withRide(totals, ride);
+    await credit(
+      server,
+      transaction,
+      { ...rider, profile: { ...rider.profile, ...raised } },
+      ride,
+      1,
+    );
     write(ride, raised);
     if (raised.rankLevel > totals.rankLevel) {
       const about = { link: pathTo('riders', userId), count: raised.rankLevel };

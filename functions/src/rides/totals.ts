@@ -7,7 +7,7 @@ type Earnings = Pick<RideFigures, 'distanceKm' | 'flag'>;
 const METRES_PER_KM = 1000;
 
 // Sums are taken in whole metres, so that no number of rides lets float error build up.
-const toMetres = (km: number): number => Math.round(km * METRES_PER_KM);
+export const toMetres = (km: number): number => Math.round(km * METRES_PER_KM);
 
 function shifted(totals: RiderTotals, ride: Earnings, sign: 1 | -1): RiderTotals {
   if (ride.flag !== null) return totals;

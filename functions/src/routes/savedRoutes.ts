@@ -4,11 +4,12 @@ import { type Route, routeIdFor, startOf } from '@/domain/routes/route';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
-import { requireActive, requireSignedIn } from '../core/caller';
+import { requireSignedIn } from '../core/caller';
 import { collection, ownedRef, PATIENT, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
-import { viewerOf } from '../core/viewer';
-import { isAtLimit, takeTurn } from '../riders/limits';
+import { viewerIn, viewerOf } from '../core/viewer';
+import { isAtLimit, requireWithinLimit, takeTurn } from '../riders/limits';
+import { shareRoute } from './sharedRoutes';
 import { readSource } from './sources';
 
 export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, caller) => {
@@ -18,8 +19,8 @@ export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, ca
   const ref = ownedRef(db, 'routes', uid, id);
 
   return db.runTransaction(async (transaction) => {
-    const [stored, saved] = await readAll(transaction, collection(db, 'access').doc(uid), ref);
-    const viewer = { uid, access: requireActive(stored) };
+    const viewer = await viewerIn(db, transaction, caller);
+    const [saved] = await readAll(transaction, ref);
     if (saved) return { route: saved };
 
     const routes = buildQuery(db, 'savedRoutes', { userId: uid });
@@ -49,8 +50,56 @@ export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, ca
   }, PATIENT);
 };
 
+export const changeRoute: Handler<'changeRoute'> = async (
+  server,
+  { id, name, visibility },
+  caller,
+) => {
+  const { db } = server;
+  const viewer = await viewerOf(db, caller);
+  const ref = ownedRef(db, 'routes', viewer.uid, id);
+
+  return db.runTransaction(async (transaction) => {
+    const [before] = await readAll(transaction, ref);
+    if (!before) throw refusal('gone');
+    // Even a read-only route can be taken out of sight.
+    if (name !== before.name || visibility === 'public') {
+      const older = buildQuery(db, 'savedRoutes', { userId: viewer.uid }).startAfter(
+        before.createdAt,
+        ref.id,
+      );
+      await requireWithinLimit(older, perksOf(viewer.access).mostRoutes);
+    }
+
+    let sharedId = before.sharedId ?? null;
+    const sharedRef = sharedId && collection(db, 'sharedRoutes').doc(sharedId);
+    if (visibility === 'private') {
+      if (sharedRef) transaction.delete(sharedRef);
+      sharedId = null;
+    } else if (sharedRef) {
+      transaction.update(sharedRef, { name });
+    } else {
+      const found = await readSource(server, transaction, viewer, { kind: 'route', id });
+      sharedId = await shareRoute(
+        server,
+        transaction,
+        viewer.uid,
+        { ...found, name },
+        { listed: true },
+      );
+    }
+    const route = { ...before, name, visibility, sharedId };
+    transaction.set(ref, route);
+    return { route };
+  });
+};
+
 export const deleteRoute: Handler<'deleteRoute'> = async ({ db }, { id }, caller) => {
-  const { uid } = await viewerOf(db, caller);
-  await ownedRef(db, 'routes', uid, id).delete();
+  const ref = ownedRef(db, 'routes', (await viewerOf(db, caller)).uid, id);
+  await db.runTransaction(async (transaction) => {
+    const [route] = await readAll(transaction, ref);
+    if (route?.sharedId) transaction.delete(collection(db, 'sharedRoutes').doc(route.sharedId));
+    transaction.delete(ref);
+  });
   return null;
 };

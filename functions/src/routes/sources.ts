@@ -52,17 +52,16 @@ async function upToDate({ db }: Server, transaction: Transaction, track: Track):
   return sharedTrack(track, track.cutFor, await readSecrets(db, transaction, track.cutFor));
 }
 
-export async function readSource(
-  server: Server,
-  transaction: Transaction,
-  viewer: Viewer,
-  source: TrackSource,
-): Promise<Found> {
+export const findSource: typeof find = async (server, transaction, viewer, source) => {
   const found = await find(server, transaction, viewer, source);
+  return found && { ...found, track: await upToDate(server, transaction, found.track) };
+};
+
+export async function readSource(...search: Parameters<typeof find>): Promise<Found> {
+  const found = await findSource(...search);
   if (!found) throw refusal('gone');
-  const track = await upToDate(server, transaction, found.track);
-  if (track.line.length === 0) throw refusal('nothing_visible');
-  return { ...found, track };
+  if (found.track.line.length === 0) throw refusal('nothing_visible');
+  return found;
 }
 
 /**

@@ -6,8 +6,7 @@ import type { Handler } from '../core/callable';
 import { requireActive, requireSignedIn } from '../core/caller';
 import { collection } from '../core/documents';
 import { refusal } from '../core/refusal';
-
-const TARGETS = { rider: 'users', post: 'posts', comment: 'comments' } as const;
+import { targetRef } from './targets';
 
 /** Asks nothing about blocks: a rider often blocks first and reports afterwards. */
 export const report: Handler<'report'> = async (server, input, caller) => {
@@ -18,7 +17,7 @@ export const report: Handler<'report'> = async (server, input, caller) => {
 
   const [access, target] = await Promise.all([
     collection(db, 'access').doc(reporterId).get(),
-    collection(db, TARGETS[targetType]).doc(targetId).get(),
+    targetRef(db, input).get(),
   ]);
   requireActive(access.data());
   await spend(server, [{ limit: 'reportsPerRider', holder: reporterId }]);

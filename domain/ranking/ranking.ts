@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import type { QueryShapes } from '../queryShape';
+import type { Rider } from '../rider/rider';
+import { DAY_MS } from '../time';
+
+export const SPANS = ['week', 'month', 'all'] as const;
+export const REACHES = ['city', 'world'] as const;
+export const RANKING_LIMITS = { shown: 50, lastCountedPlace: 100_000 } as const;
+
+const dateOf = (at: number): string => new Date(at).toISOString().slice(0, 'YYYY-MM-DD'.length);
+
+/** The date of its Monday, in UTC. */
+export const weekOf = (at: number): string =>
+  dateOf(at - ((new Date(at).getUTCDay() + 6) % 7) * DAY_MS);
+export const monthOf = (at: number): string => dateOf(at).slice(0, 'YYYY-MM'.length);
+export const periodsOf = (at: number): string[] => [weekOf(at), monthOf(at)];
+
+/** What a table shows of a rider, copied so that a row costs one read. */
+export interface Ranked extends Pick<Rider, 'displayName'> {
+  readonly avatar: NonNullable<Rider['avatar']> | null;
+  readonly cityId: number;
+}
+
+export function rankedOf(rider: Pick<Rider, 'displayName' | 'avatar' | 'homeCity'>): Ranked {
+  return {
+    displayName: rider.displayName,
+    avatar: rider.avatar ?? null,
+    cityId: rider.homeCity.id,
+  };
+}
+
+/** `standings/{userId}_{period}`: a rider's week or month. */
+export interface Standing extends Ranked {
+  readonly userId: string;
+  readonly period: string;
+  readonly metres: number;
+  readonly hidden: boolean;
+}
+
+export interface Placing extends Ranked {
+  readonly id: string;
+  readonly km: number;
+  /** Equal distances share a place. Null without any distance, or past the last counted place. */
+  readonly place: number | null;
+}
+
+export const RANKING_INPUTS = {
+  readRanking: z.strictObject({ span: z.enum(SPANS), reach: z.enum(REACHES) }),
+} as const;
+
+export interface RankingOutputs {
+  readRanking: { top: Placing[]; own: Placing };
+}
+
+const MOST_METRES = { metres: 'desc' } as const;
+const MOST_KM = { totalKm: 'desc' } as const;
+
+export const RANKING_QUERIES = {
+  worldStandings: {
+    collection: 'standings',
+    where: { period: '==', hidden: '==' },
+    orderBy: MOST_METRES,
+  },
+  cityStandings: {
+    collection: 'standings',
+    where: { period: '==', hidden: '==', cityId: '==' },
+    orderBy: MOST_METRES,
+  },
+  worldTotals: { collection: 'users', where: { status: '==' }, orderBy: MOST_KM },
+  cityTotals: {
+    collection: 'users',
+    where: { status: '==', 'homeCity.id': '==' },
+    orderBy: MOST_KM,
+  },
+} as const satisfies QueryShapes;

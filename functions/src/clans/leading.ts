@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { groupId } from '@/domain/chat/conversation';
+import { weekOf } from '@/domain/ranking/ranking';
+import { prefixesOf } from '@/domain/search';
+
+import { newConversation } from '../chat/conversations';
+import type { Handler } from '../core/callable';
+import { PATIENT } from '../core/documents';
+import { refusal } from '../core/refusal';
+import { viewerOf } from '../core/viewer';
+import { callingMember } from '../groups/member';
+import { notify } from '../inbox/notify';
+import { dropMedia, requireOwnMedia } from '../media/ownMedia';
+import { admit, clanNews, readRoster, storeRoster } from './roster';
+
+export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
+  const { db, clock } = server;
+  const written = { ...form, prefixes: prefixesOf(`${form.name} ${form.tag}`) };
+  const emblems = form.emblem ? [form.emblem] : [];
+
+  return db.runTransaction(async (transaction) => {
+    const leader = await callingMember(db, transaction, caller);
+    const roster = await readRoster(db, transaction, form.id);
+    // An emblem that stays may be an earlier leader's upload.
+    if (!isDeepStrictEqual(form.emblem, roster?.clan.emblem))
+      requireOwnMedia(server, leader.uid, emblems);
+
+    if (roster) {
+      if (roster.clan.leaderId !== leader.uid) throw refusal('not_allowed');
+      dropMedia(server, transaction, roster.clan.emblem ? [roster.clan.emblem] : [], emblems);
+      return { clan: storeRoster(db, transaction, roster, written) };
+    }
+    if (leader.access.clanId) throw refusal('in_a_clan');
+    const now = clock.now();
+    const clan = {
+      ...written,
+      leaderId: leader.uid,
+      memberIds: [],
+      memberCount: 0,
+      week: weekOf(now),
+      weeklyKm: 0,
+      hidden: false,
+    };
+    const chat = newConversation(
+      { id: groupId('clan', form.id), kind: 'clan', memberIds: [], title: form.name },
+      now,
+    );
+    return { clan: admit(server, transaction, { clan, chat }, leader) };
+  }, PATIENT);
+};
+
+export const handOverClan: Handler<'handOverClan'> = async (
+  server,
+  { clanId, riderId },
+  caller,
+) => {
+  const { db } = server;
+  const { uid } = await viewerOf(db, caller);
+  return db.runTransaction(async (transaction) => {
+    const roster = await readRoster(db, transaction, clanId);
+    if (roster?.clan.leaderId === riderId) return null;
+    if (roster?.clan.leaderId !== uid) throw refusal('not_allowed');
+    if (!roster.clan.memberIds.includes(riderId)) throw refusal('rider_unavailable');
+    const clan = storeRoster(db, transaction, roster, { leaderId: riderId });
+    notify(server, transaction, riderId, clanNews('clanLead', clan, riderId));
+    return null;
+  }, PATIENT);
+};

@@ -1,0 +1,3 @@
+export interface GroupRideDocuments {
+  groupRides: { summarisedAt: number };
+}

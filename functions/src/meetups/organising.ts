@@ -1,0 +1,131 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { CheckedInput } from '@/domain/callables';
+import { groupId } from '@/domain/chat/conversation';
+import { districtOf } from '@/domain/geo/district';
+import { isOver, type Meetup, MEETUP_LIMITS, nextStepAfter } from '@/domain/meetups/meetup';
+
+import { newConversation } from '../chat/conversations';
+import type { Handler } from '../core/callable';
+import { collection, PATIENT } from '../core/documents';
+import { refusal } from '../core/refusal';
+import type { Server } from '../core/services';
+import { type Viewer, viewerOf } from '../core/viewer';
+import { callingMember } from '../groups/member';
+import { shareRoute } from '../routes/sharedRoutes';
+import { findSource } from '../routes/sources';
+import { seat } from './attending';
+import {
+  closeGathering,
+  readGathering,
+  requireOpen,
+  requireOrganised,
+  storeGathering,
+  tellAttendees,
+} from './gathering';
+
+type Plan = CheckedInput<'saveMeetup'>;
+
+/** The shared line keeps the stretch around the meeting point, so it is made again when that moves. */
+async function routeFor(
+  server: Server,
+  transaction: Transaction,
+  organiser: Viewer,
+  plan: Plan,
+  before?: Meetup,
+) {
+  const oldId = before?.routeId ?? null;
+  const isSameRoute = plan.savedRouteId === before?.savedRouteId;
+  if (isSameRoute && isDeepStrictEqual(plan.place, before.place)) return oldId;
+
+  let routeId = null;
+  if (plan.savedRouteId) {
+    const saved = await findSource(server, transaction, organiser, {
+      kind: 'route',
+      id: plan.savedRouteId,
+    });
+    const old =
+      isSameRoute &&
+      oldId &&
+      (await findSource(server, transaction, organiser, { kind: 'sharedRoute', id: oldId }));
+    const found = saved ?? (old && { ...old, shareable: true });
+    if (!found) throw refusal('gone');
+    routeId = await shareRoute(server, transaction, organiser.uid, found, {
+      meetingPoint: plan.place,
+    });
+  }
+  if (oldId) transaction.delete(collection(server.db, 'sharedRoutes').doc(oldId));
+  return routeId;
+}
+
+function scheduleFor(
+  { clock }: Server,
+  plan: Plan,
+  before?: Meetup,
+): Pick<Meetup, 'status' | 'nextStepAt'> {
+  if (plan.startsAt === before?.startsAt)
+    return { status: before.status, nextStepAt: before.nextStepAt };
+  const now = clock.now();
+  if (plan.startsAt <= now || plan.startsAt > now + MEETUP_LIMITS.furthestAheadMs)
+    throw refusal('meetup_time');
+  return { status: 'scheduled', nextStepAt: nextStepAfter(plan, now) };
+}
+
+export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
+  const { db, clock } = server;
+  return db.runTransaction(async (transaction) => {
+    const organiser = await callingMember(db, transaction, caller);
+    const gathering = await readGathering(db, transaction, plan.id);
+    const before = gathering ? requireOrganised(gathering, organiser.uid).meetup : undefined;
+    if (before) requireOpen(server, before);
+    if (before && plan.capacity < before.attendeeIds.length) throw refusal('capacity_too_low');
+
+    const schedule = scheduleFor(server, plan, before);
+    const routeId = await routeFor(server, transaction, organiser, plan, before);
+    const first = { organiserId: organiser.uid, attendeeIds: [], hidden: false };
+    const meetup = {
+      ...first,
+      ...before,
+      ...plan,
+      ...schedule,
+      routeId,
+      district: districtOf(plan.place),
+    };
+
+    if (!gathering) {
+      const about = {
+        id: groupId('meetup', plan.id),
+        kind: 'meetup',
+        memberIds: [],
+        title: plan.title,
+      } as const;
+      return {
+        meetup: seat(
+          server,
+          transaction,
+          { meetup, chat: newConversation(about, clock.now()) },
+          organiser,
+        ),
+      };
+    }
+    const hasMoved =
+      plan.startsAt !== before?.startsAt || !isDeepStrictEqual(plan.place, before.place);
+    if (hasMoved) tellAttendees(server, transaction, meetup, 'meetupChanged');
+    return { meetup: storeGathering(db, transaction, { ...gathering, meetup }) };
+  }, PATIENT);
+};
+
+export const cancelMeetup: Handler<'cancelMeetup'> = async (server, { id }, caller) => {
+  const { db } = server;
+  const { uid } = await viewerOf(db, caller);
+  return db.runTransaction(async (transaction) => {
+    const gathering = requireOrganised(await readGathering(db, transaction, id), uid);
+    const { meetup } = gathering;
+    return {
+      meetup: isOver(meetup.status)
+        ? meetup
+        : closeGathering(server, transaction, gathering, 'cancelled'),
+    };
+  }, PATIENT);
+};
