@@ -18,6 +18,7 @@ import { FEED_LIMITS } from '@/domain/feed/limits';
 import { POST_AUDIENCES, postTextSchema } from '@/domain/feed/post';
 import { useAttempt } from '@/lib/hooks/useAttempt';
 import { usePostDraft, useSharedTrack } from '@/lib/hooks/useComposer';
+import { useIsPreparingMedia } from '@/lib/hooks/useMedia';
 import { useTies } from '@/lib/hooks/useTies';
 import { EMPTY_DRAFT, isEmptyDraft } from '@/lib/services/feed/postDraft';
 import { useSession } from '@/providers/contexts';
@@ -35,8 +36,13 @@ export function ComposeScreen({ navigation }: ScreenProps<'Compose'>): ReactElem
   const shared = useSharedTrack(attached?.track);
   const lacksClan = useTies().clanmates.length === 0 && audience === 'clan';
   const isEmpty = isEmptyDraft(draft);
+  const isPreparing = useIsPreparingMedia();
   const isReady =
-    !isEmpty && !lacksClan && postTextSchema.safeParse(text).success && shared?.line.length !== 0;
+    !isEmpty &&
+    !isPreparing &&
+    !lacksClan &&
+    postTextSchema.safeParse(text).success &&
+    shared?.line.length !== 0;
 
   async function post(): Promise<void> {
     if (await attempt(composer.send())) navigation.popTo('Tabs', { screen: 'Feed' });

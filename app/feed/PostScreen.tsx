@@ -75,10 +75,12 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
             {...t('empty.comments', { returnObjects: true })}
           />
         }
-        renderRow={(comment) => (
+        renderRow={(comment, index) => (
           <CommentThread
             comment={comment}
             changes={comments.changes}
+            isFirst={index === 0}
+            isLast={index === comments.rows.length - 1}
             underOwnPost={post.authorId === riderId}
             onReply={write}
           />

@@ -4,23 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { SPACE } from '@/constants/layout';
+import { RADIUS, SPACE } from '@/constants/layout';
 import { type Comments, useReplies } from '@/lib/hooks/useComments';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
+import { themedStyles } from '@/lib/hooks/useTheme';
 
 import { COMMENT_INDENT, type CommentProps, CommentRow } from './CommentRow';
 
-export function CommentThread(
-  props: CommentProps & Pick<Comments, 'changes'>,
-): ReactElement | null {
-  const { changes, comment, ...row } = props;
+interface Props extends CommentProps, Pick<Comments, 'changes'> {
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+}
+
+/** A comment and its replies. The threads of a post join up into one card. */
+export function CommentThread(props: Props): ReactElement | null {
+  const { changes, comment, isFirst, isLast, ...row } = props;
+  const styles = useStyles();
   const { t } = useTranslation(['feed', 'common']);
   const [opened, setOpened] = useRecyclingState(false, [comment.id]);
   const { query, rows: replies } = useReplies(comment, changes, opened);
   if (useIsShutOut(comment.authorId)) return null;
 
-  const unseen = comment.replyCount - replies.length;
+  const isWhole = opened && query.isSuccess && !query.hasNextPage;
+  const unseen = isWhole ? 0 : comment.replyCount - replies.filter(({ unsent }) => !unsent).length;
   const isStuck = opened && (query.isError || query.isPaused);
   function showMore(): void {
     if (!opened) setOpened(true);
@@ -28,7 +34,7 @@ export function CommentThread(
   }
 
   return (
-    <Card style={styles.thread}>
+    <View style={[styles.thread, isFirst ? styles.first : styles.later, isLast && styles.last]}>
       <CommentRow comment={comment} {...row} />
       {replies.map((reply) => (
         <View key={reply.id} style={styles.reply}>
@@ -45,16 +51,25 @@ export function CommentThread(
           onPress={showMore}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  thread: { gap: SPACE.sm, marginBottom: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+const useStyles = themedStyles((colors) => ({
+  thread: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+  later: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  last: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
   reply: { marginStart: SPACE.xl },
   more: {
     alignSelf: 'flex-start',
     marginStart: COMMENT_INDENT - SPACE.lg,
     marginVertical: -SPACE.sm,
   },
-});
+}));

@@ -9,11 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
 import type { SeenPost } from '@/domain/feed/post';
 import type { Timeline } from '@/domain/feed/timeline';
-import { useHasNewer } from '@/lib/hooks/useTimeline';
+import { useHasNewer, useHoldStill } from '@/lib/hooks/useTimeline';
 
 import { PostList } from './PostList';
 
-interface Props extends Omit<ComponentProps<typeof PostList>, 'ref'> {
+interface Props extends Omit<ComponentProps<typeof PostList>, 'ref' | 'onReadOn'> {
   readonly timeline: Timeline;
 }
 
@@ -22,6 +22,7 @@ export function LiveFeed({ timeline, ...posts }: Props): ReactElement {
   const { t } = useTranslation('feed');
   const list = useRef<FlashListRef<SeenPost>>(null);
   const hasNewer = useHasNewer(timeline, posts.paged);
+  const holdStill = useHoldStill(timeline);
   useScrollToTop(list);
 
   function showNewer(): void {
@@ -31,7 +32,7 @@ export function LiveFeed({ timeline, ...posts }: Props): ReactElement {
 
   return (
     <>
-      <PostList ref={list} {...posts} />
+      <PostList ref={list} onReadOn={holdStill} {...posts} />
       <View aria-live="polite" style={styles.offer}>
         {hasNewer && (
           <Button

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Byline } from '@/components/social/Byline';
 import { RiderText } from '@/components/social/RiderText';
 import { Button } from '@/components/ui/Button';
 import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
 import type { SeenPost } from '@/domain/feed/post';
 import { useAgo, useFormat } from '@/lib/hooks/useFormat';
 import { useWithUnsent } from '@/lib/hooks/usePosts';
@@ -32,8 +33,21 @@ function QuickFollow({ riderId }: { readonly riderId: string }): ReactElement | 
   const { t } = useTranslation('social');
   const change = useChangeTie(riderId);
   const isOwn = riderId === useSession().riderId;
-  if (useTies().following.includes(riderId) || isOwn) return null;
-  return <Button label={t('follow')} look="tonal" size="small" onPress={() => change('follow')} />;
+  const isFollowed = useTies().following.includes(riderId);
+  const [wasTapped, setWasTapped] = useState(false);
+  if (isOwn || (isFollowed && !wasTapped)) return null;
+
+  function follow(): void {
+    setWasTapped(true);
+    void change('follow');
+  }
+  return isFollowed ? (
+    <Text type="smallLabel" color="secondText" aria-live="polite">
+      {t('following')}
+    </Text>
+  ) : (
+    <Button label={t('follow')} look="tonal" size="small" onPress={follow} />
+  );
 }
 
 export function PostCard({ post: stored, inView, offersFollow, onComment }: Props): ReactElement {
@@ -55,7 +69,7 @@ export function PostCard({ post: stored, inView, offersFollow, onComment }: Prop
       head={
         <>
           <Byline riderId={authorId} detail={detail.filter(Boolean).join(' · ')} />
-          {offersFollow && authorId !== null && <QuickFollow riderId={authorId} />}
+          {offersFollow && authorId !== null && <QuickFollow key={id} riderId={authorId} />}
           <PostMenu post={post} onGone={onComment && navigation.goBack} />
         </>
       }

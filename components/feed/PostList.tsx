@@ -10,6 +10,8 @@ import { PostCard } from './PostCard';
 
 interface Props extends Pick<PagedListProps<SeenPost>, 'paged' | 'header' | 'empty' | 'ref'> {
   readonly offersFollow?: boolean;
+  /** The rider has scrolled, and the first post is out of view. */
+  onReadOn?(): void;
 }
 
 const MOSTLY_VISIBLE = { itemVisiblePercentThreshold: 60 };
@@ -17,12 +19,20 @@ const SCREENS_READ_AHEAD = 2;
 
 const shapeOf = ({ media, track }: SeenPost): string => `${media[0]?.kind}/${track !== null}`;
 
-export function PostList({ offersFollow, ...list }: Props): ReactElement {
+export function PostList({ offersFollow, onReadOn, ...list }: Props): ReactElement {
   const { t } = useTranslation('feed');
   const onScreen = useIsOnScreen();
-  const [playingId, setPlayingId] = useState<string>();
-  const pickVideo = ({ viewableItems }: { viewableItems: ViewToken<SeenPost>[] }): void =>
-    setPlayingId(viewableItems.find(({ item }) => item?.media[0]?.kind === 'video')?.item.id);
+  // Places, not posts: the list says nothing when a refresh puts other posts in the same places.
+  const [inView, setInView] = useState<readonly number[]>([]);
+  const playingId = inView
+    .map((index) => list.paged.rows[index])
+    .find((post) => post?.media[0]?.kind === 'video')?.id;
+
+  function noteInView({ viewableItems }: { viewableItems: ViewToken<SeenPost>[] }): void {
+    const places = viewableItems.flatMap(({ index }) => index ?? []);
+    setInView(places);
+    if (places.length > 0 && !places.includes(0)) onReadOn?.();
+  }
 
   return (
     <PagedList
@@ -30,7 +40,7 @@ export function PostList({ offersFollow, ...list }: Props): ReactElement {
       failedTitle={t('loadFailed')}
       getItemType={shapeOf}
       viewabilityConfig={MOSTLY_VISIBLE}
-      onViewableItemsChanged={pickVideo}
+      onViewableItemsChanged={noteInView}
       onEndReachedThreshold={SCREENS_READ_AHEAD}
       renderRow={(post) => (
         <PostCard

@@ -5,10 +5,18 @@ import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import HeartOutline from 'react-native-heroicons/outline/HeartIcon';
 import HeartSolid from 'react-native-heroicons/solid/HeartIcon';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
+import { FADE_MS, SPRING } from '@/constants/motion';
 import type { SeenPost } from '@/domain/feed/post';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useShareLink } from '@/lib/hooks/useLinks';
@@ -21,6 +29,8 @@ interface Props {
   onComment(): void;
 }
 
+const BEAT_SCALE = 1.35;
+
 export function Reactions({ post, onComment }: Props): ReactElement {
   const { t } = useTranslation('feed');
   const colors = useColors();
@@ -30,15 +40,25 @@ export function Reactions({ post, onComment }: Props): ReactElement {
   const { id, liked, likeCount, commentCount } = post;
   const Heart = liked ? HeartSolid : HeartOutline;
   const quiet = { size: SIZE.tabIcon, color: colors.secondText };
+  const scale = useSharedValue(1);
+  const beating = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function toggleLike(): void {
+    const swell = withTiming(BEAT_SCALE, { duration: FADE_MS });
+    if (!liked) scale.set(withSequence(swell, withSpring(1, SPRING.move)));
+    void send(SUBJECT.like(id), 'like', { postId: id, liked: !liked });
+  }
 
   return (
     <View style={styles.row}>
       <Press
         label={t(liked ? 'unlike' : 'like', { count: likeCount })}
         style={styles.action}
-        onPress={() => send(SUBJECT.like(id), 'like', { postId: id, liked: !liked })}
+        onPress={toggleLike}
       >
-        <Heart {...quiet} {...(liked && { color: colors.danger })} />
+        <Animated.View style={beating}>
+          <Heart {...quiet} {...(liked && { color: colors.danger })} />
+        </Animated.View>
         <Text type="smallLabel" color={liked ? 'danger' : 'secondText'}>
           {format.count(likeCount)}
         </Text>

@@ -1,12 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import { useKeepRoute } from '@/components/routes/useKeepRoute';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import type { Ride } from '@/domain/ride/ride';
 import { timeOfDay } from '@/domain/ride/timeOfDay';
+import { routeIdFor } from '@/domain/routes/route';
 import { attachmentOf, useAttach } from '@/lib/hooks/useComposer';
+import { useSavedRoutes } from '@/lib/hooks/useRoutes';
 import { useSession } from '@/providers/contexts';
 
 interface Props {
@@ -21,10 +25,14 @@ export function RideSharing({ ride, secure = async () => true, onCompose }: Prop
   const { riderId: authorId } = useSession();
   const attach = useAttach();
   const keep = useKeepRoute();
+  const routeId = routeIdFor({ kind: 'ride', id: ride.id });
+  const isSaved = useSavedRoutes().rows.some(({ id }) => id === routeId);
 
-  async function post(): Promise<void> {
-    if ((await attach(ride)) && (await secure())) onCompose();
-  }
+  const post = useMutation({
+    async mutationFn() {
+      if ((await attach(ride)) && (await secure())) onCompose();
+    },
+  });
 
   async function saveAsRoute(): Promise<void> {
     const { source, track } = attachmentOf(ride);
@@ -34,8 +42,21 @@ export function RideSharing({ ride, secure = async () => true, onCompose }: Prop
 
   return (
     <Columns>
-      <Button label={t('feed:compose.send')} look="tonal" size="small" onPress={post} />
-      <Button label={t('routes:saveAs')} look="tonal" size="small" onPress={saveAsRoute} />
+      <Button
+        label={t('feed:compose.send')}
+        look="tonal"
+        size="small"
+        busy={post.isPending}
+        onPress={post.mutate}
+      />
+      <Button
+        label={t(isSaved ? 'routes:isSaved' : 'routes:saveAs')}
+        icon={isSaved ? CheckIcon : undefined}
+        look="tonal"
+        size="small"
+        disabled={isSaved}
+        onPress={saveAsRoute}
+      />
     </Columns>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, Linking } from 'react-native';
@@ -6,7 +5,9 @@ import { toast } from 'sonner-native';
 
 import { Text } from '@/components/ui/Text';
 import type { Mention } from '@/domain/feed/mentions';
+import { pathTo } from '@/domain/links';
 import { directionOf } from '@/domain/text';
+import { useOpenLink } from '@/lib/hooks/useLinks';
 import { type Span, spansOf } from '@/lib/utils/richText';
 
 interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
@@ -17,13 +18,13 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
 /** What a rider wrote, set in its own direction, with handles and web links that can be tapped. */
 export function RiderText({ text, mentions = [], style, ...look }: Props): ReactElement {
   const { t } = useTranslation('social');
-  const navigation = useNavigation();
+  const openLink = useOpenLink();
   const writingDirection = directionOf(text);
   // React Native swaps left and right in a right-to-left layout.
   const textAlign = (writingDirection === 'rtl') === Boolean(I18nManager.isRTL) ? 'left' : 'right';
 
   function open({ url, riderId }: Span): void {
-    if (riderId) navigation.navigate('Rider', { id: riderId });
+    if (riderId) openLink(pathTo('riders', riderId));
     if (url) Linking.openURL(url).catch(() => toast.error(t('linkFailed')));
   }
 

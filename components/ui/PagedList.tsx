@@ -37,6 +37,7 @@ export function PagedList<Row extends { readonly id: string }>(
   const [pulled, setPulled] = useState(false);
   // The list reports its end once. A page that adds no row to it must still be followed by the next.
   const [endReachedAt, setEndReachedAt] = useState(0);
+  if (endReachedAt > 0 && rows.length > endReachedAt) setEndReachedAt(0);
   const { fetchNextPage } = query;
   const isIdle = query.fetchStatus === 'idle' && !query.isFetchNextPageError;
   const wantsMore =
@@ -53,8 +54,10 @@ export function PagedList<Row extends { readonly id: string }>(
     setPulled(false);
   }
 
-  const incomplete = !query.data || query.hasNextPage;
-  const rest = { ...query, refetch: query.data ? fetchNextPage : query.refetch };
+  // A list that was empty when it was last read may not be so now.
+  const inDoubt = query.isError || (query.isFetching && !query.isFetchedAfterMount);
+  const incomplete = !query.data || query.hasNextPage || (rows.length === 0 && inDoubt);
+  const rest = { ...query, refetch: query.hasNextPage ? fetchNextPage : query.refetch };
   return (
     <FlashList
       data={rows}

@@ -1,18 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { destinationOf, pathTo, type Section } from '@/domain/links';
 import { useServices, useSession } from '@/providers/contexts';
 
 export function useOpenLink(): (link: string) => void {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
+  function open<Name extends 'Rider' | 'Post' | 'Route'>(
+    name: Name,
+    params: ReactNavigation.RootParamList[Name],
+  ): void {
+    const top = navigation.getState()?.routes.at(-1);
+    // Navigating would put one post in the place of another, and Back would skip the first.
+    const isAnother = top?.name === name && !shallow<unknown>(top.params, params);
+    navigation.dispatch(
+      isAnother ? StackActions.push(name, params) : CommonActions.navigate(name, params),
+    );
+  }
   const screens: Record<Section, (id: string) => void> = {
-    riders: (id) => navigate('Rider', { id }),
-    posts: (id) => navigate('Post', { id }),
-    routes: (id) => navigate('Route', { kind: 'sharedRoute', id }),
+    riders: (id) => open('Rider', { id }),
+    posts: (id) => open('Post', { id }),
+    routes: (id) => open('Route', { kind: 'sharedRoute', id }),
   };
   return (link) => {
     const destination = destinationOf(link);

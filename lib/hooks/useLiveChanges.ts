@@ -9,7 +9,9 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 
 import { MOST_CHANGES } from '@/domain/page';
+import { failureOf } from '@/lib/api/errors';
 import type { Unwatch, Watcher } from '@/lib/api/reading';
+import { keepWatching } from '@/lib/utils/keepWatching';
 
 import { useIsOnScreen } from './useIsOnScreen';
 import type { Paged } from './usePages';
@@ -50,13 +52,15 @@ export function useLiveChanges<Row extends Changing>(
   watch: (since: number, watcher: Watcher<Row[]>) => Unwatch,
 ): readonly Row[] {
   const client = useQueryClient();
-  const listening = useIsOnScreen() && query.isFetchedAfterMount && query.data !== undefined;
+  const isReadable = query.data !== undefined && failureOf(query.error) !== 'denied';
+  const listening = useIsOnScreen() && query.isFetchedAfterMount && isReadable;
   const firstPage = (query.data?.pages[0]?.rows ?? []) as readonly Row[];
   const since = Math.max(0, ...firstPage.map((row) => row.changedAt));
 
   const listen = useEffectEvent(() => {
     client.setQueryData<Row[]>(queryKey, (known) => known?.filter((row) => row.changedAt >= since));
-    return watch(since, (rows) => {
+    const watchSince = (watcher: Watcher<Row[]>): Unwatch => watch(since, watcher);
+    return keepWatching(watchSince, (rows) => {
       const known = new Set(client.getQueryData<Row[]>(queryKey)?.map((row) => row.changedAt));
       const mayHaveGap =
         rows?.length === MOST_CHANGES && !rows.some((row) => known.has(row.changedAt));

@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Cursor, Page } from '@/domain/page';
 import { firstPageOf } from '@/providers/queryCache';
@@ -43,7 +44,12 @@ export function rewritePages<Row>(
   for (const { queryKey: key, state } of client.getQueryCache().findAll({ queryKey })) {
     const loaded = state.data as Pages<Row> | undefined;
     if (!loaded) continue;
-    const pages = loaded.pages.map((page, index) => ({ ...page, rows: rewrite(page.rows, index) }));
+    const pages = loaded.pages.map((page, index) => {
+      const rows = rewrite(page.rows, index);
+      return shallow(rows, page.rows) ? page : { ...page, rows };
+    });
+    // Setting the same rows again would wipe out an error that the list is showing.
+    if (shallow(pages, loaded.pages)) continue;
     client.setQueryData(
       key,
       { ...loaded, pages },
@@ -83,7 +89,7 @@ export function afterReadsToo(client: QueryClient, queryKey: QueryKey, change: (
 
 export function usePages<Row>(
   queryKey: QueryKey,
-  read: (after: Cursor | null) => Promise<Page<Row>>,
+  read: (after: Cursor | null, reading: { readonly signal: AbortSignal }) => Promise<Page<Row>>,
   { own = false, ...options }: Options = {},
 ): Paged<Row> {
   const client = useQueryClient();
@@ -92,7 +98,7 @@ export function usePages<Row>(
     (state.data?.pages.length ?? 0) <= 1;
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => read(pageParam),
+    queryFn: (reading) => read(reading.pageParam, reading),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
     refetchOnWindowFocus: isAtStart,

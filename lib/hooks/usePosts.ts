@@ -46,6 +46,17 @@ export function rewritePost(
   });
 }
 
+/** Gives every screen what one list has just read, so that no two show different counts. */
+export function spreadPosts(client: QueryClient, read: readonly SeenPost[]): void {
+  const byId = new Map(read.map((post) => [post.id, post]));
+  rewritePages<SeenPost>(client, postKeys.timelines(), (posts) =>
+    posts.map((post) => byId.get(post.id) ?? post),
+  );
+  for (const post of read) {
+    client.setQueryData<SeenPost | null>(postKeys.one(post.id), (known) => known && post);
+  }
+}
+
 function findListed(client: QueryClient, id: string): SeenPost | undefined {
   return client
     .getQueriesData<{ pages: Page<SeenPost>[] }>({ queryKey: postKeys.timelines() })

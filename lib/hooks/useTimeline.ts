@@ -1,12 +1,14 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Post, SeenPost } from '@/domain/feed/post';
-import { reachesHome, type Timeline } from '@/domain/feed/timeline';
+import { reachesHome, type Timeline, type TimelineEntry } from '@/domain/feed/timeline';
+import { keepWatching } from '@/lib/utils/keepWatching';
 import { useSession } from '@/providers/contexts';
 
 import { useIsOnScreen } from './useIsOnScreen';
 import { type Paged, usePages } from './usePages';
-import { postKeys } from './usePosts';
+import { postKeys, spreadPosts } from './usePosts';
 import { usePrefetchRiders } from './useRiders';
 import { useTies } from './useTies';
 import { useUnsent } from './useUnsent';
@@ -21,14 +23,17 @@ function useBelonging({ kind, of }: Timeline): (post: Post) => boolean {
 
 export function useTimeline(timeline: Timeline): Paged<SeenPost> {
   const { api } = useSession();
+  const client = useQueryClient();
   const prefetchRiders = usePrefetchRiders();
   const belongs = useBelonging(timeline);
   const removed = useUnsent('postRemoval').map(({ content }) => content.id);
   const paged = usePages(
     postKeys.timeline(timeline),
-    async (after) => {
+    async (after, { signal }) => {
       const page = await api.feed.readFeed({ timeline, after });
       await prefetchRiders(page.rows.map((post) => post.authorId));
+      // An answer that nobody waits for any more may be older than what the screens have.
+      if (!signal.aborted) spreadPosts(client, page.rows);
       return page;
     },
     // Newer posts are offered, never put in.
@@ -48,27 +53,48 @@ export function useTimeline(timeline: Timeline): Paged<SeenPost> {
 export function useHasNewer(timeline: Timeline, { query, rows }: Paged<SeenPost>): boolean {
   const { api, riderId } = useSession();
   const belongs = useBelonging(timeline);
-  const listening = useIsOnScreen() && query.data !== undefined && !query.isRefetching;
   const [newest, setNewest] = useState<Post | null>(null);
+  /** The last post that was read only to be passed over, so that it is not paid for again. */
+  const passedOver = useRef<string>(null);
   const isNews = (post: Pick<Post, 'id' | 'createdAt'>): boolean =>
     rows.every(
       ({ id, authorId, createdAt }) =>
         id !== post.id && (authorId === riderId || createdAt < post.createdAt),
     );
+  const hasNewer = newest !== null && belongs(newest) && isNews(newest);
+  const isLoaded = query.data !== undefined && !query.isRefetching;
+  // One newer post is enough to make the offer, however many follow it.
+  const listening = useIsOnScreen() && isLoaded && !hasNewer;
 
-  const consider = useEffectEvent(async (id: string, createdAt: number) => {
-    const post = isNews({ id, createdAt }) && (await api.feed.post(id).catch(() => null));
-    // The rider's own post is put at the top of their home as it arrives.
-    if (post && !(timeline.kind === 'home' && post.authorId === riderId)) setNewest(post);
+  const consider = useEffectEvent(async ({ postId: id, createdAt }: TimelineEntry) => {
+    if (passedOver.current === id || !isNews({ id, createdAt })) return;
+    const post = await api.feed.post(id).catch(() => undefined);
+    if (post === null) passedOver.current = id;
+    if (post) setNewest(post);
   });
   const { kind, of } = timeline;
   useEffect(() => {
     if (!listening) return undefined;
-    return api.feed.watchNewest({ kind, of }, (entries) =>
-      entries?.forEach(({ postId, createdAt }) => void consider(postId, createdAt)),
+    return keepWatching<TimelineEntry[]>(
+      (watcher) => api.feed.watchNewest({ kind, of }, watcher),
+      (entries) => {
+        const [entry] = entries ?? [];
+        // The rider's own post is put at the top of their home as it arrives.
+        if (entry && entry.authorId !== riderId) void consider(entry);
+      },
     );
-  }, [api, kind, listening, of]);
+  }, [api, kind, listening, of, riderId]);
 
   if (newest && query.isRefetching) setNewest(null);
-  return newest !== null && belongs(newest) && isNews(newest);
+  return hasNewer;
+}
+
+/** Calls off a refresh that the rider has not waited for, which would move what they are reading. */
+export function useHoldStill(timeline: Timeline): () => void {
+  const client = useQueryClient();
+  return () =>
+    void client.cancelQueries({
+      queryKey: postKeys.timeline(timeline),
+      predicate: ({ state }) => state.fetchStatus !== 'idle' && !state.fetchMeta?.fetchMore,
+    });
 }

@@ -4,6 +4,7 @@ import type { Notification } from '@/domain/inbox/notification';
 import type { InboxApi } from '@/lib/api/inbox';
 import { i18n } from '@/lib/i18n';
 import { wordNotification } from '@/lib/i18n/wordNotification';
+import { keepWatching } from '@/lib/utils/keepWatching';
 import { reportError } from '@/lib/utils/reportError';
 
 import type { Device } from './Services';
@@ -14,15 +15,23 @@ export interface Inbox {
   readonly inView: Set<string>;
   /** `onNews` gets what arrives from now on, and says whether it has told the rider. If not, the phone does. */
   listen(onNews: (news: Notification) => boolean): () => void;
+  /** Holds at once, offline too. The server is told once of each. */
   markRead(ids: readonly string[]): void;
   /** Tells the server where to push. Call it again when the connection returns. */
   register(): void;
   close(): Promise<void>;
 }
 
-export function openInbox(riderId: string, api: InboxApi, { alerts, push }: Device): Inbox {
+export function openInbox(
+  riderId: string,
+  api: InboxApi,
+  { alerts, push }: Pick<Device, 'alerts' | 'push'>,
+): Inbox {
   const unread = createStore<readonly Notification[]>(() => []);
   const known = new Map<string, Notification['createdAt']>();
+  const read = new Map<string, Notification['createdAt']>();
+  /** Read on this phone, but the server could not be told. */
+  const untold = new Set<string>();
   let tellOnScreen: ((news: Notification) => boolean) | null = null;
   let token: string | null = null;
 
@@ -32,6 +41,10 @@ export function openInbox(riderId: string, api: InboxApi, { alerts, push }: Devi
     known.set(id, createdAt);
     return true;
   }
+
+  const isRead = ({ id, createdAt }: Notification): boolean => read.get(id) === createdAt;
+  const tellRead = ({ id }: Notification): void =>
+    void api.markRead(id).catch(() => untold.add(id));
 
   function announce(news: Notification): void {
     if (tellOnScreen?.(news)) return;
@@ -61,9 +74,13 @@ export function openInbox(riderId: string, api: InboxApi, { alerts, push }: Devi
     listen(onNews) {
       tellOnScreen = onNews;
       let newestAt: number | null = null;
-      const unwatch = api.watchUnread((found) => {
-        const rows = found ?? [];
-        unread.setState(rows, true);
+      const unwatch = keepWatching(api.watchUnread, (rows) => {
+        if (!rows) return;
+        unread.setState(
+          rows.filter((row) => !isRead(row)),
+          true,
+        );
+        rows.filter((row) => untold.delete(row.id) && isRead(row)).forEach(tellRead);
         // What was there at the start is no news, nor is what moves up as others are read.
         const fresh = rows.filter((row) => isNew(row) && row.createdAt > (newestAt ?? Infinity));
         newestAt ??= rows[0]?.createdAt ?? 0;
@@ -75,11 +92,13 @@ export function openInbox(riderId: string, api: InboxApi, { alerts, push }: Devi
       };
     },
     markRead(ids) {
-      for (const id of ids) {
-        // If this fails it stays unread, and is marked when it is next seen.
-        api.markRead(id).catch(() => undefined);
-        alerts.dismiss(id).catch(reportError);
+      const seen = unread.getState().filter(({ id }) => ids.includes(id));
+      for (const news of seen) {
+        read.set(news.id, news.createdAt);
+        tellRead(news);
+        alerts.dismiss(news.id).catch(reportError);
       }
+      if (seen.length > 0) unread.setState((rows) => rows.filter((row) => !isRead(row)), true);
     },
     register: () => void register().catch(() => undefined),
     async close() {

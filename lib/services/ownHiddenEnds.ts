@@ -1,11 +1,17 @@
+import { Mutex } from 'async-mutex';
+
 import { circlesToAdd, type HiddenEnd } from '@/domain/privacy/hiddenEnds';
 import type { Track } from '@/domain/routes/track';
+import { SECOND_MS } from '@/domain/time';
 import type { PrivateAreasApi } from '@/lib/api/privateAreas';
 import type { Randomness } from '@/lib/ports/Randomness';
 
 import { type Mirror, openMirror } from './outbox/mirror';
 import type { Outbox } from './outbox/outbox';
 import type { RiderStorage } from './storage/riderStorage';
+
+/** After this, a slow connection counts as none, and the phone goes by the circles that it has. */
+const PATIENCE_MS = 3 * SECOND_MS;
 
 export interface OwnHiddenEnds extends Mirror<readonly HiddenEnd[]> {
   /** Puts a circle over each end that has none, so that a preview shows what others will get. */
@@ -24,17 +30,25 @@ export async function openOwnHiddenEnds(
     fetch: api.hiddenEnds,
     apply: (known, { circles }) => [...new Set([...known, ...circles])],
   });
-  return {
-    ...mirror,
-    async cover({ line, cutFor }) {
-      const missing = (): HiddenEnd[] =>
-        cutFor ? [] : circlesToAdd(line, mirror.state.getState().value, random.fraction);
-      if (missing().length === 0) return;
-      // Another phone may have hidden this end already, and a second circle would narrow the search.
-      await mirror.refresh();
-      const circles = missing();
-      if (circles.length > 0)
-        await outbox.post(`hiddenEnds/${random.id()}`, 'hiddenEnds', { circles });
-    },
-  };
+  // Two at once, as from a double tap, would each draw a circle over the same door.
+  const covering = new Mutex();
+
+  async function cover({ line, cutFor }: Track): Promise<void> {
+    const missing = (): HiddenEnd[] =>
+      cutFor ? [] : circlesToAdd(line, mirror.state.getState().value, random.fraction);
+    if (missing().length === 0) return;
+    // Another phone may have hidden this end already, and a second circle would narrow the search.
+    await new Promise<void>((goOn) => {
+      const timer = setTimeout(goOn, PATIENCE_MS);
+      void mirror
+        .refresh()
+        .then(goOn)
+        .finally(() => clearTimeout(timer));
+    });
+    const circles = missing();
+    if (circles.length > 0)
+      await outbox.post(`hiddenEnds/${random.id()}`, 'hiddenEnds', { circles });
+  }
+
+  return { ...mirror, cover: (track) => covering.runExclusive(() => cover(track)) };
 }

@@ -56,15 +56,16 @@ export async function openComposer(
   }
 
   const posted = createStore<string | null>(() => null);
-  return {
-    draft,
-    posted,
-    async send() {
-      const post = draft.getState();
-      if (isEmptyDraft(post)) return;
-      await outbox.post(subject(), 'post', post);
-      posted.setState(post.id);
-      draft.setState(blank());
-    },
-  };
+  let sending: Promise<void> | null = null;
+
+  async function send(): Promise<void> {
+    const post = draft.getState();
+    if (isEmptyDraft(post)) return;
+    await outbox.post(subject(), 'post', post);
+    posted.setState(post.id);
+    draft.setState(blank());
+  }
+
+  // A second tap joins the first.
+  return { draft, posted, send: () => (sending ??= send().finally(() => (sending = null))) };
 }
