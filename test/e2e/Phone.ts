@@ -31,8 +31,8 @@ export class Phone {
   marker = (name: string | RegExp) =>
     this.page.getByRole('region', { name: 'Live map' }).getByRole('button', { name, exact: true });
 
-  async open() {
-    await this.page.goto('/');
+  async open(link = '') {
+    await this.page.goto(`/${link}`);
     await this.page.waitForFunction(() => window.simulator);
   }
 

@@ -1,10 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 
+import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import type { LatLng } from '@/domain/geo/point';
 
 import { adminDb, createTestRider, type TestRider } from '../support/backend';
 import { Phone } from './Phone';
+import { storageOfUsedPhone } from './usedPhone';
 
 export type Rider = Phone & { readonly account: TestRider };
 
@@ -17,10 +19,10 @@ interface Handset {
 interface Fixtures {
   /** Tests share one backend, so each rides somewhere far from the others. */
   town: LatLng;
-  /** A fresh install. */
-  newPhone(options?: Handset): Promise<Phone>;
-  /** A rider with a profile, signed in on a fresh install and looking at the map. */
-  newRider(name: string, options?: Handset & { at?: LatLng }): Promise<Rider>;
+  /** A fresh install, unless it is given something `stored`. */
+  newPhone(options?: Handset & { stored?: { name: string; value: string }[] }): Promise<Phone>;
+  /** A rider with a profile, already signed in and looking at the map. */
+  newRider(name: string, options?: Handset & { at?: LatLng; homeCityId?: number }): Promise<Rider>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -28,12 +30,16 @@ export const test = base.extend<Fixtures>({
   town: ({}, provide) =>
     provide({ lat: randomInt(-5000, 3000) / 100, lng: randomInt(-17000, 17000) / 100 }),
 
-  async newPhone({ browser }, provide) {
+  async newPhone({ browser, baseURL }, provide) {
     const phones: Phone[] = [];
     const crashes: Error[] = [];
-    await provide(async ({ clockOffMs, animated } = {}) => {
+    await provide(async ({ clockOffMs, animated, stored = [] } = {}) => {
       const context = await browser.newContext({
         reducedMotion: animated ? 'no-preference' : 'reduce',
+        storageState: {
+          cookies: [],
+          origins: [{ origin: new URL(baseURL!).origin, localStorage: stored }],
+        },
       });
       if (clockOffMs) await context.clock.install({ time: Date.now() + clockOffMs });
       const phone = new Phone(await context.newPage());
@@ -47,14 +53,12 @@ export const test = base.extend<Fixtures>({
   },
 
   newRider: ({ newPhone, town }, provide) =>
-    provide(async (displayName, { at = town, ...handset } = {}) => {
-      const [account, phone] = await Promise.all([
-        createTestRider({ displayName }),
-        newPhone(handset),
-      ]);
-      await phone.world('moveTo', at);
-      await phone.signIn(account.email);
-      await phone.allowPermissions();
+    provide(async (displayName, options = {}) => {
+      const { at = town, homeCityId = CHICAGO_GEONAMES_ID, ...handset } = options;
+      const account = await createTestRider({ displayName, homeCityId });
+      const stored = await storageOfUsedPhone(account.uid, at);
+      const phone = await newPhone({ ...handset, stored });
+      await expect(phone.button('Start Ride')).toBeVisible();
       return Object.assign(phone, { account });
     }),
 });

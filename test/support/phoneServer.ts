@@ -1,4 +1,4 @@
-import type { CallableInput } from '@/domain/callables';
+import { CALLABLE_INPUTS, type CallableInput, type CallableName } from '@/domain/callables';
 import { FEED_INPUTS } from '@/domain/feed/callables';
 import type { LivePosition } from '@/domain/live/position';
 import { filesOf } from '@/domain/media/media';
@@ -21,6 +21,7 @@ export type Line = <Reply>(name: string, serve: () => Reply) => Promise<Reply>;
 export class ServerAccount {
   preferences: Preferences | null = { lang: 'en', units: 'km', ...PRIVATE_BY_DEFAULT };
   readonly areas = new Map<string, PrivateArea>();
+  readonly circles = new Set<string>();
   readonly rides = new Map<string, Verdict>();
   readonly posts = new Map<string, CallableInput<'publishPost'>>();
   /** The rider's folder of the bucket, by address. */
@@ -69,6 +70,9 @@ function partly<Name extends keyof RiderApi>(methods: Partial<RiderApi[Name]>) {
 }
 
 export function apiOf(account: ServerAccount, line: Line): RiderApi {
+  /** Checks the input as the server does, and answers with nothing. */
+  const accepting = (name: CallableName) => (input: unknown) =>
+    line(name, () => void CALLABLE_INPUTS[name].parse(input) as never);
   const served: Partial<RiderApi> = {
     preferences: partly<'preferences'>({
       get: () => line('getPreferences', () => account.preferences),
@@ -81,6 +85,12 @@ export function apiOf(account: ServerAccount, line: Line): RiderApi {
       list: () => line('listAreas', () => [...account.areas.values()]),
       save: (area) => line('saveArea', () => void account.areas.set(area.id, area)),
       remove: (id) => line('removeArea', () => void account.areas.delete(id)),
+      hiddenEnds: () => line('getHiddenEnds', () => [...account.circles]),
+      hideEnds: (circles) =>
+        line('hideEnds', () => {
+          circles.forEach((circle) => account.circles.add(circle));
+          return null;
+        }),
     }),
     rides: partly<'rides'>({
       submit: (upload) => line('submitRide', () => account.submit(upload)),
@@ -89,7 +99,17 @@ export function apiOf(account: ServerAccount, line: Line): RiderApi {
     social: partly<'social'>({ changeTie: () => line('changeTie', () => null) }),
     feed: partly<'feed'>({
       publishPost: (post) => line('publishPost', () => account.publish(post)),
+      editPost: accepting('editPost'),
+      deletePost: accepting('deletePost'),
+      setLike: accepting('setLike'),
+      addComment: accepting('addComment'),
+      deleteComment: accepting('deleteComment'),
     }),
+    routes: partly<'routes'>({
+      saveRoute: accepting('saveRoute'),
+      deleteRoute: accepting('deleteRoute'),
+    }),
+    riders: partly<'riders'>({ update: accepting('updateProfile') }),
     media: {
       signUpload: ({ id }) =>
         line('signUpload', () => {

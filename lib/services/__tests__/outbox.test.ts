@@ -4,7 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import { clearLine } from '@/test/support/phone';
 import { postHomeArea } from '@/test/support/phoneArea';
 
-import { rideSubject } from '../outbox/parcel';
+import { SUBJECT } from '../outbox/parcel';
 import {
   delayReplies,
   failing,
@@ -19,7 +19,7 @@ import {
 } from './story';
 
 const deleteRide = (id: string) =>
-  phone.session.outbox.post(rideSubject(id), 'rideRemoval', { id });
+  phone.session.outbox.post(SUBJECT.ride(id), 'rideRemoval', { id });
 const hideHome = () => postHomeArea(phone.session, START);
 const totalKm = () => phone.server().totals().totalKm;
 

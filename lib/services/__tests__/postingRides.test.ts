@@ -1,0 +1,69 @@
+import { circlesToAdd } from '@/domain/privacy/hiddenEnds';
+import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
+import { SECOND_MS } from '@/domain/time';
+import { clearLine } from '@/test/support/phone';
+
+import { delayReplies, failing, open, parcels, phone, saveRideOf, sent, wait } from './story';
+
+const circles = () => phone.session.hiddenEnds.state.getState().value;
+const cover = () => phone.session.hiddenEnds.cover(track);
+const writes = () => phone.requests.filter((name) => /hideEnds|submitRide|publishPost/.test(name));
+
+let id: string;
+let track: Track;
+
+beforeEach(async () => {
+  await open();
+  phone.setOnline(false);
+  const ride = await saveRideOf(2000);
+  [id, track] = [ride.id, trackOf(ride.verdict)];
+  const attached = { source: { kind: 'ride', id }, track, routeName: null } as const;
+  phone.session.composer.draft.setState({ attached });
+});
+
+test('a ride posted offline goes after its circles, and is cut as it was previewed', async () => {
+  await cover();
+  const preview = sharedTrack(track, 'ann', { areas: [], circles: circles() });
+  expect(preview.distanceKm).toBeCloseTo(1, 1);
+  await phone.session.composer.send();
+  await open();
+  phone.line = failing('hideEnds', 'unreachable');
+  phone.setOnline(true);
+  await wait();
+  phone.line = clearLine;
+  await wait(SECOND_MS);
+  expect(writes()).toEqual(['hideEnds', 'hideEnds', 'submitRide', 'publishPost']);
+
+  const stored = trackOf(phone.server().rides.get(id)!);
+  const secrets = { areas: [], circles: [...phone.server().circles] };
+  expect(circlesToAdd(stored.line, secrets.circles, () => 0)).toEqual([]);
+  expect(sharedTrack(stored, 'ann', secrets)).toEqual(preview);
+});
+
+test('circles that another phone has drawn since launch are reused', async () => {
+  phone.setOnline(true);
+  await wait();
+  const theirs = circlesToAdd(track.line, [], () => 0.1);
+  theirs.forEach((circle) => phone.server().circles.add(circle));
+  await cover();
+  expect([circles(), sent('hideEnds')]).toEqual([theirs, 0]);
+});
+
+test('a connection that does not answer holds up the preview for three seconds at most', async () => {
+  delayReplies('getHiddenEnds');
+  phone.setOnline(true);
+  void cover();
+  await wait(3 * SECOND_MS);
+  expect(circles()).toHaveLength(2);
+});
+
+test('double taps draw the circles once and send the post once', async () => {
+  await Promise.all([cover(), cover()]);
+  expect(parcels().map(({ kind }) => kind)).toEqual(['ride', 'hiddenEnds']);
+  phone.setOnline(true);
+  await wait();
+  const { composer } = phone.session;
+  await Promise.all([composer.send(), composer.send()]);
+  await wait();
+  expect([sent('publishPost'), parcels()]).toEqual([1, []]);
+});
