@@ -282,6 +282,10 @@ service cloud.firestore {
       allow read: if isCaller(resource.data.sellerId);
     }
 
+    match /passkeys/{credentialHash} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
     match /beacons/{liveId} {
       function isBeacon(data) {
         return hasExactly(data, ['geohash', 'updatedAt'])
@@ -338,6 +342,8 @@ service cloud.firestore {
     match /pushTokens/{tokenHash} { allow read, write: if false; }
     match /formats/{store} { allow read, write: if false; }
     match /groupRides/{meetupId} { allow read, write: if false; }
+    match /feedback/{feedbackId} { allow read, write: if false; }
+    match /passkeyChallenges/{challenge} { allow read, write: if false; }
     match /handles/{handle} { allow read, write: if false; }
     match /reports/{reportId} { allow read, write: if false; }
     match /signInCodes/{addressHash} { allow read, write: if false; }

@@ -4,6 +4,7 @@ import { defineInt, defineString } from 'firebase-functions/params';
 import { createFunctions, JOB_NAMES } from '@/functions/src/createFunctions';
 import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 
+import { BILLING_FUNCTIONS } from './billing/functions';
 import { devVault } from './media/devVault';
 import { relayGateway } from './push/relayGateway';
 import { localUrl, LOOPBACK } from './stack/addresses';
@@ -42,4 +43,4 @@ const runJobs = onRequest(async (_request, response) => {
   response.sendStatus(204);
 });
 
-export = { ...functions, runJobs };
+export = { ...functions, ...BILLING_FUNCTIONS, runJobs };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ACCOUNT_INPUTS, type AccountOutputs } from './account/callables';
 import { GARAGE_INPUTS, type GarageOutputs } from './garage/scooter';
 import { RANKING_INPUTS, type RankingOutputs } from './ranking/ranking';
 import { WORLD_INPUTS, type WorldOutputs } from './world/callables';
@@ -62,6 +63,7 @@ export const CALLABLE_INPUTS = {
   ...MEETUP_INPUTS,
   ...CLAN_INPUTS,
   ...MARKET_INPUTS,
+  ...ACCOUNT_INPUTS,
   ...TRUST_INPUTS,
   ...GROUP_RIDE_INPUTS,
 } as const;
@@ -81,6 +83,7 @@ export interface CallableOutputs
     MeetupOutputs,
     ClanOutputs,
     MarketOutputs,
+    AccountOutputs,
     TrustOutputs,
     GroupRideOutputs {
   requestSignInCode: null;

@@ -1,3 +1,4 @@
+import { ACCOUNT_QUERIES } from './account/callables';
 import { GARAGE_QUERIES } from './garage/scooter';
 import { RANKING_QUERIES } from './ranking/ranking';
 import { WORLD_QUERIES } from './world/callables';
@@ -110,6 +111,7 @@ export const QUERIES = {
   ...MEETUP_QUERIES,
   ...CLAN_QUERIES,
   ...MARKET_QUERIES,
+  ...ACCOUNT_QUERIES,
   ...TRUST_QUERIES,
   ...GROUP_RIDE_QUERIES,
 } as const satisfies QueryShapes;

@@ -43,6 +43,8 @@ export const REFUSALS = [
   'in_a_clan',
   'rider_in_clan',
   'clan_full',
+  'passkey_failed',
+  'too_many_passkeys',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

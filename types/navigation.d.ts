@@ -13,7 +13,7 @@ declare global {
       HomeCity: undefined;
       AcceptTerms: undefined;
 
-      Tabs: { screen: 'Map' | 'Feed' | 'You' } | undefined;
+      Tabs: { screen: 'Map' | 'Feed' | 'Chats' | 'Market' | 'You' } | undefined;
       Map: undefined;
       Feed: undefined;
       You: undefined;

@@ -2,6 +2,14 @@ import type { ReactElement } from 'react';
 
 import { useKeptCurrent } from '@/lib/hooks/useKeptCurrent';
 
+import { TRUST_SCREENS } from '../trust/screens';
+import { ACCOUNT_SCREENS } from '../account/screens';
+import { MARKET_SCREENS } from '../market/screens';
+import { CLANS_SCREENS } from '../clans/screens';
+import { MEETUPS_SCREENS } from '../meetups/screens';
+import { CHAT_SCREENS } from '../chat/screens';
+import { WORLD_SCREENS } from '../world/screens';
+import { GARAGE_SCREENS } from '../garage/screens';
 import { AttachTrackScreen } from '../feed/AttachTrackScreen';
 import { ComposeScreen } from '../feed/ComposeScreen';
 import { EditPostScreen } from '../feed/EditPostScreen';
@@ -52,6 +60,14 @@ export function RidingJourney(): ReactElement {
       <Screen name="Camera" component={CameraScreen} options={CAMERA_OPTIONS} />
       <Screen name="Settings" component={SettingsScreen} />
       <Screen name="Terms" component={TermsScreen} />
+      {GARAGE_SCREENS}
+      {WORLD_SCREENS}
+      {CHAT_SCREENS}
+      {MEETUPS_SCREENS}
+      {CLANS_SCREENS}
+      {MARKET_SCREENS}
+      {ACCOUNT_SCREENS}
+      {TRUST_SCREENS}
     </Stack>
   );
 }

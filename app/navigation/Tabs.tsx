@@ -9,6 +9,10 @@ import FeedOutline from 'react-native-heroicons/outline/NewspaperIcon';
 import UserOutline from 'react-native-heroicons/outline/UserCircleIcon';
 import MapSolid from 'react-native-heroicons/solid/MapIcon';
 import FeedSolid from 'react-native-heroicons/solid/NewspaperIcon';
+import ChatsOutline from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
+import MarketOutline from 'react-native-heroicons/outline/ShoppingBagIcon';
+import ChatsSolid from 'react-native-heroicons/solid/ChatBubbleLeftRightIcon';
+import MarketSolid from 'react-native-heroicons/solid/ShoppingBagIcon';
 import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 
 import { TabBar } from '@/components/layout/TabBar';
@@ -18,6 +22,8 @@ import { useNews } from '@/lib/hooks/useInbox';
 import { useIncomingLinks } from '@/lib/hooks/useLinks';
 import { useSession } from '@/providers/contexts';
 
+import { ChatsScreen } from '../tabs/ChatsScreen';
+import { MarketScreen } from '../tabs/MarketScreen';
 import { FeedScreen } from '../tabs/FeedScreen';
 import { MapScreen } from '../tabs/MapScreen';
 import { YouScreen } from '../tabs/YouScreen';
@@ -53,6 +59,16 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
         name="Feed"
         component={FeedScreen}
         options={tab(t('tabs.feed'), FeedOutline, FeedSolid)}
+      />
+      <Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={tab(t('tabs.chats'), ChatsOutline, ChatsSolid)}
+      />
+      <Screen
+        name="Market"
+        component={MarketScreen}
+        options={tab(t('tabs.market'), MarketOutline, MarketSolid)}
       />
       <Screen
         name="You"

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
+import MapIcon from 'react-native-heroicons/outline/MapIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 import TagIcon from 'react-native-heroicons/outline/TagIcon';
 
@@ -14,6 +16,8 @@ import { LOCATE_ICONS } from './locateIcons';
 
 const SWITCHES = [
   ['names', TagIcon],
+  ['meetups', CalendarDaysIcon],
+  ['routes', MapIcon],
   ['privateAreas', ShieldCheckIcon],
   ['headingUp', LOCATE_ICONS.headingUp],
 ] as const;

@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Square3Stack3DIcon from 'react-native-heroicons/outline/Square3Stack3DIcon';
+import Squares2X2Icon from 'react-native-heroicons/outline/Squares2X2Icon';
 
 import { LocationNeededSheet } from '@/components/ride/LocationNeededSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet } from '@/components/ui/Menu';
 import { SPACE } from '@/constants/layout';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import { useLocationAccess } from '@/lib/hooks/useLocation';
@@ -12,14 +14,16 @@ import { useMapLook } from '@/lib/hooks/useMapLook';
 
 import { LayersSheet } from './LayersSheet';
 import { LOCATE_ICONS } from './locateIcons';
+import { usePlacesToGo } from './usePlacesToGo';
 import { ZoomButtons } from './ZoomButtons';
 
 /** While riding there is only the locate button, large enough for a glove. */
 export function LiveControls({ live }: { readonly live: LiveMapState }): ReactElement {
   const { t } = useTranslation('map');
   const [{ headingUp }, changeLook] = useMapLook();
-  const [sheet, setSheet] = useState<'layers' | 'location' | null>(null);
+  const [sheet, setSheet] = useState<'layers' | 'places' | 'location' | null>(null);
   const access = useLocationAccess() ?? 'precise';
+  const places = usePlacesToGo();
   const { camera, riding } = live;
   const turned = headingUp ? 'headingUp' : 'northUp';
   const centred = camera.following && !live.focus;
@@ -50,9 +54,16 @@ export function LiveControls({ live }: { readonly live: LiveMapState }): ReactEl
             look="floating"
             onPress={() => setSheet('layers')}
           />
+          <IconButton
+            label={t('explore')}
+            icon={Squares2X2Icon}
+            look="floating"
+            onPress={() => setSheet('places')}
+          />
           <ZoomButtons onZoom={camera.zoomBy} />
         </>
       )}
+      {sheet === 'places' && <MenuSheet label={t('explore')} items={places} onClose={close} />}
       {sheet === 'layers' && <LayersSheet onClose={close} />}
       {sheet === 'location' && access !== 'precise' && (
         <LocationNeededSheet access={access} onClose={close} />

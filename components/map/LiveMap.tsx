@@ -8,6 +8,7 @@ import { SharingCard } from '@/components/sharing/SharingCard';
 import { frame } from '@/domain/geo/mercator';
 import { ZOOM } from '@/lib/hooks/useFollowingCamera';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
+import type { MapMarker } from '@/lib/ports/MapSurface';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
 
 import { CrowdSheet } from './CrowdSheet';
@@ -17,8 +18,10 @@ import { MapCanvas } from './MapCanvas';
 import { RiderSheet } from './RiderSheet';
 import { useRiderMarkers } from './useRiderMarkers';
 
-interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'guide'> {
+interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'guide' | 'lines'> {
   readonly live: LiveMapState;
+  /** Places, which lie under the riders. */
+  readonly pins?: readonly MapMarker[];
   readonly leading?: ReactNode;
   /** How much of the bottom edge something else covers. */
   readonly covered: number;
@@ -28,7 +31,7 @@ interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'guide'
 const PARTING_ZOOM = ZOOM.closest - 1.5;
 
 /** The rider and everyone riding near them. */
-export function LiveMap({ live, leading, covered, ...lines }: Props): ReactElement {
+export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props): ReactElement {
   const { t } = useTranslation('map');
   const { camera, focus, focusOn } = live;
   const [crowdIds, setCrowdIds] = useState<readonly string[] | null>(null);
@@ -54,7 +57,7 @@ export function LiveMap({ live, leading, covered, ...lines }: Props): ReactEleme
     }
   }
 
-  const markers = useRiderMarkers(live, openProfile, openCrowd);
+  const { markers, onPress } = useRiderMarkers(live, openProfile, openCrowd);
 
   return (
     <View style={styles.map} onLayout={camera.onLayout}>
@@ -62,7 +65,8 @@ export function LiveMap({ live, leading, covered, ...lines }: Props): ReactEleme
         label={t('label')}
         {...camera.mapProps}
         {...lines}
-        {...markers}
+        markers={[...pins, ...markers]}
+        onPress={onPress}
         creditInset={covered}
       />
       <MapTop leading={leading} trailing={<LiveControls live={live} />}>

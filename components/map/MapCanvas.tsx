@@ -14,7 +14,7 @@ import { useServices } from '@/providers/contexts';
 interface Props
   extends
     Pick<MapSurfaceProps, 'label' | 'camera'>,
-    Partial<Omit<MapSurfaceProps, 'label' | 'camera' | 'scheme' | 'lines' | 'fills'>> {
+    Partial<Omit<MapSurfaceProps, 'label' | 'camera' | 'scheme'>> {
   /** A ride's line, in pieces. */
   readonly trail?: readonly MapLine['paths'][];
   /** A line to follow, as encoded polylines. It lies under the trail. */
@@ -31,6 +31,8 @@ export function MapCanvas({
   guide = NONE,
   outlines,
   interactive = true,
+  lines: underLines = NONE,
+  fills: underFills = NONE,
   ...map
 }: Props): ReactElement {
   const { MapSurface } = useServices();
@@ -43,7 +45,7 @@ export function MapCanvas({
 
   const shown =
     outlines ?? (look.privateAreas ? areas.map((area) => decodePath(area.outline)) : NONE);
-  const fills = shown.map((outline, index) => ({
+  const secret = shown.map((outline, index) => ({
     id: `area-${index}`,
     outline,
     color: colors.privateArea,
@@ -61,7 +63,10 @@ export function MapCanvas({
     color: colors.line,
     width: SIZE.line,
   }));
-  const lines = [ahead, ...ridden];
+  const [fills, lines] = [
+    [...underFills, ...secret],
+    [...underLines, ahead, ...ridden],
+  ];
 
   return (
     <>

@@ -22,17 +22,21 @@ type Problem = keyof typeof english.common.problems;
 interface Props<Values extends FieldValues> extends FieldProps {
   readonly control: Control<Values>;
   readonly name: FieldPathByValue<Values, string>;
+  /** Numbers that its problems mention, besides the usual ones. */
+  readonly limits?: Readonly<Record<string, unknown>>;
 }
 
 /** A field of a form, showing what its schema in domain/ objects to, or else `error`. */
 export function FormField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { control, name, error, onChangeText, ...rest } = props;
+  const { control, name, limits, error, onChangeText, ...rest } = props;
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const problem = fieldState.error?.message as Problem | undefined;
+  const problem = fieldState.error?.message;
+  // A feature's own problem names its namespace.
+  const key = (problem?.includes(':') ? problem : `problems.${problem}`) as `problems.${Problem}`;
   return (
     <Field
       ref={ref}
@@ -42,7 +46,7 @@ export function FormField<Values extends FieldValues>(props: Props<Values>): Rea
         onChange(typed);
         onChangeText?.(typed);
       }}
-      error={problem ? t(`problems.${problem}`, LIMITS) : error}
+      error={problem ? t(key, { ...LIMITS, ...limits }) : error}
       {...rest}
     />
   );

@@ -4,12 +4,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { startApp } from '@/app/startApp';
+import { systemPasskeys } from '@/lib/adapters/systemPasskeys';
 import { cryptoRandomness } from '@/lib/adapters/cryptoRandomness';
 import { createBucketStore } from '@/lib/adapters/media/bucketStore';
 import { expoPicker } from '@/lib/adapters/media/expoPicker';
 
+import { standInBilling } from '../billing/standInBilling';
 import { connectEmulatedBackend } from '../emulatedBackend';
 import { relayedPush } from '../push/relayedPush';
+import { simulatedVoice } from '../voice/simulatedVoice';
 import { HOST, PORTS, TOOLS_URL } from './addresses';
 import { BrowserMap } from './map/BrowserMap';
 import { mountPanel } from './panel/mountPanel';
@@ -23,6 +26,10 @@ import { cutBackendWhileOffline } from './standIns/cutBackendWhileOffline';
 import { simulatedAlerts } from './standIns/simulatedAlerts';
 import { simulatedCamera } from './standIns/simulatedCamera';
 import { simulatedLocation } from './standIns/simulatedLocation';
+import { BrowserDateField } from './standIns/BrowserDateField';
+import { browserDownload } from './standIns/browserDownload';
+import { simulatedStoreReview } from './standIns/simulatedStoreReview';
+import { simulatedPower } from './standIns/simulatedPower';
 import { simulatedMotion } from './standIns/simulatedMotion';
 import { simulatedNetwork } from './standIns/simulatedNetwork';
 
@@ -47,7 +54,14 @@ startApp({
   motion: simulatedMotion(phone),
   network,
   alerts: simulatedAlerts(phone),
+  billing: standInBilling(backend, AsyncStorage),
+  voice: simulatedVoice(),
   push: relayedPush(TOOLS_URL, AsyncStorage),
+  DateField: BrowserDateField,
+  fileShare: browserDownload,
+  passkeys: systemPasskeys,
+  storeReview: simulatedStoreReview(phone),
+  power: simulatedPower(phone),
   files: browserFiles(),
   picker: expoPicker,
   camera: simulatedCamera(phone),

@@ -5,9 +5,11 @@ import { startApp } from '@/app/startApp';
 import { requireSettings } from '@/domain/requireSettings';
 import { createPhoneServices } from '@/lib/adapters/phoneServices';
 
+import { standInBilling } from '../billing/standInBilling';
 import { connectEmulatedBackend } from '../emulatedBackend';
 import { portsFrom } from '../ports';
 import { relayedPush } from '../push/relayedPush';
+import { simulatedVoice } from '../voice/simulatedVoice';
 import { documentFolder } from './documentFolder';
 import { createFolderStore } from './folderStore';
 
@@ -28,6 +30,8 @@ const services = createPhoneServices({
 
 startApp({
   ...services,
+  billing: standInBilling(services.backend, AsyncStorage),
+  voice: simulatedVoice(),
   push: relayedPush(`http://${hostname}:${ports.tools}`, AsyncStorage),
   mediaStore:
     process.env.EXPO_PUBLIC_MEDIA_STORE === 'folder'

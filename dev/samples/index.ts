@@ -8,13 +8,28 @@ import type { Running } from '../stack/running';
 import { cheerOn } from './feed/cheerOn';
 import { POSTS } from './feed/posts';
 import { REACTIONS } from './feed/reactions';
+import * as garage from './garage';
+import * as world from './world';
+import * as chat from './chat';
+import * as meetups from './meetups';
+import * as clans from './clans';
+import * as market from './market';
+import * as trust from './trust';
+import * as groupRide from './groupRide';
 import { HANDLES } from './looks';
 import { PROFILES } from './profiles';
 import type { Habit, Sample, Stage } from './stage';
 
+const FEATURES = [garage, world, market, clans, meetups, groupRide, chat, trust];
+
 /** Made in this order. */
-const SAMPLES: readonly Sample[] = [...PROFILES, ...POSTS, ...REACTIONS];
-const HABITS: readonly Habit[] = [cheerOn];
+const SAMPLES: readonly Sample[] = [
+  ...PROFILES,
+  ...POSTS,
+  ...REACTIONS,
+  ...FEATURES.flatMap(({ samples }) => samples),
+];
+const HABITS: readonly Habit[] = [cheerOn, ...FEATURES.flatMap(({ habits }) => habits)];
 
 /** One at a time, which leaves the functions free for the app. */
 async function makeMissing(stage: Stage): Promise<void> {

@@ -1,3 +1,4 @@
+import { ACCOUNT_HANDLERS } from './account/handlers';
 import { WORLD_HANDLERS } from './world/handlers';
 import { CHAT_HANDLERS } from './chat/handlers';
 import { MEETUP_HANDLERS } from './meetups/handlers';
@@ -75,6 +76,7 @@ export const HANDLERS: Handlers = {
   ...MEETUP_HANDLERS,
   ...CLAN_HANDLERS,
   ...MARKET_HANDLERS,
+  ...ACCOUNT_HANDLERS,
   ...TRUST_HANDLERS,
   ...GROUP_RIDE_HANDLERS,
 };

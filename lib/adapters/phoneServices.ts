@@ -5,6 +5,11 @@ import type { Backend } from '@/lib/api/backend';
 import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
 import type { Services } from '@/lib/services/Services';
 
+import { expoPower } from './expoPower';
+import { expoStoreReview } from './expoStoreReview';
+import { systemPasskeys } from './systemPasskeys';
+import { expoFileShare } from './expoFileShare';
+import { PhoneDateField } from './PhoneDateField';
 import { cryptoRandomness } from './cryptoRandomness';
 import { createExpoAlerts } from './expoAlerts';
 import { expoLocation } from './expoLocation';
@@ -34,6 +39,11 @@ export function createPhoneServices({ connect, mapboxToken }: PhoneSettings): Se
     motion: expoMotion,
     network: createNetInfoMonitor(),
     alerts: createExpoAlerts(),
+    DateField: PhoneDateField,
+    fileShare: expoFileShare,
+    passkeys: systemPasskeys,
+    storeReview: expoStoreReview,
+    power: expoPower,
     files: expoFiles,
     picker: expoPicker,
     camera: expoCamera,

@@ -4,6 +4,16 @@ import { type AuthApi, createAuthApi } from './auth';
 import type { Backend } from './backend';
 import { type Calls, callsTo, connectAs } from './connection';
 import { createFeedApi, type FeedApi } from './feed';
+import { createGarageApi, type GarageApi } from './garage';
+import { createRankingApi, type RankingApi } from './ranking';
+import { createWorldApi, type WorldApi } from './world';
+import { createChatApi, type ChatApi } from './chat';
+import { createMeetupsApi, type MeetupsApi } from './meetups';
+import { createClansApi, type ClansApi } from './clans';
+import { createMarketApi, type MarketApi } from './market';
+import { createAccountApi, type AccountApi } from './account';
+import { createTrustApi, type TrustApi } from './trust';
+import { createGroupRideApi, type GroupRideApi } from './groupRide';
 import { createInboxApi, type InboxApi } from './inbox';
 import { createPreferencesApi, type PreferencesApi } from './preferences';
 import { createPresenceApi, type PresenceApi } from './presence';
@@ -25,6 +35,16 @@ export interface RiderApi {
   readonly media: Calls<keyof typeof MEDIA_INPUTS>;
   readonly feed: FeedApi;
   readonly routes: RoutesApi;
+  readonly garage: GarageApi;
+  readonly ranking: RankingApi;
+  readonly world: WorldApi;
+  readonly chat: ChatApi;
+  readonly meetups: MeetupsApi;
+  readonly clans: ClansApi;
+  readonly market: MarketApi;
+  readonly account: AccountApi;
+  readonly trust: TrustApi;
+  readonly groupRide: GroupRideApi;
   readonly inbox: InboxApi;
 }
 
@@ -49,6 +69,16 @@ export function createApi(backend: Backend): Api {
         media: callsTo(connection, MEDIA_INPUTS),
         feed: createFeedApi(connection),
         routes: createRoutesApi(connection),
+        garage: createGarageApi(connection),
+        ranking: createRankingApi(connection),
+        world: createWorldApi(connection),
+        chat: createChatApi(connection),
+        meetups: createMeetupsApi(connection),
+        clans: createClansApi(connection),
+        market: createMarketApi(connection),
+        account: createAccountApi(connection),
+        trust: createTrustApi(connection),
+        groupRide: createGroupRideApi(connection),
         inbox: createInboxApi(connection),
       };
     },

@@ -10,7 +10,7 @@ import { useServices, useSession } from '@/providers/contexts';
 
 export function useOpenLink(): (link: string) => void {
   const navigation = useNavigation();
-  function open<Name extends 'Rider' | 'Post' | 'Route'>(
+  function open<Name extends keyof ReactNavigation.RootParamList>(
     name: Name,
     params: ReactNavigation.RootParamList[Name],
   ): void {
@@ -23,6 +23,10 @@ export function useOpenLink(): (link: string) => void {
   }
   const screens: Record<Section, (id: string) => void> = {
     riders: (id) => open('Rider', { id }),
+    meetups: (id) => open('Meetup', { id }),
+    clans: (id) => open('Clan', { id }),
+    listings: (id) => open('Listing', { id }),
+    chats: (id) => open('Chat', { id }),
     posts: (id) => open('Post', { id }),
     routes: (id) => open('Route', { kind: 'sharedRoute', id }),
   };

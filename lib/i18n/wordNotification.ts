@@ -1,6 +1,7 @@
 import type { i18n as Translator } from 'i18next';
 
 import type { Notification } from '@/domain/inbox/notification';
+import type { BadgeCode } from '@/domain/rider/badges';
 import { rankAt } from '@/domain/rider/ranks';
 
 export interface Wording {
@@ -19,6 +20,10 @@ export function wordNotification({ t }: Translator, notification: Notification):
     case 'rank': {
       const rank = t(`profile:ranks.${rankAt(count).name}`);
       return { title: t('inbox:kinds.rank', { rank }), body: '' };
+    }
+    case 'badge': {
+      const badge = t(`profile:badges.${detail as BadgeCode}.title`);
+      return { title: t('inbox:kinds.badge', { badge }), body: '' };
     }
     default:
       return { title: t(`inbox:kinds.${kind}`, { name }), body: detail };

@@ -13,6 +13,13 @@ import type { MediaStore } from '@/lib/ports/MediaStore';
 import type { MotionSensor } from '@/lib/ports/MotionSensor';
 import type { NetworkMonitor } from '@/lib/ports/NetworkMonitor';
 import type { PushService } from '@/lib/ports/PushService';
+import type { Billing } from '@/lib/ports/Billing';
+import type { DateField } from '@/lib/ports/DateField';
+import type { FileShare } from '@/lib/ports/FileShare';
+import type { Passkeys } from '@/lib/ports/Passkeys';
+import type { PowerState } from '@/lib/ports/PowerState';
+import type { StoreReview } from '@/lib/ports/StoreReview';
+import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
 import type { Randomness } from '@/lib/ports/Randomness';
 import type { ShareSheet } from '@/lib/ports/ShareSheet';
 
@@ -26,6 +33,8 @@ export interface Device {
   readonly alerts: DeviceAlerts;
   /** Without one, notifications reach a rider only while the app runs. */
   readonly push?: PushService;
+  /** Without one, there are no calls. */
+  readonly voice?: VoiceTransport;
   readonly files: KeptFiles;
   readonly picker: MediaPicker;
   readonly camera: CameraGate;
@@ -37,5 +46,12 @@ export interface Device {
 export interface Services extends Device {
   readonly backend: Backend;
   readonly MapSurface: MapSurface;
+  readonly DateField: DateField;
   readonly shareSheet: ShareSheet;
+  readonly fileShare: FileShare;
+  readonly passkeys: Passkeys;
+  readonly storeReview: StoreReview;
+  readonly power: PowerState;
+  /** Without one, subscriptions are not on sale. */
+  readonly billing?: Billing;
 }

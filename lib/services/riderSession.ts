@@ -6,6 +6,8 @@ import { type MapLook, USUAL_LOOK } from '@/lib/stores/mapLook';
 import type { OnlineStore } from '@/lib/stores/online';
 import { type Playback, USUAL_PLAYBACK } from '@/lib/stores/playback';
 
+import { type GroupRide, openGroupRide } from './groupRide/groupRide';
+import { type Explorer, openExplorer } from './world/explorer';
 import { type Composer, openComposer } from './feed/postDraft';
 import { type Inbox, openInbox } from './inbox';
 import { restoreAppearance } from './live/appearance';
@@ -26,7 +28,6 @@ import { openOwnTies, type OwnTies } from './ownTies';
 import { createJournals } from './recorder/journal';
 import { openRecorder, type Recorder } from './recorder/recorder';
 import { startRideAlerts } from './recorder/rideAlerts';
-import { startRideSensors } from './recorder/rideSensors';
 import type { Device } from './Services';
 import { openKeptStore } from './storage/keptStore';
 import { openRiderStorage, type RiderStorage } from './storage/riderStorage';
@@ -55,11 +56,24 @@ export interface RiderSession {
   readonly startGuard: StartGuard;
   readonly publisher: Publisher;
   readonly nearby: NearbyRiders;
+  readonly explorer: Explorer;
+  readonly groupRide: GroupRide;
+  /** The scooter that the rider last named for a ride. */
+  readonly scooterChoice: StoreApi<{ readonly id?: string | null }>;
   /** Rejects, leaving no ride, if the system will not deliver fixes. */
   startRide(): Promise<void>;
   receive(fixes: readonly Fix[]): Promise<void>;
   /** Pauses any ride and leaves the live map. What is unsent stays on the phone for this rider. */
   close(): Promise<void>;
+}
+
+/** What the services that go along with a ride are built on. */
+export interface SessionParts extends Pick<
+  RiderSession,
+  'riderId' | 'api' | 'storage' | 'outbox' | 'preferences' | 'areas' | 'ties' | 'guide' | 'recorder'
+> {
+  readonly device: Device;
+  readonly online: OnlineStore;
 }
 
 export async function openRiderSession(
@@ -82,9 +96,10 @@ export async function openRiderSession(
     restoreAppearance(storage, api.presence, random),
     openStartGuard(storage),
   ]);
-  const [hiddenEnds, composer, playback, typed, guide] = await Promise.all([
+  const [hiddenEnds, composer, scooterChoice, playback, typed, guide] = await Promise.all([
     openOwnHiddenEnds(storage, outbox, api.privateAreas, random),
     openComposer(storage, outbox, random),
+    openKeptStore(storage, 'scooterChoice', {}),
     openKeptStore(storage, 'playback', USUAL_PLAYBACK),
     openKeptStore(storage, 'typed', {}),
     openKeptStore<ExtractState<RiderSession['guide']>>(storage, 'guide', {
@@ -93,11 +108,15 @@ export async function openRiderSession(
     }),
   ]);
   const inbox = openInbox(riderId, api.inbox, device);
+  const basics = { riderId, api, storage, outbox, preferences, areas, ties, guide, recorder };
+  const parts = { ...basics, device, online };
+  const groupRide = await openGroupRide(parts);
+  const explorer = await openExplorer(parts);
 
   const { ride } = recorder;
   const serverClock = createServerClock(api.presence.serverTime);
   const live = { riderId, serverClock, online };
-  const sensors = startRideSensors(recorder, device);
+  const { sensors } = explorer;
   const choices = { preferences, areas, outbox, startGuard };
   const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
   startAskingAlert(publisher.visibility, device.alerts);
@@ -117,23 +136,18 @@ export async function openRiderSession(
   ];
 
   return {
-    riderId,
-    api,
-    storage,
-    outbox,
-    preferences,
-    areas,
+    ...basics,
+    explorer,
+    groupRide,
+    scooterChoice,
     hiddenEnds,
-    ties,
     shelf,
     intake: createIntake(storage, device.picker),
     playback,
     composer,
     typed,
     inbox,
-    guide,
     mapLook,
-    recorder,
     startGuard,
     publisher,
     nearby,
@@ -150,10 +164,12 @@ export async function openRiderSession(
     async receive(fixes) {
       await sensors.receive(fixes);
       await publisher.sync();
+      await groupRide.sync();
     },
     async close() {
       running.forEach((stop) => stop());
       nearby.stop();
+      groupRide.stop();
       await recorder.pause();
       await Promise.all([sensors.stop(), publisher.stop(), inbox.close()]);
     },

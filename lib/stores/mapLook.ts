@@ -5,6 +5,8 @@ export interface MapLook {
   readonly headingUp: boolean;
   readonly names: boolean;
   readonly privateAreas: boolean;
+  readonly routes: boolean;
+  readonly meetups: boolean;
 }
 
 export const USUAL_LOOK: MapLook = {
@@ -12,4 +14,6 @@ export const USUAL_LOOK: MapLook = {
   headingUp: false,
   names: false,
   privateAreas: true,
+  routes: true,
+  meetups: true,
 };

@@ -34,10 +34,12 @@ test('every constant in the rules equals its source in domain/', () => {
   });
 });
 
-test("the rules look up nothing but the caller's access, blocks of the caller, and a comment's post", () => {
+test("the rules look up the caller's access and blocks, a comment's post, a world's sharing and a message's chat", () => {
   expect(RULES.match(/\b(get|exists)(After)?\(\/.*/g)).toEqual([
     expect.stringContaining('/access/$(request.auth.uid))'),
     expect.stringContaining("/blocks/$(uid + '_' + request.auth.uid))"),
     expect.stringContaining('/posts/$(resource.data.postId))'),
+    expect.stringContaining('/preferences/$(uid))'),
+    expect.stringContaining('/conversations/$(conversationId))'),
   ]);
 });

@@ -20,7 +20,8 @@ import path from 'node:path';
 import { PROJECT_ID } from '@/dev/ports';
 import { LOOPBACK } from '@/dev/stack/addresses';
 import { ROOT } from '@/dev/stack/folders';
-import { QUERIES, type QueryName, type QueryShape, type QueryValues } from '@/domain/queries';
+import { QUERIES, type QueryName, type QueryValues } from '@/domain/queries';
+import { pathOf, type QueryShape } from '@/domain/queryShape';
 
 import { ports, uniqueName } from '../support/backend';
 
@@ -90,6 +91,6 @@ export function mayList<Name extends QueryName>(
   );
   const orders = Object.entries(shape.orderBy).map((order) => orderBy(...order));
   return isAllowed(
-    getDocsFromServer(query(collection(db, shape.collection), ...filters, ...orders)),
+    getDocsFromServer(query(collection(db, pathOf(shape, values)), ...filters, ...orders)),
   );
 }

@@ -36,7 +36,7 @@ function needsOf({ where, orderBy }: QueryShape) {
   const walked = Object.entries(orderBy).map(([field, way]): Column => [field, DIRECTIONS[way]]);
   for (const [field, operator] of Object.entries(where).sort()) {
     if (operator === '==' || operator === 'in') pinned.push([field, 'ASCENDING']);
-    else if (operator === 'array-contains') pinned.push([field, 'CONTAINS']);
+    else if (operator.startsWith('array-contains')) pinned.push([field, 'CONTAINS']);
     else if (!(field in orderBy)) walked.push([field, walked.at(-1)?.[1] ?? 'ASCENDING']);
   }
   return { pinned, walked: endedByName(walked) };

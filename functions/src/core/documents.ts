@@ -29,6 +29,7 @@ import type { Rider, RiderStatus } from '@/domain/rider/rider';
 import type { Route, SharedRoute } from '@/domain/routes/route';
 import type { Block, Ties } from '@/domain/social/ties';
 
+import type { AccountDocuments } from '../account/documents';
 import type { Errand } from '../errands/errand';
 import type { GroupRideDocuments } from '../groupRide/documents';
 import type { WorldDocuments } from '../world/documents';
@@ -83,7 +84,7 @@ interface ReportDocument extends CheckedInput<'report'> {
   readonly createdAt: Timestamp;
 }
 
-export interface Documents extends WorldDocuments, GroupRideDocuments {
+export interface Documents extends AccountDocuments, WorldDocuments, GroupRideDocuments {
   users: UserDocument;
   preferences: Preferences;
   handles: { userId: string };

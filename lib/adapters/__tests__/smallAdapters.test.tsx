@@ -25,7 +25,7 @@ jest.mock('expo-notifications', () => ({
 test('alerts make their channel before asking, and are shown in it under their id', async () => {
   const system = jest.mocked(Notifications);
   const alerts = createExpoAlerts();
-  await alerts.ask('Rides');
+  await alerts.ask({ activity: 'Activity', rides: 'Rides' });
   await alerts.show('ride', { title: 'Still riding?', body: 'Ride on' });
   await alerts.dismiss('ride');
 

@@ -1,5 +1,7 @@
 import type { RiderApi } from '@/lib/api';
 
+import { worldCouriers } from '../world/parcels';
+import { chatCouriers } from '../chat/parcels';
 import { feedCouriers } from '../feed/parcels';
 import type { MediaShelf } from '../media/shelf';
 import type { Journals } from '../recorder/journal';
@@ -29,6 +31,8 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
     },
     rideRemoval: { send: ({ id }) => api.rides.remove(id) },
     tie: { urgent: true, send: (change) => api.social.changeTie(change) },
+    ...chatCouriers(api, shelf),
+    ...worldCouriers(api),
     ...feedCouriers(api, shelf),
   };
 }

@@ -7,6 +7,8 @@ import type { Preferences } from '@/domain/rider/preferences';
 import type { TieChange } from '@/domain/social/ties';
 import type { Failure } from '@/lib/api/errors';
 
+import type { WorldKinds } from '../world/parcels';
+import type { ChatKinds } from '../chat/parcels';
 import type { FeedKinds } from '../feed/parcels';
 
 export interface Carrying<Name extends CallableName> {
@@ -15,7 +17,7 @@ export interface Carrying<Name extends CallableName> {
 }
 
 /** Everything that the outbox carries, and what the server answers to each. */
-interface Kinds extends FeedKinds {
+interface Kinds extends FeedKinds, ChatKinds, WorldKinds {
   area: { content: { id: string; area: PrivateArea | null }; reply: void };
   hiddenEnds: Carrying<'hideEnds'>;
   preferences: { content: Partial<Preferences>; reply: void };

@@ -1,3 +1,12 @@
+import { GROUP_RIDE } from './groupRide';
+import { TRUST } from './trust';
+import { ACCOUNT } from './account';
+import { MARKET } from './market';
+import { CLANS } from './clans';
+import { MEETUPS } from './meetups';
+import { CHAT } from './chat';
+import { WORLD } from './world';
+import { GARAGE } from './garage';
 import { FEED } from './feed';
 import type { Guards } from './guard';
 import { INBOX } from './inbox';
@@ -21,4 +30,13 @@ export const GUARDS: Required<Guards> = {
   ...ROUTES,
   ...SIGN_IN,
   ...SOCIAL,
+  ...GROUP_RIDE,
+  ...TRUST,
+  ...ACCOUNT,
+  ...MARKET,
+  ...CLANS,
+  ...MEETUPS,
+  ...CHAT,
+  ...WORLD,
+  ...GARAGE,
 };

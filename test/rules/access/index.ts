@@ -1,5 +1,14 @@
 import type { CollectionName } from '@/domain/collections';
 
+import { GROUP_RIDE } from './groupRide';
+import { TRUST } from './trust';
+import { ACCOUNT } from './account';
+import { MARKET } from './market';
+import { CLANS } from './clans';
+import { MEETUPS } from './meetups';
+import { CHAT } from './chat';
+import { WORLD } from './world';
+import { GARAGE } from './garage';
 import { FEED } from './feed';
 import { INBOX } from './inbox';
 import { LIVE } from './live';
@@ -21,4 +30,13 @@ export const ACCESS_TABLE: Record<CollectionName, Row> = {
   ...ROUTES,
   ...SERVER,
   ...SOCIAL,
+  ...GROUP_RIDE,
+  ...TRUST,
+  ...ACCOUNT,
+  ...MARKET,
+  ...CLANS,
+  ...MEETUPS,
+  ...CHAT,
+  ...WORLD,
+  ...GARAGE,
 };

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ListingLink(_: { readonly id: string }): ReactElement | null {
+  return null;
+}

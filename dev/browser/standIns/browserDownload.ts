@@ -1,0 +1,3 @@
+import type { FileShare } from '@/lib/ports/FileShare';
+
+export const browserDownload: FileShare = { share: async () => undefined };

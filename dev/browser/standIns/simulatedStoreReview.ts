@@ -1,0 +1,5 @@
+import type { StoreReview } from '@/lib/ports/StoreReview';
+
+import type { PhoneStore } from '../simulator/phoneStore';
+
+export const simulatedStoreReview = (_: PhoneStore): StoreReview => ({});

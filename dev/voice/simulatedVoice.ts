@@ -1,0 +1,3 @@
+import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
+
+export const simulatedVoice = (): VoiceTransport | undefined => undefined;

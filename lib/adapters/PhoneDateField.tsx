@@ -1,0 +1,3 @@
+import type { DateField } from '@/lib/ports/DateField';
+
+export const PhoneDateField: DateField = () => null;

@@ -1,0 +1,3 @@
+import type { PowerState } from '@/lib/ports/PowerState';
+
+export const expoPower: PowerState = {};

@@ -1,0 +1,3 @@
+import type { StoreReview } from '@/lib/ports/StoreReview';
+
+export const expoStoreReview: StoreReview = {};

@@ -1,0 +1,3 @@
+import type { Passkeys } from '@/lib/ports/Passkeys';
+
+export const systemPasskeys: Passkeys = {};

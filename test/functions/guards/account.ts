@@ -1,0 +1,3 @@
+import type { Guards } from './guard';
+
+export const ACCOUNT = {} satisfies Guards;

@@ -1,0 +1,3 @@
+import type { Guards } from './guard';
+
+export const GARAGE = {} satisfies Guards;

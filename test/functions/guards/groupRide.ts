@@ -1,0 +1,3 @@
+import type { Guards } from './guard';
+
+export const GROUP_RIDE = {} satisfies Guards;

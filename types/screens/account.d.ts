@@ -1,0 +1,5 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Contact: undefined;
+  }
+}

@@ -1,0 +1,7 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Chats: undefined;
+    /** `listingId` goes with the next message. */
+    Chat: { id: string; listingId?: string };
+  }
+}

@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Clans: undefined;
+    Clan: { id: string };
+  }
+}

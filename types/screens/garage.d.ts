@@ -1,0 +1,7 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Paywall: undefined;
+    EditProfile: undefined;
+    Ranking: undefined;
+  }
+}

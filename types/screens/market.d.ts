@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Market: undefined;
+    Listing: { id: string };
+  }
+}

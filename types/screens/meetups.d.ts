@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Meetups: undefined;
+    Meetup: { id: string };
+  }
+}
