@@ -2,8 +2,10 @@ import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { type Ref, useEffect, useImperativeHandle } from 'react';
 import { NativeModules } from 'react-native';
 
+import { sampleMovie } from '@/domain/media/__tests__/sampleMovie';
 import { createMapboxSurface } from '@/lib/adapters/mapbox/MapboxSurface';
 import { open, phone, ride, wait } from '@/lib/services/__tests__/story';
 import type { Services } from '@/lib/services/Services';
@@ -17,15 +19,24 @@ jest.mock(
 );
 // Metro takes the source, whose worklets differ from those of the build that Jest would take.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-camera', () => ({ CameraView: MockCameraView }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+const mockCamera = { recordAsync: jest.fn(), stopRecording: jest.fn() };
+
+function MockCameraView({ ref, onCameraReady }: { ref: Ref<object>; onCameraReady(): void }) {
+  useImperativeHandle(ref, () => mockCamera);
+  useEffect(() => onCameraReady(), [onCameraReady]);
+  return null;
+}
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
   await act(() => wait(1000));
 }
 
-// The browser forgives what a phone does not, such as text outside a Text.
-test("a ride is recorded and saved through React Native's own components", async () => {
+async function launch() {
   NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('token');
   NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
   await open();
@@ -34,6 +45,11 @@ test("a ride is recorded and saved through React Native's own components", async
   await act(() => wait(1000));
 
   await press('Continue');
+}
+
+// The browser forgives what a phone does not, such as text outside a Text.
+test("a ride is recorded and saved through React Native's own components", async () => {
+  await launch();
   await press('Start Ride');
   await act(() => ride(505));
   fireEvent(screen.getByRole('button', { name: 'Hold to finish' }), 'accessibilityAction');
@@ -42,4 +58,24 @@ test("a ride is recorded and saved through React Native's own components", async
 
   expect(screen.getByText('Ride history')).toBeOnTheScreen();
   expect(phone.server().totals().totalKm).toBe(0.5);
+});
+
+// A browser cannot record video.
+test('a video is recorded and posted', async () => {
+  const { uri } = phone.files.addPicked('video', 'recording.mov', sampleMovie());
+  mockCamera.recordAsync.mockReturnValue(
+    new Promise((resolve) => mockCamera.stopRecording.mockImplementation(() => resolve({ uri }))),
+  );
+  await launch();
+  await press('Feed', 'tab');
+  await press('New post');
+  await press('Camera');
+  await press('Video', 'radio');
+  await press('Start recording');
+  expect(mockCamera.recordAsync).toHaveBeenCalledWith({ maxDuration: 60, codec: 'avc1' });
+  expect(screen.getByText(/0:01 \/ 0?1:00/)).toBeOnTheScreen();
+  await press('Stop recording');
+  await press('Post');
+
+  expect([...phone.server().posts.values()]).toMatchObject([{ media: [{ kind: 'video' }] }]);
 });

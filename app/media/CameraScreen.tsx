@@ -82,20 +82,22 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
             onRetry={() => setState('starting')}
           />
         ) : (
-          <CameraView
-            ref={camera}
-            mode={filming ? 'video' : 'picture'}
-            facing={front ? 'front' : 'back'}
-            flash={flash ? 'on' : 'off'}
-            enableTorch={flash && filming}
-            mute={silent}
-            videoQuality="720p"
-            videoBitrate={BITS_PER_SECOND}
-            // The shape of what is captured, so that nothing unseen gets into the picture.
-            style={[styles.preview, filming ? styles.filmFrame : styles.photoFrame]}
-            onCameraReady={() => setState((before) => (before === 'failed' ? before : 'ready'))}
-            onMountError={() => setState('failed')}
-          />
+          // The shape of what is captured, so that nothing unseen gets into the picture.
+          <View style={[styles.preview, filming ? styles.filmFrame : styles.photoFrame]}>
+            <CameraView
+              ref={camera}
+              mode={filming ? 'video' : 'picture'}
+              facing={front ? 'front' : 'back'}
+              flash={flash ? 'on' : 'off'}
+              enableTorch={flash && filming}
+              mute={silent}
+              videoQuality="720p"
+              videoBitrate={BITS_PER_SECOND}
+              style={StyleSheet.absoluteFill}
+              onCameraReady={() => setState((before) => (before === 'failed' ? before : 'ready'))}
+              onMountError={() => setState('failed')}
+            />
+          </View>
         )}
       </View>
       {filming && silent && (

@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** Photos on the whole screen, to pinch and to swipe through. */
-export function PhotoStage({ photos, first, pull }: Props): ReactElement {
+export function PhotoStage({ photos, first, pull: { offset, follow } }: Props): ReactElement {
   const { t } = useTranslation('media');
   const { nameOf } = useMediaNames(photos);
   const screen = useSafeAreaFrame();
@@ -35,6 +35,14 @@ export function PhotoStage({ photos, first, pull }: Props): ReactElement {
   const [failed, setFailed] = useState<readonly Media[]>([]);
   const [attempt, setAttempt] = useState(0);
   const shown = photos[index];
+
+  // With reduced motion the photo jumps back when it is let go, and no release is reported.
+  const noteReturn = ({ translateY }: { translateY: number }): void => {
+    'worklet';
+    if (translateY !== 0 || offset.get() === 0) return;
+    follow({ translateY: offset.get(), velocityY: 0, released: true });
+    follow({ translateY, velocityY: 0, released: false });
+  };
 
   function retry(): void {
     setFailed([]);
@@ -62,7 +70,8 @@ export function PhotoStage({ photos, first, pull }: Props): ReactElement {
         keyExtractor={(_, place) => `${attempt}/${place}`}
         onIndexChange={setIndex}
         onTap={() => setCaptioned((before) => !before)}
-        onVerticalPull={pull.follow}
+        onVerticalPull={follow}
+        onUpdate={noteReturn}
       />
       {shown && failed.includes(shown) && (
         <StageNotice title={t('viewer.failed')} onRetry={retry} />

@@ -39,7 +39,7 @@ export function Picture({ media, size = 'card', style, onError }: Props): ReactE
       style={style}
       onError={() => {
         setFailedUri(source.uri);
-        onError?.();
+        if (failedUri === source.uri || !online) onError?.();
       }}
     />
   );

@@ -1,5 +1,5 @@
 import { encode } from 'blurhash';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BLUR_DETAIL, isBlurHash } from '../blur';
 import { cardPrint, fullPrint, lighterCardPrints } from '../prints';

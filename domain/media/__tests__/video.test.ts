@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LARGEST_READ, type OpenFile, UnreadableVideo } from '../video/boxes';
 import { readMovie } from '../video/movie';

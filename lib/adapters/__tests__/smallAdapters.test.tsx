@@ -25,7 +25,7 @@ jest.mock('expo-notifications', () => ({
 test('alerts make their channel before asking, and are shown in it under their id', async () => {
   const system = jest.mocked(Notifications);
   const alerts = createExpoAlerts();
-  await alerts.ask('Rides');
+  await alerts.ask({ activity: 'Activity', rides: 'Rides' });
   await alerts.show('ride', { title: 'Still riding?', body: 'Ride on' });
   await alerts.dismiss('ride');
 
@@ -59,6 +59,20 @@ test('the phone is online unless the system knows that it is not', () => {
     report({ isConnected, isInternetReachable: false } as NetInfoState);
   }
   expect(seen).toEqual([true, false, true]);
+});
+
+test("a hotspot's Wi-Fi counts as mobile data", () => {
+  const seen: boolean[] = [];
+  createNetInfoMonitor().watchMobileData((onMobileData) => seen.push(onMobileData));
+  const [report] = jest.mocked(addEventListener).mock.lastCall!;
+  for (const [type, isConnectionExpensive] of [
+    ['wifi', false],
+    ['wifi', true],
+    ['cellular', false],
+  ]) {
+    report({ type, details: { isConnectionExpensive } } as NetInfoState);
+  }
+  expect(seen).toEqual([false, true, true]);
 });
 
 test.each([
