@@ -61,6 +61,20 @@ test('the phone is online unless the system knows that it is not', () => {
   expect(seen).toEqual([true, false, true]);
 });
 
+test("a hotspot's Wi-Fi counts as mobile data", () => {
+  const seen: boolean[] = [];
+  createNetInfoMonitor().watchMobileData((onMobileData) => seen.push(onMobileData));
+  const [report] = jest.mocked(addEventListener).mock.lastCall!;
+  for (const [type, isConnectionExpensive] of [
+    ['wifi', false],
+    ['wifi', true],
+    ['cellular', false],
+  ]) {
+    report({ type, details: { isConnectionExpensive } } as NetInfoState);
+  }
+  expect(seen).toEqual([false, true, true]);
+});
+
 test.each([
   [0, 0],
   [255, 1 - 2 ** -32],
