@@ -5,7 +5,13 @@ const LONGEST_PREFIX = 12;
 /** These scripts leave no spaces between words, so each character is a word of its own. */
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
 
-export const soughtSchema = lineOf(80);
+export const SEARCH_LIMITS = {
+  longestSought: 80,
+  /** Each search is billed, so it waits for a pause in typing. */
+  pauseMs: 300,
+} as const;
+
+export const soughtSchema = lineOf(SEARCH_LIMITS.longestSought);
 
 export function wordsOf(text: string): string[] {
   const spaced = foldName(text).replace(UNSPACED, ' $& ');

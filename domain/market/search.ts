@@ -4,7 +4,7 @@ import { cellsToQuery, DISTRICT, placeSchema, REGION } from '../geo/district';
 import { geohashOf } from '../geo/geohash';
 import { metresBetween } from '../geo/point';
 import { matches, prefixesOf, prefixToSeek, soughtSchema } from '../search';
-import { CATEGORIES, type Listing } from './listing';
+import { BLUR_RADIUS_M, CATEGORIES, type Listing } from './listing';
 
 export const DISTANCES_KM = [10, 25, 100] as const;
 const DISTRICTS_UP_TO_KM = 25;
@@ -17,6 +17,9 @@ export const marketFilterSchema = z.strictObject({
 });
 
 export type MarketFilter = z.output<typeof marketFilterSchema>;
+
+/** Both places are blurred, which must not hide a listing that is truly within the distance. */
+const reachOf = (km: number): number => km * 1000 + 2 * BLUR_RADIUS_M;
 
 const keyOf = (cell: string, category: string | null, prefix: string): string =>
   `${cell}|${category ?? ''}|${prefix}`;
@@ -35,12 +38,21 @@ export function keysOf({
 
 export function keysToSeek({ sought, category, within }: MarketFilter): string[] {
   const cells = within
-    ? cellsToQuery(within.of, within.km * 1000, within.km <= DISTRICTS_UP_TO_KM ? DISTRICT : REGION)
+    ? cellsToQuery(
+        within.of,
+        reachOf(within.km),
+        within.km <= DISTRICTS_UP_TO_KM ? DISTRICT : REGION,
+      )
     : [''];
   return cells.map((cell) => keyOf(cell, category, prefixToSeek(sought)));
 }
 
 /** What the keys cannot say: the other words, and the exact distance. */
-export function passes({ title, place }: Listing, { sought, within }: MarketFilter): boolean {
-  return matches(title, sought) && (!within || metresBetween(within.of, place) <= within.km * 1000);
+export function passes(
+  { title, place }: Pick<Listing, 'title' | 'place'>,
+  { sought, within }: MarketFilter,
+): boolean {
+  return (
+    matches(title, sought) && (!within || metresBetween(within.of, place) <= reachOf(within.km))
+  );
 }

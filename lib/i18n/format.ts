@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
+import { decimalsOf } from '@/domain/market/currency';
+import type { Price } from '@/domain/market/listing';
 import type { Units } from '@/domain/rider/preferences';
 import { inUnits } from '@/domain/rider/units';
 
@@ -17,6 +19,8 @@ export interface Format {
   /** Always two decimals, so that a running figure keeps its width. */
   runningDistance(km: number): Measure;
   roughDistance(km: number): Measure;
+  /** For blurred places: whole units, and at least one. */
+  wholeDistance(km: number): string;
   /** How far apart two places are, no finer than live positions are: "150 m", "2.4 km". */
   gap(metres: number): string;
   speed(kmh: number): Measure;
@@ -25,6 +29,8 @@ export interface Format {
   /** "Just now", "5 min ago", and from a day back as `moment`. */
   ago(at: number, now: number): string;
   count(value: number): string;
+  /** "€249.90", "€250" and "Free". */
+  price(price: Price): string;
 }
 
 /** Metres and feet: how many make the long unit, and how they are rounded. */
@@ -54,6 +60,10 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
     distance: (km) => measure(km, lengthUnit, 1, 2),
     runningDistance: (km) => measure(km, lengthUnit, 2, 2),
     roughDistance: (km) => measure(km, lengthUnit, 0, 1),
+    wholeDistance(km) {
+      const value = Math.max(1, Math.round(inUnits(km, units))).toLocaleString(locale);
+      return t('formats.measure', { value, unit: lengthUnit });
+    },
     gap(metres) {
       const { per, step } = SHORT_UNITS[units];
       const value = Math.max(1, Math.round((inUnits(metres / 1000, units) * per) / step)) * step;
@@ -75,5 +85,17 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
       return hours < 24 ? t('formats.hoursAgo', { hours }) : moment(at);
     },
     count: (value) => value.toLocaleString(locale),
+    price({ priceMinor, currency }) {
+      if (priceMinor === 0) return t('free', { ns: 'market' });
+      const decimals = decimalsOf(currency);
+      // Left to itself, Intl rounds away the decimals of some currencies, such as the Iraqi dinar.
+      const shown = priceMinor % 10 ** decimals === 0 ? 0 : decimals;
+      return (priceMinor / 10 ** decimals).toLocaleString(locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: shown,
+        maximumFractionDigits: shown,
+      });
+    },
   };
 }

@@ -1,13 +1,10 @@
-import type { Listing } from '@/domain/market/listing';
+import { isForSale, withoutKeys } from '@/domain/market/listing';
 import { keysToSeek, passes } from '@/domain/market/search';
 
 import type { Handler } from '../core/callable';
-import type { Documents } from '../core/documents';
 import { filledPage, readerOf } from '../core/filledPage';
 import { viewerOf } from '../core/viewer';
 import { hasNoBlockWith } from '../social/blockers';
-
-export const withoutKeys = ({ keys, ...listing }: Documents['listings']): Listing => listing;
 
 /** Featured ones first, then the newest. */
 export const findListings: Handler<'findListings'> = async (
@@ -20,7 +17,7 @@ export const findListings: Handler<'findListings'> = async (
     readerOf(db, 'listingsByKey', { keys: keysToSeek(filter), hidden: false }),
     after,
     async (listing) =>
-      (listing.expiresAt ?? 0) > clock.now() &&
+      isForSale(listing, clock.now()) &&
       passes(listing, filter) &&
       hasNoBlockWith(db, viewer, listing.sellerId),
   );

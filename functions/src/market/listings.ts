@@ -1,7 +1,15 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { cityNameAt } from '@/domain/cities/cityList';
-import { blurPlace, type Listing, MARKET_LIMITS } from '@/domain/market/listing';
+import {
+  blurPlace,
+  isFeatured,
+  isForSale,
+  type Listing,
+  MARKET_LIMITS,
+  statusAt,
+  withoutKeys,
+} from '@/domain/market/listing';
 import { keysOf } from '@/domain/market/search';
 
 import { buildQuery } from '../core/buildQuery';
@@ -13,7 +21,6 @@ import type { Server } from '../core/services';
 import { unlessChanged } from '../core/unchanged';
 import { type Viewer, viewerIn } from '../core/viewer';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
-import { withoutKeys } from './findListings';
 
 async function readOwn(db: Firestore, transaction: Transaction, { uid }: Viewer, id: string) {
   const stored = (await transaction.get(collection(db, 'listings').doc(id))).data();
@@ -32,6 +39,8 @@ const listedAt = (now: number) =>
 
 export const saveListing: Handler<'saveListing'> = (server, offer, caller) => {
   const { db, clock } = server;
+  // The app has blurred it already, but another client may not have.
+  const place = blurPlace(offer.place);
   return db.runTransaction(async (transaction) => {
     const seller = await viewerIn(db, transaction, caller);
     requireOwnMedia(server, seller.uid, offer.photos);
@@ -39,7 +48,6 @@ export const saveListing: Handler<'saveListing'> = (server, offer, caller) => {
     dropMedia(server, transaction, before?.photos ?? [], offer.photos);
 
     const now = clock.now();
-    const place = blurPlace(offer.place);
     const first = {
       sellerId: seller.uid,
       featuredUntil: null,
@@ -65,8 +73,8 @@ function feature(
   listing: Listing,
   now: number,
 ): Listing {
-  if ((listing.featuredUntil ?? 0) > now) return listing;
-  if (listing.status !== 'active' || listing.hidden) throw refusal('gone');
+  if (isFeatured(listing, now)) return listing;
+  if (!isForSale(listing, now)) throw refusal('gone');
   if (!access.isSubscriber) throw refusal('needs_subscription');
   if ((access.featuredUntil ?? 0) > now) throw refusal('featured_already');
 
@@ -86,9 +94,10 @@ export const changeListing: Handler<'changeListing'> = ({ db, clock }, { id, cha
       return store(db, transaction, feature(db, transaction, seller, listing, now));
     if (change === 'sold')
       return store(db, transaction, { ...listing, status: 'sold', expiresAt: null });
-    if (listing.status === 'active') return { listing };
+    const status = statusAt(listing, now);
+    if (status === 'active') return { listing };
     // Only one that ran its course goes back to the top, or "sold" and back would be a free bump.
-    const rankAt = listing.status === 'expired' ? Math.max(now, listing.rankAt) : listing.rankAt;
+    const rankAt = status === 'expired' ? Math.max(now, listing.rankAt) : listing.rankAt;
     return store(db, transaction, { ...listing, ...listedAt(now), rankAt });
   }, PATIENT);
 
