@@ -1,9 +1,18 @@
 import { MEETUP_INPUTS } from '@/domain/meetups/callables';
+import type { Meetup } from '@/domain/meetups/meetup';
 
 import { type Calls, callsTo, type Connection } from './connection';
+import { readOne, type Unwatch, type Watcher, watchOne } from './reading';
 
-export type MeetupsApi = Calls<keyof typeof MEETUP_INPUTS>;
+export interface MeetupsApi extends Calls<keyof typeof MEETUP_INPUTS> {
+  get(id: string): Promise<Meetup | null>;
+  watch(id: string, watcher: Watcher<Meetup>): Unwatch;
+}
 
 export function createMeetupsApi(connection: Connection): MeetupsApi {
-  return callsTo(connection, MEETUP_INPUTS);
+  return {
+    ...callsTo(connection, MEETUP_INPUTS),
+    get: (id) => readOne(connection, 'meetups', id),
+    watch: (id, watcher) => watchOne(connection, 'meetups', id, watcher),
+  };
 }

@@ -1,10 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 
 import type { CheckedInput } from '@/domain/callables';
 import { groupId } from '@/domain/chat/conversation';
 import { districtOf } from '@/domain/geo/district';
-import { isOver, type Meetup, MEETUP_LIMITS, nextStepAfter } from '@/domain/meetups/meetup';
+import { isSamePlace, mayMeetAt, mayStartAt } from '@/domain/meetups/form';
+import { isOver, type Meetup, nextStepAfter, statusAt } from '@/domain/meetups/meetup';
 
 import { newConversation } from '../chat/conversations';
 import type { Handler } from '../core/callable';
@@ -13,6 +13,7 @@ import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
 import { type Viewer, viewerOf } from '../core/viewer';
 import { callingMember } from '../groups/member';
+import { readSecrets } from '../privacy/secrets';
 import { shareRoute } from '../routes/sharedRoutes';
 import { findSource } from '../routes/sources';
 import { seat } from './attending';
@@ -37,7 +38,7 @@ async function routeFor(
 ) {
   const oldId = before?.routeId ?? null;
   const isSameRoute = plan.savedRouteId === before?.savedRouteId;
-  if (isSameRoute && isDeepStrictEqual(plan.place, before.place)) return oldId;
+  if (isSameRoute && isSamePlace(plan.place, before.place)) return oldId;
 
   let routeId = null;
   if (plan.savedRouteId) {
@@ -64,11 +65,10 @@ function scheduleFor(
   plan: Plan,
   before?: Meetup,
 ): Pick<Meetup, 'status' | 'nextStepAt'> {
+  const now = clock.now();
+  if (!mayStartAt(plan.startsAt, before?.startsAt, now)) throw refusal('meetup_time');
   if (plan.startsAt === before?.startsAt)
     return { status: before.status, nextStepAt: before.nextStepAt };
-  const now = clock.now();
-  if (plan.startsAt <= now || plan.startsAt > now + MEETUP_LIMITS.furthestAheadMs)
-    throw refusal('meetup_time');
   return { status: 'scheduled', nextStepAt: nextStepAfter(plan, now) };
 }
 
@@ -80,6 +80,9 @@ export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
     const before = gathering ? requireOrganised(gathering, organiser.uid).meetup : undefined;
     if (before) requireOpen(server, before);
     if (before && plan.capacity < before.attendeeIds.length) throw refusal('capacity_too_low');
+    const { areas } = await readSecrets(db, transaction, organiser.uid);
+    if (!mayMeetAt(plan.place, before?.place, areas))
+      throw refusal('invalid_input', 'The meeting point is inside a private area');
 
     const schedule = scheduleFor(server, plan, before);
     const routeId = await routeFor(server, transaction, organiser, plan, before);
@@ -109,8 +112,7 @@ export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
         ),
       };
     }
-    const hasMoved =
-      plan.startsAt !== before?.startsAt || !isDeepStrictEqual(plan.place, before.place);
+    const hasMoved = plan.startsAt !== before?.startsAt || !isSamePlace(plan.place, before.place);
     if (hasMoved) tellAttendees(server, transaction, meetup, 'meetupChanged');
     return { meetup: storeGathering(db, transaction, { ...gathering, meetup }) };
   }, PATIENT);
@@ -123,7 +125,7 @@ export const cancelMeetup: Handler<'cancelMeetup'> = async (server, { id }, call
     const gathering = requireOrganised(await readGathering(db, transaction, id), uid);
     const { meetup } = gathering;
     return {
-      meetup: isOver(meetup.status)
+      meetup: isOver(statusAt(meetup, server.clock.now()))
         ? meetup
         : closeGathering(server, transaction, gathering, 'cancelled'),
     };

@@ -1,0 +1,64 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import type { CallableInput } from '@/domain/callables';
+import type { LatLng } from '@/domain/geo/point';
+import type { Meetup } from '@/domain/meetups/meetup';
+import { openAround } from '@/domain/privacy/zones';
+import { sharedTrack, type Track } from '@/domain/routes/track';
+import { request } from '@/lib/api/errors';
+import type { Outbox } from '@/lib/services/outbox/outbox';
+import type { ParcelKind } from '@/lib/services/outbox/parcel';
+import { useSession } from '@/providers/contexts';
+
+import { meetupKeys } from './useMeetups';
+import { restartPages } from './usePages';
+import { usePrivateAreas } from './usePrivateAreas';
+
+/** Without these, the server would not find the route, or would cut it unlike the preview. */
+const SHAPES_THE_LINE: readonly ParcelKind[] = ['route', 'area', 'hiddenEnds'];
+
+function untilLineIsKnown({ parcels }: Outbox): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = parcels.subscribe(check);
+    function check(): void {
+      const unsent = parcels.getState().filter(({ failure }) => !failure);
+      if (unsent.some(({ kind }) => SHAPES_THE_LINE.includes(kind))) return;
+      stop();
+      resolve();
+    }
+    check();
+  });
+}
+
+export function useSaveMeetup(): UseMutationResult<Meetup, Error, CallableInput<'saveMeetup'>> {
+  const { api, areas, outbox } = useSession();
+  const client = useQueryClient();
+  return useMutation({
+    async mutationFn(plan) {
+      if (plan.savedRouteId) await request(() => untilLineIsKnown(outbox));
+      return (await api.meetups.saveMeetup(plan)).meetup;
+    },
+    onSuccess(meetup) {
+      client.setQueryData(meetupKeys.one(meetup.id), meetup);
+      void restartPages(client, meetupKeys.lists());
+    },
+    // The meeting point may lie in an area that was made on another phone. The form then says so.
+    onError: () => void areas.refresh(),
+  });
+}
+
+/** A route as attendees will get it, and whether the meeting point uncovers an end of it. */
+export function useMeetupTrack(
+  track: Track,
+  place: LatLng | null,
+): { shared: Track; uncoversEnd: boolean } {
+  const { riderId, hiddenEnds } = useSession();
+  const circles = useStore(hiddenEnds.state, ({ value }) => value);
+  const secrets = { areas: usePrivateAreas(), circles };
+  const shared = sharedTrack(track, riderId, openAround(secrets, place));
+  return {
+    shared,
+    uncoversEnd: shared.distanceKm > sharedTrack(track, riderId, secrets).distanceKm,
+  };
+}
