@@ -14,7 +14,7 @@ import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { SIZE } from '@/constants/layout';
-import { mayMeetAt, mayStartAt, meetupFormSchema } from '@/domain/meetups/form';
+import { capacityOf, mayMeetAt, mayStartAt, meetupFormSchema } from '@/domain/meetups/form';
 import { type Meetup, MEETUP_LIMITS } from '@/domain/meetups/meetup';
 import { useSaveMeetup } from '@/lib/hooks/useMeetupPlan';
 import { useNow } from '@/lib/hooks/useNow';
@@ -69,7 +69,8 @@ export function MeetupForm({ before, chosenRouteId, onRemoveRoute }: Props): Rea
       leave();
       if (!before) navigation.navigate('Meetup', { id });
     };
-    save.mutate({ ...filled, id, place, savedRouteId }, { onSuccess });
+    const capacity = capacityOf(filled.capacity);
+    save.mutate({ ...filled, id, place, capacity, savedRouteId }, { onSuccess });
   });
 
   return (

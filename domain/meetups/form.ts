@@ -6,16 +6,15 @@ import { isInAnyArea, type PrivateArea } from '../privacy/privateArea';
 import { MEETUP_LIMITS, meetupPlanSchema } from './meetup';
 
 /** An Arabic keypad types digits of its own, whose codes end in their values. */
-const numberOf = (typed: string): number =>
+export const capacityOf = (typed: string): number =>
   Number(typed.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => `${digit.charCodeAt(0) % 16}`));
 
 export const meetupFormSchema = meetupPlanSchema.omit({ id: true, savedRouteId: true }).extend({
   place: placeSchema.nullable(),
   capacity: z
     .string()
-    .transform(numberOf)
     .refine(
-      (seats) => meetupPlanSchema.shape.capacity.safeParse(seats).success,
+      (typed) => meetupPlanSchema.shape.capacity.safeParse(capacityOf(typed)).success,
       'meetups:problems.capacity',
     ),
 });
