@@ -15,9 +15,13 @@ import ChatsSolid from 'react-native-heroicons/solid/ChatBubbleLeftRightIcon';
 import MarketSolid from 'react-native-heroicons/solid/ShoppingBagIcon';
 import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 
+import { badgeText } from '@/components/chat/badgeText';
+import { CallBar } from '@/components/chat/CallBar';
+import { useRinging } from '@/components/chat/useRinging';
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
+import { useUnreadMessages } from '@/lib/hooks/useChats';
 import { useNews } from '@/lib/hooks/useInbox';
 import { useIncomingLinks } from '@/lib/hooks/useLinks';
 import { useSession } from '@/providers/contexts';
@@ -31,6 +35,13 @@ import type { ScreenProps, Screens } from './Stack';
 
 const { Navigator, Screen } = createBottomTabNavigator<Screens>();
 
+const UNDER_WAY = (
+  <>
+    <CallBar />
+    <RideBar />
+  </>
+);
+
 function tab(title: string, Idle: Icon, Active: Icon): BottomTabNavigationOptions {
   return {
     title,
@@ -39,8 +50,9 @@ function tab(title: string, Idle: Icon, Active: Icon): BottomTabNavigationOption
 }
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'chat']);
   const { recorder } = useSession();
+  const unread = useUnreadMessages();
 
   // A ride that was under way when the app last closed is offered back.
   useEffect(() => {
@@ -48,11 +60,16 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   }, [navigation, recorder]);
   useIncomingLinks();
   useNews();
+  useRinging();
 
+  const badge = unread > 0 && {
+    tabBarBadge: badgeText(unread),
+    tabBarAccessibilityLabel: t('chat:tabUnread', { count: unread }),
+  };
   return (
     <Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabBar {...bar} accessory={<RideBar />} />}
+      tabBar={(bar) => <TabBar {...bar} accessory={UNDER_WAY} />}
     >
       <Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), MapOutline, MapSolid)} />
       <Screen
@@ -63,7 +80,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       <Screen
         name="Chats"
         component={ChatsScreen}
-        options={tab(t('tabs.chats'), ChatsOutline, ChatsSolid)}
+        options={{ ...tab(t('tabs.chats'), ChatsOutline, ChatsSolid), ...badge }}
       />
       <Screen
         name="Market"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
-import TrophyIcon from 'react-native-heroicons/outline/TrophyIcon';
 
 import { RiderAvatar } from '@/components/profile/RiderAvatar';
 import { CardRow } from '@/components/ui/CardRow';
@@ -13,6 +12,8 @@ import { useAgo } from '@/lib/hooks/useFormat';
 import { useOpenLink } from '@/lib/hooks/useLinks';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
 import { wordNotification } from '@/lib/i18n/wordNotification';
+
+import { emblemOf } from './emblemOf';
 
 export function NotificationRow({ news }: { readonly news: Notification }): ReactElement | null {
   const { t, i18n } = useTranslation('inbox');
@@ -28,7 +29,7 @@ export function NotificationRow({ news }: { readonly news: Notification }): Reac
         news.actorId ? (
           <RiderAvatar riderId={news.actorId} name={news.actorName} size={SIZE.touch} />
         ) : (
-          <IconDisc icon={TrophyIcon} tone="gold" />
+          <IconDisc {...emblemOf(news.kind)} />
         )
       }
       title={title}

@@ -6,6 +6,7 @@ import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { I18nManager, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { CountBadge } from '@/components/ui/CountBadge';
 import { Floating } from '@/components/ui/Floating';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
@@ -48,13 +49,14 @@ export function TabBar({ state, descriptors, navigation, accessory }: Props): Re
       >
         <Animated.View style={[styles.highlight, { width: tabWidth }, sliding]} />
         {state.routes.map((route, index) => {
-          const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const options = descriptors[route.key]?.options ?? {};
+          const { title = route.name, tabBarIcon, tabBarBadge } = options;
           const focused = index === state.index;
           const ink = focused ? 'tint' : 'secondText';
           return (
             <Press
               key={route.key}
-              label={title}
+              label={options.tabBarAccessibilityLabel ?? title}
               role="tab"
               aria-selected={focused}
               style={styles.tab}
@@ -63,7 +65,10 @@ export function TabBar({ state, descriptors, navigation, accessory }: Props): Re
                 navigation.navigate(route.name);
               }}
             >
-              {tabBarIcon?.({ focused, color: colors[ink], size: SIZE.tabIcon })}
+              <View>
+                {tabBarIcon?.({ focused, color: colors[ink], size: SIZE.tabIcon })}
+                {tabBarBadge !== undefined && <CountBadge count={tabBarBadge} />}
+              </View>
               <Text type="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>

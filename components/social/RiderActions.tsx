@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { SPACE } from '@/constants/layout';
+import { directId } from '@/domain/chat/conversation';
 import type { Rider } from '@/domain/rider/rider';
+import { useSession } from '@/providers/contexts';
 
 import { FollowButton } from './FollowButton';
 import { useSafetyItems } from './useSafetyItems';
 
 interface Props {
   readonly rider: Rider;
-  /** A button beside Follow. */
+  /** A button under Follow and Message. */
   readonly children?: ReactNode;
   /** Another screen is about to open. */
   onLeave?(): void;
@@ -19,13 +23,23 @@ interface Props {
 }
 
 export function RiderActions({ rider, children, ...options }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { riderId } = useSession();
   const safety = useSafetyItems(rider.id, options);
+
+  function message(): void {
+    options.onLeave?.();
+    navigation.navigate('Chat', { id: directId(riderId, rider.id) });
+  }
+
   return (
     <View style={styles.actions}>
       <Columns>
         <FollowButton rider={rider} />
-        {children}
+        <Button label={t('message')} look="tonal" onPress={message} />
       </Columns>
+      {children}
       <Columns>
         {safety.map(({ label, icon, onPress }) => (
           <Button key={label} {...{ label, icon, onPress }} look="plainDanger" size="small" />
@@ -35,4 +49,4 @@ export function RiderActions({ rider, children, ...options }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: SPACE.xs, marginBottom: -SPACE.sm } });
+const styles = StyleSheet.create({ actions: { gap: SPACE.sm, marginBottom: -SPACE.sm } });

@@ -20,6 +20,10 @@ interface Props {
   readonly longest: number;
   /** Icon buttons. */
   readonly leading?: ReactNode;
+  /** Something is attached, which can go without words. */
+  readonly mayBeBlank?: boolean;
+  /** Holds sending back, as while an attachment is being prepared. */
+  readonly waiting?: boolean;
   readonly ref?: Ref<TextInput>;
   /** Resolves with whether the text is safe. If it is not, it comes back. */
   onSend(text: string): Promise<boolean>;
@@ -28,14 +32,15 @@ interface Props {
 const COUNTED_FROM = 0.9;
 
 /** The field for a comment or a message. */
-export function SendBar({ label, where, longest, leading, ref, onSend }: Props): ReactElement {
+export function SendBar(props: Props): ReactElement {
+  const { label, where, longest, leading, mayBeBlank, waiting, ref, onSend } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const [typed, setTyped] = useTyped(where);
   const text = tidyProse(typed);
   const isOver = text.length > longest;
-  const disabled = isOver || isBlank(text);
+  const disabled = waiting || isOver || (isBlank(text) && !mayBeBlank);
 
   async function send(): Promise<void> {
     const sending = onSend(text);

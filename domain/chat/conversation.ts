@@ -14,6 +14,17 @@ export const directId = (one: string, other: string): string =>
   ['direct', ...[one, other].sort()].join('_');
 export const groupId = (kind: GroupKind, id: string): string => `${kind}_${id}`;
 
+export interface Group {
+  readonly kind: GroupKind;
+  readonly id: string;
+}
+
+/** The meetup or clan whose conversation this is. */
+export function groupOf(conversationId: string): Group | null {
+  const [kind, id] = conversationId.split('_');
+  return id && (kind === 'meetup' || kind === 'clan') ? { kind, id } : null;
+}
+
 /** The other rider, if this is one of the rider's direct conversations. */
 export function partnerIn(conversationId: string, riderId: string): string | null {
   const [, ...ids] = conversationId.split('_');

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Notification } from '@/domain/inbox/notification';
 import { wordNotification } from '@/lib/i18n/wordNotification';
+import type { Recorder } from '@/lib/services/recorder/recorder';
 import { useSession } from '@/providers/contexts';
 
 import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
@@ -14,6 +15,12 @@ import { type Paged, placeRow, usePages } from './usePages';
 import { useTies } from './useTies';
 
 const INBOX_KEY = ['inbox'] as const;
+
+/** Nothing may draw such a rider's eyes from the road. */
+export const isRiding = ({ ride }: Recorder): boolean => ride.getState()?.status === 'recording';
+
+/** A missed call leads to a chat, which says nothing of it. */
+const isShownAtLink = ({ kind }: Notification): boolean => kind !== 'missedCall';
 
 export function useUnread(): readonly Notification[] {
   const { blocking } = useTies();
@@ -32,9 +39,10 @@ export function useNews(): void {
 
   const tell = useEffectEvent((news: Notification): boolean => {
     placeRow(client, INBOX_KEY, news.id, news);
-    if (recorder.ride.getState()?.status === 'recording' || inbox.inView.has(news.link))
-      return true;
+    if (isRiding(recorder) || (isShownAtLink(news) && inbox.inView.has(news.link))) return true;
     if (!inFront) return false;
+    // The ringing screen tells of it.
+    if (news.kind === 'call') return true;
 
     const { title, body } = wordNotification(i18n, news);
     function view(): void {
@@ -59,7 +67,8 @@ export function useReading(link: string): void {
   useEffect(() => {
     if (!onScreen) return undefined;
     inbox.inView.add(link);
-    inbox.markRead(unread.filter((news) => news.link === link).map(({ id }) => id));
+    const shown = unread.filter((news) => news.link === link && isShownAtLink(news));
+    inbox.markRead(shown.map(({ id }) => id));
     return () => void inbox.inView.delete(link);
   }, [inbox, link, onScreen, unread]);
 }
@@ -79,6 +88,8 @@ export function useInbox(): Paged<Notification> {
     if (onScreen) inbox.markRead(unread.map(({ id }) => id));
   }, [inbox, onScreen, unread]);
 
-  const shown = paged.rows.filter(({ actorId }) => !blocking.includes(actorId ?? ''));
+  const shown = paged.rows.filter(
+    ({ kind, actorId }) => kind !== 'call' && !blocking.includes(actorId ?? ''),
+  );
   return { ...paged, rows: shown.map((news) => ({ ...news, unread: fresh.includes(news.id) })) };
 }

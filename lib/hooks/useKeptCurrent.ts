@@ -1,6 +1,7 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useLiveChats } from './useChats';
 import { useFeedArrivals } from './useFeedArrivals';
 import { useRideArrivals } from './useRideArrivals';
 import { useLiveTies } from './useTies';
@@ -22,4 +23,5 @@ export function useKeptCurrent(): void {
   useRideArrivals();
   useFeedArrivals();
   useLiveTies();
+  useLiveChats();
 }

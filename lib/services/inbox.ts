@@ -32,6 +32,8 @@ export function openInbox(
   const read = new Map<string, Notification['createdAt']>();
   /** Read on this phone, but the server could not be told. */
   const untold = new Set<string>();
+  /** The calls that the phone shows an alert for. */
+  const ringing = new Set<string>();
   let tellOnScreen: ((news: Notification) => boolean) | null = null;
   let token: string | null = null;
 
@@ -48,12 +50,23 @@ export function openInbox(
 
   function announce(news: Notification): void {
     if (tellOnScreen?.(news)) return;
+    // A missed call's alert takes the place of the one that rang.
+    if (news.kind === 'call') ringing.add(news.id);
+    else ringing.delete(news.id);
     const alert = {
       ...wordNotification(i18n, news),
       link: news.link,
       channel: 'activity',
     } as const;
     alerts.show(news.id, alert).catch(reportError);
+  }
+
+  function dismissEndedCalls(rows: readonly Notification[]): void {
+    for (const id of ringing) {
+      if (rows.some((row) => row.id === id && row.kind === 'call')) continue;
+      ringing.delete(id);
+      alerts.dismiss(id).catch(reportError);
+    }
   }
 
   // A rider who signed out while offline still has this phone's token.
@@ -77,7 +90,7 @@ export function openInbox(
       const unwatch = keepWatching(api.watchUnread, (rows) => {
         if (!rows) return;
         unread.setState(
-          rows.filter((row) => !isRead(row)),
+          rows.filter((row) => row.kind !== 'call' && !isRead(row)),
           true,
         );
         rows.filter((row) => untold.delete(row.id) && isRead(row)).forEach(tellRead);
@@ -85,6 +98,7 @@ export function openInbox(
         const fresh = rows.filter((row) => isNew(row) && row.createdAt > (newestAt ?? Infinity));
         newestAt ??= rows[0]?.createdAt ?? 0;
         fresh.reverse().forEach(announce);
+        dismissEndedCalls(rows);
       });
       return () => {
         tellOnScreen = null;

@@ -19,12 +19,19 @@ import { isAllowed, RULES, setUpRules } from './harness';
 
 const { clientOf, seed } = setUpRules();
 
+function pathTo(name: CollectionName, owner: string): string {
+  return [ACCESS_TABLE[name].under?.(owner) ?? [], name].flat().join('/');
+}
+
+const pin = (field: string, value: unknown) =>
+  Array.isArray(value) ? where(field, 'array-contains', value[0]) : where(field, '==', value);
+
 async function allowedOperations(db: Firestore, name: CollectionName, owner: string) {
   const row = ACCESS_TABLE[name];
-  const target = doc(db, name, row.id(owner));
+  const target = doc(db, pathTo(name, owner), row.id(owner));
   const data = () => row.data(owner);
   const pinned = row.listedBy ?? ['userId'].filter((field) => field in data());
-  const filters = pinned.map((field) => where(field, '==', data()[field]));
+  const filters = pinned.map((field) => pin(field, data()[field]));
 
   await seed({ ...CAST, ...row.needs?.(owner), [target.path]: null });
   const create = await isAllowed(setDoc(target, data()));
@@ -32,7 +39,7 @@ async function allowedOperations(db: Firestore, name: CollectionName, owner: str
   const outcomes: Record<Operation, boolean> = {
     create,
     get: await isAllowed(getDocFromServer(target)),
-    list: await isAllowed(getDocsFromServer(query(collection(db, name), ...filters))),
+    list: await isAllowed(getDocsFromServer(query(target.parent, ...filters))),
     update: await isAllowed(updateDoc(target, data())),
     delete: await isAllowed(deleteDoc(target)),
   };
@@ -61,7 +68,8 @@ describe.each(COLLECTIONS)('%s', (name) => {
 
   test('can be listed whole only if its row says so', async () => {
     await seed(CAST);
-    const listed = await isAllowed(getDocsFromServer(collection(clientOf('ann'), name)));
+    const whole = collection(clientOf('ann'), pathTo(name, 'stranger'));
+    const listed = await isAllowed(getDocsFromServer(whole));
     expect(listed).toBe(ACCESS_TABLE[name].listsWhole ?? false);
   });
 });

@@ -3,5 +3,7 @@ declare namespace ReactNavigation {
     Chats: undefined;
     /** `listingId` goes with the next message. */
     Chat: { id: string; listingId?: string };
+    SendRoute: { conversationId: string };
+    Call: undefined;
   }
 }

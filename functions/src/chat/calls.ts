@@ -6,6 +6,7 @@ import { pathTo } from '@/domain/links';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
+import { requireActive } from '../core/caller';
 import { collection, ownedRef, PATIENT, readAll } from '../core/documents';
 import { forEachDue } from '../core/pages';
 import { refusal } from '../core/refusal';
@@ -48,9 +49,7 @@ function revise(server: Server, id: string, next: (call: Call) => Call): Promise
 
 export const startCall: Handler<'startCall'> = async (server, { id, calleeId }, caller) => {
   const { db, clock } = server;
-  const viewer = await viewerOf(db, caller);
-  const { uid: callerId, access } = viewer;
-  await requireReachable(db, viewer, calleeId);
+  const { uid: callerId, access } = await viewerOf(db, caller);
   // A rider who dials has left their last call, though their app may have died before saying so.
   if (access.callId && access.callId !== id) {
     await revise(server, access.callId, (last) =>
@@ -63,7 +62,7 @@ export const startCall: Handler<'startCall'> = async (server, { id, calleeId }, 
     collection(db, 'access').doc(calleeId),
   ];
   return db.runTransaction(async (transaction) => {
-    const [earlier, theirs] = await readAll(
+    const [earlier, theirs, own] = await readAll(
       transaction,
       collection(db, 'calls').doc(id),
       theirRef,
@@ -71,6 +70,8 @@ export const startCall: Handler<'startCall'> = async (server, { id, calleeId }, 
     );
     if (earlier && earlier.callerId !== callerId) throw refusal('invalid_input', 'The id is taken');
     if (earlier) return { call: earlier };
+    // Asked here, so that a block either stops the call or finds it to hang up.
+    await requireReachable(db, { uid: callerId, access: requireActive(own) }, calleeId);
 
     const now = clock.now();
     const [theirCall] = theirs?.callId

@@ -76,12 +76,7 @@ export const sendMessage: Handler<'sendMessage'> = async (server, written, calle
     const last = { id, senderId, excerpt: excerptOf(message.text), sort: sortOf(message) };
     transaction
       .create(ref, message)
-      .set(chatRef, { ...chat, last, messageCount: chat.messageCount + 1, lastMessageAt: now })
-      .set(
-        collection(db, 'readMarks').doc(senderId),
-        { [conversationId]: FieldValue.increment(1) },
-        { merge: true },
-      );
+      .set(chatRef, { ...chat, last, messageCount: chat.messageCount + 1, lastMessageAt: now });
 
     const news = {
       ...newsOf(conversationId),
@@ -90,8 +85,12 @@ export const sendMessage: Handler<'sendMessage'> = async (server, written, calle
       sourceId: id,
       detail: last.excerpt,
     } as const;
+    // It is not unread for its sender, nor for those from whom a block hides it.
+    const passed = { [conversationId]: FieldValue.increment(1) };
     for (const memberId of chat.memberIds) {
-      if (await hasNoBlockWith(db, actor, memberId)) notify(server, transaction, memberId, news);
+      const isFor = memberId !== senderId && (await hasNoBlockWith(db, actor, memberId));
+      if (isFor) notify(server, transaction, memberId, news);
+      else transaction.set(collection(db, 'readMarks').doc(memberId), passed, { merge: true });
     }
     return { message };
   }, PATIENT);

@@ -6,6 +6,7 @@ import { pathTo } from '@/domain/links';
 import { SOCIAL_LIMITS } from '@/domain/social/limits';
 import { NO_TIES, type TieChange, type Ties } from '@/domain/social/ties';
 
+import { hangUpOn } from '../chat/calls';
 import { spend } from '../core/allowances';
 import type { Handler } from '../core/callable';
 import { requireActive, requireSignedIn } from '../core/caller';
@@ -112,7 +113,7 @@ export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
   if (change === 'follow') await spend(server, [{ limit: 'followsPerRider', holder: uid }]);
 
   const newsId = `follow-${uid}`;
-  const errands = await db.runTransaction(async (transaction) => {
+  const { errands, callId } = await db.runTransaction(async (transaction) => {
     const [ownAccess, otherAccess, ownTies = NO_TIES, otherTies = NO_TIES, ...more] = await readAll(
       transaction,
       collection(db, 'access').doc(uid),
@@ -124,7 +125,8 @@ export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
       ownedRef(db, 'notifications', riderId, newsId),
     );
     const [profile, otherProfile, toldBefore] = more;
-    if (isAlreadySo(ownTies, tie)) return [];
+    const callId = ownAccess?.callId;
+    if (isAlreadySo(ownTies, tie)) return { errands: [], callId };
 
     const own = { id: uid, ties: ownTies, access: ownAccess };
     const other = { id: riderId, ties: otherTies, access: otherAccess, profile: otherProfile };
@@ -138,10 +140,12 @@ export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
       const about = { actor: { uid, profile }, link: pathTo('riders', uid) };
       notify(server, transaction, riderId, { id: newsId, kind: 'follow', ...about });
     }
-    return [homeToSync(own, ownAfter, riderId), homeToSync(other, otherAfter, uid)]
+    const errands = [homeToSync(own, ownAfter, riderId), homeToSync(other, otherAfter, uid)]
       .filter((task) => task !== null)
       .map((task) => queue(server, transaction, 'syncHome', task, null));
+    return { errands, callId };
   }, PATIENT);
+  if (change === 'block' && callId) await hangUpOn(server, callId, uid, riderId);
   // Before the reply, so that the feed which the app then reads has the change in it.
   await Promise.all(errands.map((errand) => runErrand(server, errand)));
   return null;

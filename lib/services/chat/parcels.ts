@@ -1,10 +1,37 @@
 import type { RiderApi } from '@/lib/api';
 
 import type { MediaShelf } from '../media/shelf';
-import type { Couriers } from '../outbox/parcel';
+import { type Carrying, type Couriers, SUBJECT } from '../outbox/parcel';
 
-export type ChatKinds = object;
+export interface ChatKinds {
+  message: Carrying<'sendMessage'>;
+  chatRead: Carrying<'markChatRead'>;
+}
 
-export function chatCouriers(_api: RiderApi, _shelf: MediaShelf): Pick<Couriers, keyof ChatKinds> {
-  return {};
+export const messageSubject = (id: string): string => `message/${id}`;
+export const readSubject = (conversationId: string): string => `chatRead/${conversationId}`;
+
+export function chatCouriers(
+  { chat }: RiderApi,
+  shelf: MediaShelf,
+): Pick<Couriers, keyof ChatKinds> {
+  return {
+    message: {
+      thread: ({ conversationId }) => `chat/${conversationId}`,
+      // A mark that came after the message would leave it out, and so count it as unread.
+      needs: ({ conversationId, routeId }) => [
+        readSubject(conversationId),
+        ...(routeId ? [SUBJECT.route(routeId)] : []),
+      ],
+      media: ({ photo }) => (photo ? [photo] : []),
+      async send(message, sending) {
+        const [photo = null] = await shelf.upload(message.photo ? [message.photo] : [], sending);
+        return chat.sendMessage({ ...message, photo });
+      },
+    },
+    chatRead: {
+      thread: ({ conversationId }) => readSubject(conversationId),
+      send: (mark) => chat.markChatRead(mark),
+    },
+  };
 }

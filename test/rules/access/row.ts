@@ -36,9 +36,11 @@ export const OWNERS: Role[] = ['owner', 'hiddenOwner'];
 export const ONLOOKERS: Role[] = ['friend', 'stranger', 'moderator'];
 
 export interface Row {
+  /** For a subcollection, the document that it lies under. */
+  under?(owner: string): string;
   id(owner: string): string;
   data(owner: string): DocumentData;
-  /** The fields that the narrowest query for the owner's documents pins, if not `userId`. */
+  /** The fields that the narrowest query for the owner's documents pins, if not `userId`. Of a list, it asks for the first item. */
   listedBy?: string[];
   /** Other documents that the rule looks up, by path. */
   needs?(owner: string): Record<string, DocumentData>;

@@ -1,0 +1,27 @@
+import BellIcon from 'react-native-heroicons/outline/BellIcon';
+import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
+import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
+import TrophyIcon from 'react-native-heroicons/outline/TrophyIcon';
+import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
+
+import { GROUP_ICONS } from '@/components/chat/groupIcons';
+import type { Icon } from '@/components/ui/Icon';
+import type { Tone } from '@/constants/colors';
+import type { NotificationKind } from '@/domain/inbox/notification';
+
+interface Emblem {
+  readonly icon: Icon;
+  readonly tone?: Tone;
+}
+
+const EMBLEMS: Partial<Record<NotificationKind, Emblem>> = {
+  rank: { icon: TrophyIcon, tone: 'gold' },
+  badge: { icon: CheckBadgeIcon, tone: 'gold' },
+  meetupSoon: { icon: ClockIcon },
+  meetupChanged: { icon: GROUP_ICONS.meetup },
+  meetupCancelled: { icon: XCircleIcon, tone: 'warning' },
+  clanLead: { icon: GROUP_ICONS.clan, tone: 'gold' },
+};
+
+/** Stands in for an avatar, in news that no rider caused. */
+export const emblemOf = (kind: NotificationKind): Emblem => EMBLEMS[kind] ?? { icon: BellIcon };

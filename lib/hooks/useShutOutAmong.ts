@@ -1,0 +1,38 @@
+import { useQueries } from '@tanstack/react-query';
+
+import { DAY_MS, SECOND_MS } from '@/domain/time';
+import { failureOf } from '@/lib/api/errors';
+import { useSession } from '@/providers/contexts';
+
+import { riderKeys } from './useRiders';
+import { useTies } from './useTies';
+
+const JUST_READ_MS = 5 * SECOND_MS;
+
+/**
+ * `useIsShutOut` for a whole list. Only a denied profile shows that its rider blocks this one, so a
+ * `wary` list reads each afresh, and shuts out a rider whom it has never seen until that is done.
+ */
+export function useShutOutAmong(
+  riderIds: readonly (string | null | undefined)[],
+  { wary = false }: { wary?: boolean } = {},
+): (riderId: string | null | undefined) => boolean {
+  const { api, riderId: ownId } = useSession();
+  const { blocking } = useTies();
+  const asked = [...new Set(riderIds)].flatMap((id) =>
+    id && id !== ownId && !blocking.includes(id) ? id : [],
+  );
+  const denied = useQueries({
+    queries: asked.map((id) => ({
+      queryKey: riderKeys.profile(id),
+      queryFn: () => api.riders.get(id),
+      staleTime: wary ? JUST_READ_MS : DAY_MS,
+    })),
+    combine: (profiles) =>
+      profiles.flatMap(({ error, isLoading, isFetched }, index) =>
+        // Asking again clears the last denial until the next one comes.
+        failureOf(error) === 'denied' || (isLoading && (wary || isFetched)) ? asked[index] : [],
+      ),
+  });
+  return (id) => Boolean(id && (blocking.includes(id) || denied.includes(id)));
+}
