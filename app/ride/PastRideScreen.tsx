@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import CloudArrowUpIcon from 'react-native-heroicons/outline/CloudArrowUpIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
@@ -8,8 +9,10 @@ import { RideReport } from '@/components/ride/RideReport';
 import { RideSharing } from '@/components/ride/RideSharing';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Columns } from '@/components/ui/Columns';
 import { useConfirm } from '@/components/ui/Dialog';
 import { timeOfDay } from '@/domain/ride/timeOfDay';
+import { useExportRide } from '@/lib/hooks/useExportRide';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useDeleteRide, useRideHistory } from '@/lib/hooks/useRides';
 
@@ -23,6 +26,7 @@ export function PastRideScreen({
   const format = useFormat();
   const confirm = useConfirm();
   const deleteRide = useDeleteRide();
+  const exporting = useExportRide();
   const listed = useRideHistory().rows.find(({ id }) => id === route.params.id);
   // A deleted ride leaves the history at once, but stays on the screen while that slides away.
   const [opened] = useState(listed);
@@ -46,13 +50,23 @@ export function PastRideScreen({
       }
     >
       <RideSharing ride={ride} onCompose={() => navigation.navigate('Compose')} />
-      <Button
-        label={t('delete.action')}
-        icon={TrashIcon}
-        look="plainDanger"
-        size="small"
-        onPress={remove}
-      />
+      <Columns>
+        <Button
+          label={t('export.action')}
+          icon={ArrowUpTrayIcon}
+          look="plain"
+          size="small"
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate(ride)}
+        />
+        <Button
+          label={t('delete.action')}
+          icon={TrashIcon}
+          look="plainDanger"
+          size="small"
+          onPress={remove}
+        />
+      </Columns>
     </RideReport>
   );
 }

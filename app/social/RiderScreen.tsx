@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
+import { ClanOfRider } from '@/components/clans/ClanOfRider';
 import { PostList } from '@/components/feed/PostList';
+import { GarageOfRider } from '@/components/garage/GarageOfRider';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { TopBar } from '@/components/layout/TopBar';
+import { Badges } from '@/components/profile/Badges';
 import { RiderProfile } from '@/components/profile/RiderProfile';
 import { RiderActions } from '@/components/social/RiderActions';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { WorldOfRider } from '@/components/world/WorldOfRider';
 import { pathTo } from '@/domain/links';
 import { useReading } from '@/lib/hooks/useInbox';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
@@ -30,11 +34,25 @@ export function RiderScreen({ navigation, route }: ScreenProps<'Rider'>): ReactE
       <PostList
         paged={posts}
         header={
-          <Card>
-            <RiderProfile riderId={id}>
-              {(rider) => !isOwn && <RiderActions rider={rider} onBlocked={navigation.goBack} />}
-            </RiderProfile>
-          </Card>
+          <>
+            <Card>
+              <RiderProfile riderId={id}>
+                {(rider) => (
+                  <>
+                    <Badges badges={rider.badges} />
+                    {!isOwn && <RiderActions rider={rider} onBlocked={navigation.goBack} />}
+                  </>
+                )}
+              </RiderProfile>
+            </Card>
+            {isShown && (
+              <>
+                <ClanOfRider riderId={id} />
+                <WorldOfRider riderId={id} />
+                <GarageOfRider riderId={id} />
+              </>
+            )}
+          </>
         }
         empty={
           isShown && (

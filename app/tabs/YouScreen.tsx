@@ -8,6 +8,7 @@ import { TabPage } from '@/components/layout/TabPage';
 import { YouHeader } from '@/components/profile/YouHeader';
 import { NoRides } from '@/components/ride/NoRides';
 import { RideRow } from '@/components/ride/RideRow';
+import { usePaywallOnRefusal } from '@/components/routes/useKeepRoute';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { useOwnRider } from '@/lib/hooks/useRiders';
@@ -19,6 +20,8 @@ export function YouScreen({ navigation: { navigate } }: ScreenProps<'You'>): Rea
   const { t } = useTranslation(['common', 'settings', 'ride', 'social']);
   const profile = useOwnRider();
   const history = useRideHistory();
+  // Saving a route from Ride Summary ends here.
+  usePaywallOnRefusal();
 
   function refresh(): Promise<boolean> {
     void profile.refetch();

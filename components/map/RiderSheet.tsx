@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignalIcon from 'react-native-heroicons/outline/SignalIcon';
@@ -6,7 +7,9 @@ import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 import { RiderProfile } from '@/components/profile/RiderProfile';
 import { RiderActions } from '@/components/social/RiderActions';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Point } from '@/components/ui/Point';
+import { OnwardIcon } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/lib/hooks/useFormat';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
@@ -38,7 +41,14 @@ function Whereabouts({ live, located }: Pick<Props, 'live' | 'located'>): ReactE
 }
 
 export function RiderSheet({ riderId, onKeep, onClose, ...whereabouts }: Props): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'profile']);
+  const navigation = useNavigation();
+
+  function openProfile(): void {
+    onClose();
+    navigation.navigate('Rider', { id: riderId });
+  }
+
   return (
     <Sheet
       title={t('profile')}
@@ -46,7 +56,10 @@ export function RiderSheet({ riderId, onKeep, onClose, ...whereabouts }: Props):
       overMap
       onClose={onClose}
     >
-      <RiderProfile riderId={riderId}>
+      <RiderProfile
+        riderId={riderId}
+        trailing={<IconButton label={t('profile:full')} icon={OnwardIcon} onPress={openProfile} />}
+      >
         {(rider) => (
           <RiderActions rider={rider} onLeave={onClose} onBlocked={onClose}>
             {whereabouts.live && <Button label={t('keep.action')} look="tonal" onPress={onKeep} />}

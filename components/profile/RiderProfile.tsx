@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
+import SparklesIcon from 'react-native-heroicons/solid/SparklesIcon';
 import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
 
+import { RiderText } from '@/components/social/RiderText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,12 +22,14 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 
 interface Props {
   readonly riderId: string;
+  /** An icon button beside the name. */
+  readonly trailing?: ReactNode;
   /** What follows the totals. */
   children(rider: Rider): ReactNode;
 }
 
-export function RiderProfile({ riderId, children }: Props): ReactElement {
-  const { t } = useTranslation('profile');
+export function RiderProfile({ riderId, trailing, children }: Props): ReactElement {
+  const { t } = useTranslation(['profile', 'subscription']);
   const styles = useStyles();
   const format = useFormat();
   const query = useRider(riderId, { fresh: true });
@@ -54,9 +58,20 @@ export function RiderProfile({ riderId, children }: Props): ReactElement {
           <Text type="small" color="secondText">
             {t('handleAndCity', { handle: rider.handle, city: rider.homeCity.name })}
           </Text>
-          <Chip icon={TrophyIcon} tone="gold" label={t(`ranks.${rankAt(rider.rankLevel).name}`)} />
+          <View style={styles.chips}>
+            <Chip
+              icon={TrophyIcon}
+              tone="gold"
+              label={t(`ranks.${rankAt(rider.rankLevel).name}`)}
+            />
+            {rider.isSubscriber && (
+              <Chip icon={SparklesIcon} tone="inverse" label={t('subscription:badge')} />
+            )}
+          </View>
         </View>
+        {trailing}
       </View>
+      {rider.bio ? <RiderText type="small" text={rider.bio} /> : null}
       <View style={styles.totals}>
         <Figure
           centred
@@ -64,7 +79,12 @@ export function RiderProfile({ riderId, children }: Props): ReactElement {
           label={t('total')}
           {...format.roughDistance(rider.totalKm)}
         />
-        <Figure centred style={styles.total} label={t('rides')} value={String(rider.rideCount)} />
+        <Figure
+          centred
+          style={styles.total}
+          label={t('rides')}
+          value={format.count(rider.rideCount)}
+        />
       </View>
       {children(rider)}
     </>
@@ -72,7 +92,7 @@ export function RiderProfile({ riderId, children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   ring: {
     padding: SPACE.hair,
     borderRadius: RADIUS.pill,
@@ -80,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.tint,
   },
   names: { flex: 1, gap: SPACE.hair },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   totals: { flexDirection: 'row', gap: SPACE.sm },
-  total: { flex: 1, padding: SPACE.md, borderRadius: RADIUS.field, backgroundColor: colors.field },
+  total: { flex: 1, padding: SPACE.sm, borderRadius: RADIUS.field, backgroundColor: colors.field },
 }));

@@ -20,12 +20,15 @@ interface Props {
   readonly ride: RideFigures;
   readonly leading?: ReactNode;
   readonly notice?: ReactNode;
+  /** Under the figures. */
+  readonly details?: ReactNode;
   /** Buttons. */
   readonly children: ReactNode;
 }
 
 /** A finished ride: its line, its figures, and why it does not count if it doesn't. */
-export function RideReport({ title, ride, leading, notice, children }: Props): ReactElement {
+export function RideReport(props: Props): ReactElement {
+  const { title, ride, leading, notice, details, children } = props;
   const { t } = useTranslation('ride');
   const format = useFormat();
   const averageKmh = (ride.distanceKm * 3600) / Math.max(1, ride.durationS);
@@ -50,13 +53,11 @@ export function RideReport({ title, ride, leading, notice, children }: Props): R
           <Columns>
             <Figure
               type="largeFigure"
-
               label={t('figures.distance')}
               {...format.distance(ride.distanceKm)}
             />
             <Figure
               type="largeFigure"
-
               label={t('figures.time')}
               value={format.duration(ride.durationS)}
             />
@@ -65,6 +66,7 @@ export function RideReport({ title, ride, leading, notice, children }: Props): R
             <Figure label={t('figures.average')} {...format.speed(averageKmh)} />
             <Figure label={t('figures.top')} {...format.speed(ride.maxSpeedKmh)} />
           </Columns>
+          {details}
         </ScrollView>
         <View style={styles.actions}>{children}</View>
       </MapPanel>

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { ScooterPicker } from '@/components/garage/ScooterPicker';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Dialog';
 import type { RideFigures } from '@/domain/ride/ride';
 import { useAttempt } from '@/lib/hooks/useAttempt';
+import { useScooterChoice } from '@/lib/hooks/useGarage';
 import { useOnline } from '@/lib/hooks/useOnline';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
@@ -35,9 +37,11 @@ export function RideSummary({
   const online = useOnline();
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const scooter = useScooterChoice();
 
   async function save(): Promise<boolean> {
-    if (!(await attempt(recorder.save()))) return false;
+    if (!(await attempt(recorder.save(scooter.chosenId)))) return false;
+    if (scooter.chosenId) scooter.choose(scooter.chosenId);
     toast.success(t(online ? 'summary.saved' : 'summary.savedOffline'));
     onSaved();
     return true;
@@ -49,7 +53,12 @@ export function RideSummary({
   }
 
   return (
-    <RideReport title={t('summary.title')} ride={figures} notice={<RideNotice ride={ride} />}>
+    <RideReport
+      title={t('summary.title')}
+      ride={figures}
+      notice={<RideNotice ride={ride} />}
+      details={!figures.flag && <ScooterPicker {...scooter} />}
+    >
       <Button label={t('summary.save')} size="glove" onPress={save} />
       <RideSharing ride={{ ...figures, id: ride.id }} secure={save} onCompose={onCompose} />
       <Button label={t('summary.discard')} look="plainDanger" size="small" onPress={discard} />

@@ -7,12 +7,16 @@ import { CardRow } from '@/components/ui/CardRow';
 import type { Route } from '@/domain/routes/route';
 import { useFormat } from '@/lib/hooks/useFormat';
 
+import { VisibilityChip } from './VisibilityChip';
+
 interface Props {
-  readonly route: Pick<Route, 'name' | 'city' | 'authorId' | 'track'>;
+  readonly route: Pick<Route, 'name' | 'city' | 'authorId' | 'track'> &
+    Partial<Pick<Route, 'visibility'>>;
   onPress(): void;
 }
 
-export function RouteRow({ route: { name, city, authorId, track }, onPress }: Props): ReactElement {
+export function RouteRow({ route, onPress }: Props): ReactElement {
+  const { name, city, authorId, track, visibility } = route;
   const { t } = useTranslation('routes');
   const by = t('by', { name: useRiderName(authorId) });
   return (
@@ -22,6 +26,8 @@ export function RouteRow({ route: { name, city, authorId, track }, onPress }: Pr
       value={useFormat().distance(track.distanceKm).text}
       detail={[city, by].filter(Boolean).join(' · ')}
       onPress={onPress}
-    />
+    >
+      {visibility === 'public' && <VisibilityChip visibility={visibility} />}
+    </CardRow>
   );
 }

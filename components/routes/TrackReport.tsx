@@ -25,11 +25,13 @@ interface Props {
   readonly source: TrackSource;
   readonly route: Pick<Route, 'name' | 'track' | 'authorId'>;
   readonly menu: readonly (MenuItem | false)[];
+  /** It is one of the rider's saved routes, so there is nothing to save. */
+  readonly own?: boolean;
   readonly children?: ReactNode;
 }
 
 /** A route, or a ride that was shared, on the map. */
-export function TrackReport({ source, route, menu, children }: Props): ReactElement {
+export function TrackReport({ source, route, menu, own, children }: Props): ReactElement {
   const { t } = useTranslation(['routes', 'common']);
   const { name, track, authorId } = route;
   const keep = useKeepRoute();
@@ -54,7 +56,7 @@ export function TrackReport({ source, route, menu, children }: Props): ReactElem
           {children}
         </ScrollView>
         <Columns>
-          {source.kind !== 'route' && (
+          {!own && (
             <Button
               label={t(isSaved ? 'isSaved' : 'common:save')}
               icon={isSaved ? CheckIcon : BookmarkIcon}

@@ -1,5 +1,41 @@
+import { SIZE } from '@/constants/layout';
+import type { LatLng } from '@/domain/geo/point';
+import { decodePath } from '@/domain/geo/polyline';
+import { PAGE_SIZE } from '@/domain/page';
+import type { Track } from '@/domain/routes/track';
+import { useMapLook } from '@/lib/hooks/useMapLook';
+import { useSavedRoutes } from '@/lib/hooks/useRoutes';
+import { colorsOf, useScheme } from '@/lib/hooks/useTheme';
 import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
 
-export function useRouteLayer(_shown: boolean): Pick<MapSurfaceProps, 'lines' | 'markers'> {
-  return { lines: [], markers: [] };
+import { RoutePin } from './RoutePin';
+
+// The map renders at every fix, and redraws a line whenever its paths are a new array.
+const decoded = new WeakMap<Track['line'], LatLng[][]>();
+
+function pathsOf({ line }: Track): LatLng[][] {
+  const paths = decoded.get(line) ?? line.map(decodePath);
+  decoded.set(line, paths);
+  return paths;
+}
+
+/** The newest saved routes. Each has its pin halfway, since many start at the same door. */
+export function useRouteLayer(shown: boolean): Pick<MapSurfaceProps, 'lines' | 'markers'> {
+  const { rows } = useSavedRoutes({ enabled: shown });
+  const [{ style }] = useMapLook();
+  const scheme = useScheme();
+  const look = { color: colorsOf(style === 'auto' ? scheme : style).tint, width: SIZE.line / 2 };
+  const routes = shown ? rows.slice(0, PAGE_SIZE) : [];
+  return {
+    lines: routes.map(({ id, track }) => ({ id: `route-${id}`, paths: pathsOf(track), ...look })),
+    markers: routes.flatMap(({ id, name, track }) => {
+      const path = middleOf(pathsOf(track));
+      const at = path && middleOf(path);
+      return at ? { id: `route-${id}`, at, view: <RoutePin id={id} name={name} /> } : [];
+    }),
+  };
+}
+
+function middleOf<Item>(items: readonly Item[]): Item | undefined {
+  return items[Math.floor(items.length / 2)];
 }

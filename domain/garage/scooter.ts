@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { idSchema } from '../id';
 import { photoSchema } from '../media/media';
 import { OLDEST_FIRST, type QueryShapes } from '../queryShape';
+import { perksOf } from '../rider/perks';
+import type { Rider } from '../rider/rider';
 import { filled, lineOf } from '../text';
 
 export const GARAGE_LIMITS = {
@@ -21,11 +23,15 @@ export const scooterSchema = z.strictObject({
   id: idSchema,
   make: makeOrModel,
   model: makeOrModel,
-  year: z.int().min(GARAGE_LIMITS.firstYear).max(GARAGE_LIMITS.lastYear).nullable(),
+  year: z
+    .int('garage:problems.year')
+    .min(GARAGE_LIMITS.firstYear)
+    .max(GARAGE_LIMITS.lastYear)
+    .nullable(),
   photos: z.array(photoSchema).max(GARAGE_LIMITS.mostScooterPhotos),
   mods: z.array(filled(lineOf(GARAGE_LIMITS.longestMod))).max(GARAGE_LIMITS.mostMods),
   /** What its odometer showed before any recorded ride. */
-  startKm: z.number().min(0).max(GARAGE_LIMITS.mostStartKm),
+  startKm: z.number('garage:problems.start').min(0).max(GARAGE_LIMITS.mostStartKm),
 });
 
 /** `scooters/{userId}_{id}`. */
@@ -38,6 +44,14 @@ export interface Scooter extends Readonly<z.output<typeof scooterSchema>> {
 }
 
 export const odometerKm = ({ startKm, riddenM }: Scooter): number => startKm + riddenM / 1000;
+
+export const nameOfScooter = ({ make, model }: Scooter): string => `${make} ${model}`;
+
+/** Of a garage that is listed oldest first. After a lapse, the others are read-only. */
+export const scootersInUse = (
+  garage: readonly Scooter[],
+  owner: Pick<Rider, 'isSubscriber'>,
+): Scooter[] => garage.slice(0, perksOf(owner).mostScooters);
 
 export const GARAGE_INPUTS = {
   saveScooter: scooterSchema,

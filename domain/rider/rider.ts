@@ -9,6 +9,9 @@ import { preferencesSchema } from './preferences';
 
 export type RiderStatus = 'active' | 'hidden' | 'deleted';
 
+/** Counting this many costs one read. */
+export const MOST_COUNTED_FOLLOWERS = 1000;
+
 /** `users/{uid}`: the public profile. */
 export interface Rider {
   readonly id: string;
@@ -41,3 +44,21 @@ export const profileSchema = newRiderSchema
   .extend({ bio: proseOf(NAME_LIMITS.longestBio), avatar: photoSchema.nullable() });
 
 export const profileChangeSchema = profileSchema.partial();
+
+/** What a rider can edit. */
+export type Profile = z.output<typeof profileSchema>;
+
+export function profileOf({ displayName, homeCity, bio = '', avatar = null }: Rider): Profile {
+  return { displayName, homeCityId: homeCity.id, bio, avatar };
+}
+
+/** Only the fields that differ, so that a change sent late undoes no other phone's. */
+export function changesTo(before: Profile, after: Profile): Partial<Profile> {
+  const { displayName, homeCityId, bio, avatar } = after;
+  return {
+    ...(displayName !== before.displayName && { displayName }),
+    ...(homeCityId !== before.homeCityId && { homeCityId }),
+    ...(bio !== before.bio && { bio }),
+    ...(avatar?.url !== before.avatar?.url && { avatar }),
+  };
+}

@@ -50,6 +50,9 @@ export interface SharedRoute extends Pick<
   readonly hidden: boolean;
 }
 
+/** A public copy would list the route twice, under a name that its author didn't choose. */
+export const mayBePublic = ({ userId, authorId }: Route): boolean => userId === authorId;
+
 /** Saving the same line twice gives one route. */
 export const routeIdFor = ({ id }: TrackSource): string => id;
 

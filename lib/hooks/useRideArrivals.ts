@@ -5,20 +5,27 @@ import { isKept } from '@/domain/ride/ride';
 import type { Rider } from '@/domain/rider/rider';
 import { useSession } from '@/providers/contexts';
 
+import { followKeys } from './useFollows';
+import { garageKeys } from './useGarage';
 import { afterReadsToo, placeRow } from './usePages';
+import { rankingKeys } from './useRanking';
 import { riderKeys } from './useRiders';
 import { rideKeys } from './useRides';
 
 export function useRideArrivals(): void {
-  const { outbox, riderId } = useSession();
+  const { inbox, outbox, riderId } = useSession();
   const client = useQueryClient();
 
   useEffect(() => {
     const profile = riderKeys.profile(riderId);
-    const changeProfile = (change: Partial<Rider>): void =>
+    function changeProfile(change: Partial<Rider>): void {
       afterReadsToo(client, profile, () =>
         client.setQueryData<Rider>(profile, (before) => before && { ...before, ...change }),
       );
+      // Tables and odometers follow from the rider's km, name and city.
+      for (const queryKey of [rankingKeys.root, garageKeys.of(riderId)])
+        void client.invalidateQueries({ queryKey });
+    }
 
     return outbox.onArrival({
       ride({ ride }, { outcome, totals, ...judged }) {
@@ -37,4 +44,15 @@ export function useRideArrivals(): void {
       profile: (_, { rider }) => changeProfile(rider),
     });
   }, [client, outbox, riderId]);
+
+  // No reply tells of a badge or a follower, but a notification does.
+  useEffect(() => {
+    const outdatedBy = { badge: riderKeys.profile(riderId), follow: followKeys.count() };
+    return inbox.unread.subscribe((now, before) => {
+      const news = now.filter(({ id }) => !before.some((known) => known.id === id));
+      for (const [kind, queryKey] of Object.entries(outdatedBy)) {
+        if (news.some((one) => one.kind === kind)) void client.invalidateQueries({ queryKey });
+      }
+    });
+  }, [client, inbox, riderId]);
 }

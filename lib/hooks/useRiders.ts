@@ -10,13 +10,13 @@ import { useStore } from 'zustand';
 
 import type { CallableInput } from '@/domain/callables';
 import { findCity } from '@/domain/cities/cityList';
-import type { Rider } from '@/domain/rider/rider';
+import type { Profile, Rider } from '@/domain/rider/rider';
 import { DAY_MS } from '@/domain/time';
 import { failureOf } from '@/lib/api/errors';
 import type { RiderSession } from '@/lib/services/riderSession';
-import { useSession } from '@/providers/contexts';
+import { useServices, useSession } from '@/providers/contexts';
 
-import { useUnsent } from './useUnsent';
+import { useSend, useUnsent } from './useUnsent';
 
 export const riderKeys = {
   root: ['riders'] as const,
@@ -75,6 +75,14 @@ export function useIsShutOut(id: string | null): boolean {
 
 export function useOwnRider(): UseQueryResult<Rider> {
   return useRider(useSession().riderId);
+}
+
+/** Applies at once, offline too. Each change is a parcel of its own, and they arrive in order. */
+export function useChangeProfile(): (change: Partial<Profile>) => Promise<boolean> {
+  const { random } = useServices();
+  const send = useSend();
+  return async (change) =>
+    Object.keys(change).length === 0 || send(`profile/${random.id()}`, 'profile', change);
 }
 
 export function useHandleCheck(): UseMutationResult<boolean, Error, string> {

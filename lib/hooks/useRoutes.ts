@@ -1,36 +1,42 @@
 import {
   type QueryClient,
+  skipToken,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Page } from '@/domain/page';
+import type { CallableInput } from '@/domain/callables';
+import type { Cursor, Page } from '@/domain/page';
 import { perksOf } from '@/domain/rider/perks';
 import { type Route, routeIdFor, type SharedRoute, type TrackSource } from '@/domain/routes/route';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import { useServices, useSession } from '@/providers/contexts';
 
-import { type Paged, placeRow, usePages } from './usePages';
-import { useOwnRider } from './useRiders';
+import { type Paged, placeRow, restartPages, usePages } from './usePages';
+import { useOwnRider, usePrefetchRiders } from './useRiders';
+import { useTies } from './useTies';
 import { useSend, useUnsent } from './useUnsent';
+import { useVicinity } from './useVicinity';
 
 export const routeKeys = {
   root: ['routes'] as const,
   saved: () => [...routeKeys.root, 'saved'] as const,
   own: (id: string) => [...routeKeys.root, 'own', id] as const,
-  shared: (id: string) => [...routeKeys.root, 'shared', id] as const,
+  nearby: () => [...routeKeys.root, 'nearby'] as const,
+  shared: (id: string | null) => [...routeKeys.root, 'shared', id] as const,
 };
 
 /** Null takes the route away. */
 export function settleRoute(client: QueryClient, id: string, route: Route | null): void {
   placeRow(client, routeKeys.saved(), id, route);
   client.setQueryData(routeKeys.own(id), route);
+  if (!route) void restartPages(client, routeKeys.nearby());
 }
 
 /** Newest first, with the outbox's additions and removals already made. */
-export function useSavedRoutes(): Paged<Route> {
-  const stored = usePages(routeKeys.saved(), useSession().api.routes.saved, { own: true });
+export function useSavedRoutes({ enabled = true }: { enabled?: boolean } = {}): Paged<Route> {
+  const stored = usePages(routeKeys.saved(), useSession().api.routes.saved, { own: true, enabled });
   const unsent = useUnsent('route', ({ failure }) => !failure).map(({ content }) => content.route);
   const removed = useUnsent('routeRemoval');
   const byId = new Map([...unsent, ...stored.rows].map((route) => [route.id, route]));
@@ -63,9 +69,51 @@ export function useSavedRoute(id: string): {
   return { query, route: removed ? null : (unsent?.content.route ?? query.data) };
 }
 
-export function useSharedRoute(id: string): UseQueryResult<SharedRoute | null> {
+export function useSharedRoute(
+  id: string | null,
+  { fresh = false }: { fresh?: boolean } = {},
+): UseQueryResult<SharedRoute | null> {
   const { api } = useSession();
-  return useQuery({ queryKey: routeKeys.shared(id), queryFn: () => api.routes.shared(id) });
+  return useQuery({
+    queryKey: routeKeys.shared(id),
+    queryFn: id === null ? skipToken : () => api.routes.shared(id),
+    ...(fresh && { staleTime: 0 }),
+  });
+}
+
+/** Public routes that start near the rider, newest first. */
+export function useNearbyRoutes(): Paged<SharedRoute> {
+  const { api } = useSession();
+  const near = useVicinity();
+  const { blocking } = useTies();
+  const prefetch = usePrefetchRiders();
+
+  async function read(after: Cursor | null): Promise<Page<SharedRoute>> {
+    const page = near ? await api.routes.findRoutes({ near, after }) : { rows: [], next: null };
+    await prefetch(page.rows.map(({ authorId }) => authorId));
+    return page;
+  }
+  const paged = usePages([...routeKeys.nearby(), near], read, { enabled: near !== null });
+  return { ...paged, rows: paged.rows.filter(({ userId }) => !blocking.includes(userId)) };
+}
+
+/** Goes by the routes that are loaded. The server has the last word. */
+export function useIsReadOnly(id: string): boolean {
+  const rider = useOwnRider().data;
+  const older = [...useSavedRoutes().rows].reverse().findIndex((route) => route.id === id);
+  return rider !== undefined && older >= perksOf(rider).mostRoutes;
+}
+
+/** Not through the outbox: a rider must know whether a route is public now. */
+export function useChangeRoute(): (change: CallableInput<'changeRoute'>) => Promise<Route> {
+  const { api } = useSession();
+  const client = useQueryClient();
+  return async (change) => {
+    const { route } = await api.routes.changeRoute(change);
+    settleRoute(client, route.id, route);
+    void restartPages(client, routeKeys.nearby());
+    return route;
+  };
 }
 
 type ToSave = Pick<Route, 'name' | 'track' | 'authorId'>;

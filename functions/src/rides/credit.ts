@@ -29,11 +29,15 @@ export async function credit(
   const { uid: userId, access, profile } = rider;
   if (ride.flag !== null) return;
 
-  const metres = FieldValue.increment(sign * toMetres(ride.distanceKm));
+  const changeM = sign * toMetres(ride.distanceKm);
   const scooter =
     ride.scooterId && (await transaction.get(ownedRef(db, 'scooters', userId, ride.scooterId)));
-  if (scooter && scooter.exists) transaction.update(scooter.ref, { riddenM: metres });
+  if (scooter && scooter.exists) {
+    // The ride may have named this id before the scooter had it.
+    transaction.update(scooter.ref, { riddenM: Math.max(0, scooter.get('riddenM') + changeM) });
+  }
 
+  const metres = FieldValue.increment(changeM);
   const shown = { ...rankedOf(profile), hidden: access.status !== 'active' };
   for (const period of periodsOf(ride.startedAt.toMillis())) {
     transaction.set(

@@ -1,6 +1,6 @@
 import { cityNameAt } from '@/domain/cities/cityList';
 import { perksOf } from '@/domain/rider/perks';
-import { type Route, routeIdFor, startOf } from '@/domain/routes/route';
+import { mayBePublic, type Route, routeIdFor, startOf } from '@/domain/routes/route';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
@@ -56,12 +56,13 @@ export const changeRoute: Handler<'changeRoute'> = async (
   caller,
 ) => {
   const { db } = server;
-  const viewer = await viewerOf(db, caller);
-  const ref = ownedRef(db, 'routes', viewer.uid, id);
-
   return db.runTransaction(async (transaction) => {
+    // Held, or a route could turn public just after its rider's content has been hidden.
+    const viewer = await viewerIn(db, transaction, caller);
+    const ref = ownedRef(db, 'routes', viewer.uid, id);
     const [before] = await readAll(transaction, ref);
     if (!before) throw refusal('gone');
+    if (visibility === 'public' && !mayBePublic(before)) throw refusal('not_allowed');
     // Even a read-only route can be taken out of sight.
     if (name !== before.name || visibility === 'public') {
       const older = buildQuery(db, 'savedRoutes', { userId: viewer.uid }).startAfter(
@@ -91,7 +92,7 @@ export const changeRoute: Handler<'changeRoute'> = async (
     const route = { ...before, name, visibility, sharedId };
     transaction.set(ref, route);
     return { route };
-  });
+  }, PATIENT);
 };
 
 export const deleteRoute: Handler<'deleteRoute'> = async ({ db }, { id }, caller) => {

@@ -25,8 +25,13 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
       },
     },
     ride: {
-      send: async ({ ride: { id }, legs }) =>
-        api.rides.submit({ id, legs: [...legs], fixes: (await journals.open(id)).stored }),
+      send: async ({ ride: { id }, legs, ...scooter }) =>
+        api.rides.submit({
+          id,
+          legs: [...legs],
+          fixes: (await journals.open(id)).stored,
+          ...scooter,
+        }),
       release: ({ ride }) => journals.erase((id) => id === ride.id),
     },
     rideRemoval: { send: ({ id }) => api.rides.remove(id) },

@@ -23,7 +23,10 @@ interface Kinds extends FeedKinds, ChatKinds, WorldKinds {
   preferences: { content: Partial<Preferences>; reply: void };
   profile: Carrying<'updateProfile'>;
   /** The fixes stay in the ride's journal until it has arrived. */
-  ride: { content: { ride: Ride; legs: readonly Leg[] }; reply: CallableOutputs['submitRide'] };
+  ride: {
+    content: { ride: Ride; legs: readonly Leg[]; scooterId?: string };
+    reply: CallableOutputs['submitRide'];
+  };
   rideRemoval: { content: { id: string }; reply: CallableOutputs['deleteRide'] };
   tie: { content: TieChange; reply: unknown };
 }

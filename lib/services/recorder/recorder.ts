@@ -21,8 +21,8 @@ export interface Recorder {
   pause(): Promise<void>;
   resume(): Promise<void>;
   finish(): Promise<void>;
-  /** Hands a finished ride to the outbox. */
-  save(): Promise<void>;
+  /** Hands a finished ride to the outbox, with the scooter that it was ridden on. */
+  save(scooterId?: string | null): Promise<void>;
   discard(): Promise<void>;
   /** With no fixes, this only lets time pass. */
   receive(fixes: readonly Fix[]): Promise<void>;
@@ -96,14 +96,18 @@ export async function openRecorder(parts: RecorderParts): Promise<Recorder> {
     pause: () => change(['recording'], (log, now) => pauseLog(log, now, false)),
     resume: () => change(['paused'], resumeLog),
     finish: () => change(['recording', 'paused'], (log, now) => finishLog(log, now, false)),
-    save: () =>
+    save: (scooterId) =>
       step(async () => {
         const verdict = recording?.view().verdict;
         if (!recording || !verdict || !isKept(verdict.outcome)) return;
         const { id, closedLegs: legs } = recording.log();
         const { outcome: _, ...figures } = verdict;
         await recording.store();
-        await outbox.post(SUBJECT.ride(id), 'ride', { ride: { id, ...figures }, legs });
+        await outbox.post(SUBJECT.ride(id), 'ride', {
+          ride: { id, ...figures },
+          legs,
+          ...(scooterId && { scooterId }),
+        });
         await clear();
       }),
     discard: () => step(clear),
