@@ -107,12 +107,7 @@ function Editor({ rider }: { readonly rider: Rider }): ReactElement {
         />
       </Card>
       <RowGroup caption={t('onboarding:city.label')}>
-        <Row
-          icon={MapPinIcon}
-          title={city.name}
-          detail={city.area}
-          onPress={() => setSearching(true)}
-        />
+        <Row icon={MapPinIcon} title={city.name} onPress={() => setSearching(true)} />
       </RowGroup>
     </Page>
   );
