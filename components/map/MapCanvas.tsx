@@ -7,9 +7,11 @@ import { decodePath } from '@/domain/geo/polyline';
 import { SIZE } from '@/constants/layout';
 import { useMapLook } from '@/lib/hooks/useMapLook';
 import { usePrivateAreas } from '@/lib/hooks/usePrivateAreas';
-import { colorsOf, useScheme } from '@/lib/hooks/useTheme';
+import { colorsOf } from '@/lib/hooks/useTheme';
 import type { MapLine, MapSurfaceProps } from '@/lib/ports/MapSurface';
 import { useServices } from '@/providers/contexts';
+
+import { useMapScheme } from './useMapScheme';
 
 interface Props
   extends
@@ -37,20 +39,19 @@ export function MapCanvas({
 }: Props): ReactElement {
   const { MapSurface } = useServices();
   const [look] = useMapLook();
-  const appScheme = useScheme();
+  const scheme = useMapScheme();
   const areas = usePrivateAreas();
   const onTop = useIsFocused();
-  const scheme = look.style === 'auto' ? appScheme : look.style;
   const colors = colorsOf(scheme);
 
   const shown =
     outlines ?? (look.privateAreas ? areas.map((area) => decodePath(area.outline)) : NONE);
-  const secret = shown.map((outline, index) => ({
-    id: `area-${index}`,
-    outline,
+  const secret = {
+    id: 'areas',
+    outlines: shown,
     color: colors.privateArea,
     edgeColor: colors.tint,
-  }));
+  };
   const ahead = {
     id: 'guide',
     paths: guide.map(decodePath),
@@ -64,7 +65,7 @@ export function MapCanvas({
     width: SIZE.line,
   }));
   const [fills, lines] = [
-    [...underFills, ...secret],
+    [...underFills, secret],
     [...underLines, ahead, ...ridden],
   ];
 

@@ -25,13 +25,15 @@ export interface MapLine {
   readonly width: number;
 }
 
-export interface MapFill {
+/** The corners, without the first repeated at the end. */
+type Outline = readonly LatLng[];
+
+/** One layer of one shape or of thousands. Redrawn only when given a new array. */
+export type MapFill = {
   readonly id: string;
-  /** The corners, without the first repeated at the end. */
-  readonly outline: readonly LatLng[];
   readonly color: string;
-  readonly edgeColor: string;
-}
+  readonly edgeColor?: string;
+} & ({ readonly outline: Outline } | { readonly outlines: readonly Outline[] });
 
 export interface MapSurfaceProps {
   readonly label: string;
@@ -51,6 +53,7 @@ export interface MapSurfaceProps {
   onSettle?(camera: MapCamera): void;
   /** A press on the map itself, not on a marker. */
   onPress?(at: LatLng): void;
+  onLongPress?(at: LatLng): void;
 }
 
 /** Draws a map that fills its parent. */

@@ -2,7 +2,8 @@ import type { Geometry } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, MapLibreMap } from 'maplibre-gl';
 
 import type { MapFill, MapLine } from '@/lib/ports/MapSurface';
-import { toMultiLine, toPolygon } from '@/lib/utils/geoJson';
+import { shapeOfFill } from '@/lib/utils/fillShape';
+import { toMultiLine } from '@/lib/utils/geoJson';
 
 interface Shape {
   readonly source: string;
@@ -22,16 +23,17 @@ function stroke(source: string, color: string, width: number): LayerSpecificatio
   };
 }
 
-function fillShape({ id, outline, color, edgeColor }: MapFill): Shape {
-  const source = `fill:${id}`;
+function fillShape(fill: MapFill): Shape {
+  const { id, color, edgeColor } = fill;
+  const source = `${edgeColor ? 'edged' : 'fill'}:${id}`;
   return {
     source,
-    places: outline,
+    places: 'outline' in fill ? fill.outline : fill.outlines,
     layers: [
-      { id: source, type: 'fill', source, paint: { 'fill-color': color } },
-      stroke(source, edgeColor, 1.5),
+      { id: source, type: 'fill', source, paint: { 'fill-color': color, 'fill-antialias': false } },
+      ...(edgeColor ? [stroke(source, edgeColor, 1.5)] : []),
     ],
-    geometry: () => toPolygon(outline),
+    geometry: () => shapeOfFill(fill),
   };
 }
 

@@ -6,6 +6,7 @@ import type { MapCamera, MapSurfaceProps } from '@/lib/ports/MapSurface';
 import { MAP_COLORS } from './mapColors';
 import { MapShapes, repaint } from './MapShapes';
 import { GRID_IMAGE, mapStyle } from './mapStyle';
+import { listenForPresses } from './presses';
 import { gridSquare } from './surroundings';
 
 const EASE_MS = 500;
@@ -90,10 +91,7 @@ export class StreetMap {
     });
     // A move also ends when another one interrupts it, which shows only afterwards.
     map.on('moveend', () => queueMicrotask(() => this.reportRest()));
-    map.on('click', ({ lngLat, originalEvent }) => {
-      const { lat, lng } = lngLat.wrap();
-      if (originalEvent.target === map.getCanvas()) this.props.onPress?.({ lat, lng });
-    });
+    listenForPresses(map, () => this.props);
   }
 
   private reportRest(): void {

@@ -2,7 +2,8 @@ import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { memo } from 'react';
 
 import type { MapFill, MapLine } from '@/lib/ports/MapSurface';
-import { toMultiLine, toPolygon } from '@/lib/utils/geoJson';
+import { shapeOfFill } from '@/lib/utils/fillShape';
+import { toMultiLine } from '@/lib/utils/geoJson';
 
 // Memoised because every render of a source sends its whole shape to the native side.
 
@@ -17,14 +18,14 @@ export const MapboxLine = memo(function MapboxLine({ id, paths, color, width }: 
   );
 });
 
-export const MapboxFill = memo(function MapboxFill({ id, outline, color, edgeColor }: MapFill) {
+export const MapboxFill = memo(function MapboxFill(fill: MapFill) {
+  const { id, color, edgeColor } = fill;
+  const edge = { lineColor: edgeColor, lineWidth: 1.5, lineDasharray: [3, 2] };
   return (
-    <ShapeSource id={`fill-${id}`} shape={toPolygon(outline)}>
-      <FillLayer id={`fill-${id}`} style={{ fillColor: color }} />
-      <LineLayer
-        id={`edge-${id}`}
-        style={{ lineColor: edgeColor, lineWidth: 1.5, lineDasharray: [3, 2] }}
-      />
+    <ShapeSource id={`fill-${id}`} shape={shapeOfFill(fill)}>
+      {/* Smoothed edges would show as seams between shapes that touch. */}
+      <FillLayer id={`fill-${id}`} style={{ fillColor: color, fillAntialias: false }} />
+      <LineLayer id={`edge-${id}`} style={edgeColor ? edge : { visibility: 'none' }} />
     </ShapeSource>
   );
 });

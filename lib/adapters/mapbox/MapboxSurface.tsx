@@ -23,7 +23,7 @@ export function createMapboxSurface(token: string): MapSurface {
 }
 
 function MapboxSurface(props: MapSurfaceProps): ReactElement {
-  const { camera, interactive, onGesture, onSettle, onPress } = props;
+  const { camera, interactive, onGesture, onSettle, onPress, onLongPress } = props;
   const gesturing = useRef(false);
   const bottom = props.creditInset + CREDIT_MARGIN;
 
@@ -51,6 +51,7 @@ function MapboxSurface(props: MapSurfaceProps): ReactElement {
         onSettle?.({ centre: fromPosition(center), zoom, bearing: heading });
       }}
       onPress={({ geometry }) => onPress?.(fromPosition(geometry.coordinates))}
+      onLongPress={({ geometry }) => onLongPress?.(fromPosition(geometry.coordinates))}
     >
       <MapboxCamera camera={camera} />
       {props.fills.map((fill) => (
