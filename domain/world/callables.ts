@@ -11,7 +11,7 @@ export interface WorldOutputs {
 }
 
 export const WORLD_QUERIES = {
-  worldTiles: { collection: 'worldTiles', where: { userId: '==', tile: 'in' }, orderBy: {} },
-  sharedTiles: { collection: 'sharedTiles', where: { userId: '==', tile: 'in' }, orderBy: {} },
+  worldTiles: { collection: 'worldTiles', where: { userId: '==', tile: '==' }, orderBy: {} },
+  sharedTiles: { collection: 'sharedTiles', where: { userId: '==', tile: '==' }, orderBy: {} },
   everyTileOfRider: { collection: 'worldTiles', where: { userId: '==' }, orderBy: BY_NAME },
 } as const satisfies QueryShapes;

@@ -1,7 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
 
 import type { Secrets } from '@/domain/privacy/zones';
+import { boxAround } from '@/domain/world/box';
 import { type Cell, cellIdOf } from '@/domain/world/cells';
+import { type Overview, OVERVIEW, UNEXPLORED } from '@/domain/world/overview';
 import { isWithheld, touches } from '@/domain/world/secrecy';
 import { packCells, placeInTile, unpackCells, type VisitedCell } from '@/domain/world/tiles';
 
@@ -16,7 +19,12 @@ export interface Atlas extends Pick<Actor, 'uid' | 'profile'> {
   readonly isShared: boolean;
 }
 
-const UNEXPLORED = { cellCount: 0, ends: '', exploredUntil: 0 } as const;
+/** A tile's cells as they are to be, and its private cells as they were stored. */
+export interface Sheet extends Pick<Documents['worldTiles'], 'tile' | 'privateCells'> {
+  readonly cells: readonly VisitedCell[];
+}
+
+const STAMP_LENGTH = 8;
 
 /** Null for a rider who has deleted their account. */
 export async function openAtlas(
@@ -35,15 +43,22 @@ export async function openAtlas(
   return { uid, profile, world, isShared, secrets: await readSecrets(db, transaction, uid) };
 }
 
-/** Writes a tile and its shared twin, and marks the cell documents whose privacy has changed. */
-export function storeTile(
+/** Sorted by name, which says nothing of the order in which the tiles were found. */
+function withTile(overview: Overview, tile: string, cells: readonly VisitedCell[]): Overview {
+  const others = overview.filter((entry) => entry.tile !== tile);
+  if (cells.length === 0) return others;
+  const hash = createHash('sha256').update(packCells(cells)).digest('base64url');
+  const entry = { tile, count: cells.length, stamp: hash.slice(0, STAMP_LENGTH) };
+  return [...others, { ...entry, ...boxAround(cells) }].sort((a, b) => (a.tile < b.tile ? -1 : 1));
+}
+
+function markCells(
   db: Firestore,
   transaction: Transaction,
-  { uid: userId, world, secrets, isShared }: Atlas,
-  { tile, privateCells }: Pick<Documents['worldTiles'], 'tile' | 'privateCells'>,
-  cells: readonly VisitedCell[],
+  userId: string,
+  { tile, cells, privateCells }: Sheet,
+  secret: readonly Cell[],
 ): void {
-  const secret = cells.filter(touches({ areas: secrets.areas, circles: [] }));
   const placesOf = (some: readonly Cell[]) => new Set(some.map(placeInTile));
   const [before, after] = [placesOf(unpackCells({ tile, cells: privateCells })), placesOf(secret)];
   for (const cell of cells) {
@@ -51,12 +66,37 @@ export function storeTile(
     if (isPrivate === before.has(placeInTile(cell))) continue;
     transaction.update(ownedRef(db, 'cells', userId, cellIdOf(cell)), { private: isPrivate });
   }
-  const own = { userId, tile, cells: packCells(cells), privateCells: packCells(secret) };
-  transaction.set(ownedRef(db, 'worldTiles', userId, tile), own);
+}
 
+/** Writes tiles, their shared twins and both overviews, and marks cells whose privacy has changed. */
+export function storeAtlas(
+  db: Firestore,
+  transaction: Transaction,
+  { uid: userId, world, secrets, isShared }: Atlas,
+  sheets: readonly Sheet[],
+): void {
+  const isPrivate = touches({ areas: secrets.areas, circles: [] });
   const isKept = isShared ? isWithheld(secrets, world.ends) : () => true;
-  const shown = cells.filter((cell) => !isKept(cell)).map((cell) => ({ ...cell, visits: 1 }));
-  const sharedRef = ownedRef(db, 'sharedTiles', userId, tile);
-  if (shown.length > 0) transaction.set(sharedRef, { userId, tile, cells: packCells(shown) });
-  else transaction.delete(sharedRef);
+  let { own, shared } = world;
+
+  function share(tile: string, content: { cells: string } | { overview: Overview } | false): void {
+    const ref = ownedRef(db, 'sharedTiles', userId, tile);
+    if (content) transaction.set(ref, { userId, tile, ...content });
+    else transaction.delete(ref);
+  }
+
+  for (const sheet of sheets) {
+    const { tile, cells } = sheet;
+    const secret = cells.filter(isPrivate);
+    markCells(db, transaction, userId, sheet, secret);
+    const packed = { cells: packCells(cells), privateCells: packCells(secret) };
+    transaction.set(ownedRef(db, 'worldTiles', userId, tile), { userId, tile, ...packed });
+    own = withTile(own, tile, cells);
+
+    const shown = cells.filter((cell) => !isKept(cell)).map((cell) => ({ ...cell, visits: 1 }));
+    share(tile, shown.length > 0 && { cells: packCells(shown) });
+    shared = withTile(shared, tile, shown);
+  }
+  share(OVERVIEW, shared.length > 0 && { overview: shared });
+  transaction.set(collection(db, 'worlds').doc(userId), { ...world, own, shared });
 }

@@ -1,20 +1,22 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { endsOf } from '@/domain/privacy/hiddenEnds';
 import { BADGE_GOALS } from '@/domain/rider/badges';
+import { cornerCellsOf } from '@/domain/world/box';
 import { cellIdOf, cellsOn } from '@/domain/world/cells';
-import { withEnds } from '@/domain/world/secrecy';
+import { hiddenAround, withEnds } from '@/domain/world/secrecy';
 import { placeInTile, tileOf, unpackCells } from '@/domain/world/tiles';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
-import { collection, ownedRef, PATIENT, readAll } from '../core/documents';
+import { ownedRef, PATIENT, readAll } from '../core/documents';
 import { pageOf } from '../core/pages';
 import type { Server } from '../core/services';
 import { viewerOf } from '../core/viewer';
-import { queue, type Runner } from '../errands/errand';
+import type { Runner } from '../errands/errand';
 import { award } from '../riders/badges';
 import { judgeUpload } from '../rides/submitRide';
-import { type Atlas, openAtlas, storeTile } from './atlas';
+import { type Atlas, openAtlas, type Sheet, storeAtlas } from './atlas';
 
 const TILES_AT_ONCE = 5;
 
@@ -29,12 +31,16 @@ async function explore(
   const { db } = server;
   const { uid: userId } = before;
   const visited = cellsOn(line);
-  const tiles = [...new Set(visited.map(tileOf))];
+  // What an end hides may reach into a tile that the line does not.
+  const hidden = endsOf(line).map(hiddenAround).flatMap(cornerCellsOf);
+  const tiles = [...new Set([...visited, ...hidden].map(tileOf))];
+  if (tiles.length === 0) return;
   const stored = await readAll(
     transaction,
     ...tiles.map((tile) => ownedRef(db, 'worldTiles', userId, tile)),
   );
   const world = { ...before.world, ends: withEnds(before.world.ends, line) };
+  const sheets: Sheet[] = [];
 
   for (const [index, tile] of tiles.entries()) {
     const known = stored[index] ?? { tile, cells: '', privateCells: '' };
@@ -51,13 +57,10 @@ async function explore(
       cells.set(placeInTile(cell), { ...cell, visits });
       if (first) world.cellCount++;
     }
-    storeTile(db, transaction, { ...before, world }, known, [...cells.values()]);
+    if (cells.size > 0) sheets.push({ ...known, cells: [...cells.values()] });
   }
-  transaction.set(collection(db, 'worlds').doc(userId), world);
+  storeAtlas(db, transaction, { ...before, world }, sheets);
   if (world.cellCount >= BADGE_GOALS.cells) award(server, transaction, before, ['explorer']);
-  // What a new end hides may reach into a tile that the line does not.
-  if (before.isShared && world.ends !== before.world.ends)
-    queue(server, transaction, 'rebuildWorld', { userId, after: null });
 }
 
 export const exploreRide: Runner<'exploreRide'> = (server, { userId, rideId }) =>
@@ -100,9 +103,9 @@ export const rebuildWorld: Runner<'rebuildWorld'> = async ({ db }, { userId, aft
   if (docs.length === 0) return undefined;
   await db.runTransaction(async (transaction) => {
     const atlas = await openAtlas(db, transaction, userId);
-    for (const tile of await readAll(transaction, ...docs.map(({ ref }) => ref))) {
-      if (atlas && tile) storeTile(db, transaction, atlas, tile, unpackCells(tile));
-    }
+    const tiles = await readAll(transaction, ...docs.map(({ ref }) => ref));
+    const sheets = tiles.flatMap((tile) => (tile ? { ...tile, cells: unpackCells(tile) } : []));
+    if (atlas) storeAtlas(db, transaction, atlas, sheets);
   }, PATIENT);
   return next ? { userId, after: next } : undefined;
 };
