@@ -132,6 +132,24 @@ export const PALETTES = { glass, tonal } as const;
 /** Around and over photos and videos, the same in light and dark. `onFill` reads on both. */
 export const STAGE = { ground: '#000000', veil: 'rgba(0, 0, 0, 0.6)' } as const;
 
+/** Explored cells on a light and on a dark map. All are equally clear, so a legend can match them. */
+export const CELL_COLORS = {
+  light: {
+    private: 'rgba(150, 142, 150, 0.72)',
+    once: 'rgba(72, 187, 212, 0.72)',
+    again: 'rgba(14, 122, 163, 0.72)',
+    often: 'rgba(6, 44, 74, 0.72)',
+    most: 'rgba(240, 172, 10, 0.72)',
+  },
+  dark: {
+    private: 'rgba(122, 114, 122, 0.72)',
+    once: 'rgba(26, 127, 156, 0.72)',
+    again: 'rgba(72, 190, 220, 0.72)',
+    often: 'rgba(205, 242, 252, 0.72)',
+    most: 'rgba(255, 203, 56, 0.72)',
+  },
+} as const satisfies Record<ColorScheme, unknown>;
+
 /** Grounds for initials, each 4.5:1 or more against `onFill`. */
 export const AVATAR_COLORS = [
   '#12708F',

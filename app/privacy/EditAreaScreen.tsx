@@ -20,16 +20,17 @@ import { useAreaDraft } from '@/lib/hooks/useAreaDraft';
 import { useAreaChanges, usePrivateAreas } from '@/lib/hooks/usePrivateAreas';
 import { useBeginSharing } from '@/lib/hooks/useSharing';
 
-import type { ScreenProps } from '../navigation/Stack';
+import type { ScreenProps, Screens } from '../navigation/Stack';
 
-export function EditAreaScreen({ route: { params } }: ScreenProps<'EditArea'>): ReactElement {
+export function EditAreaScreen({ route }: ScreenProps<'EditArea' | 'DrawArea'>): ReactElement {
+  const params: Partial<Screens['EditArea'] & Screens['DrawArea']> = route.params;
   const { t } = useTranslation('sharing');
   const confirm = useConfirm();
   const changes = useAreaChanges();
   const beginSharing = useBeginSharing();
   const [area] = useState(usePrivateAreas().find(({ id }) => id === params.id));
   const [saved] = useState(() => decodePath(area?.outline ?? ''));
-  const draft = useAreaDraft(saved);
+  const draft = useAreaDraft(saved, params.around ? 'drawn' : 'circle');
   const fault = faultInOutline(draft.corners);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(areaNameSchema),
@@ -51,7 +52,7 @@ export function EditAreaScreen({ route: { params } }: ScreenProps<'EditArea'>): 
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <AreaCanvas draft={draft} saved={saved} />
+      <AreaCanvas draft={draft} saved={params.around ?? saved} />
       <MapPanel>
         <ScrollView
           alwaysBounceVertical={false}

@@ -13,32 +13,42 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import type { PrivateArea } from '@/domain/privacy/privateArea';
+import { cellOfArea } from '@/domain/world/secrecy';
 import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
 
 export function PrivateAreasScreen({ navigation }: ScreenProps<'PrivateAreas'>): ReactElement {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'world']);
   const { areas } = useSession();
   const { value, fresh, refreshFailed } = useStore(areas.state);
+
+  function group(some: readonly PrivateArea[], caption?: string): ReactElement | null {
+    if (some.length === 0) return null;
+    return (
+      <RowGroup caption={caption}>
+        {[...some]
+          .sort((a, b) => a.name.localeCompare(b.name))
+          .map(({ id, name }) => (
+            <Row
+              key={id}
+              icon={ShieldCheckIcon}
+              title={name}
+              onPress={() => navigation.navigate('EditArea', { id })}
+            />
+          ))}
+      </RowGroup>
+    );
+  }
 
   function content(): ReactElement {
     if (value.length > 0) {
       return (
         <>
           <Text color="secondText">{t('areas.body')}</Text>
-          <RowGroup>
-            {[...value]
-              .sort((a, b) => a.name.localeCompare(b.name))
-              .map(({ id, name }) => (
-                <Row
-                  key={id}
-                  icon={ShieldCheckIcon}
-                  title={name}
-                  onPress={() => navigation.navigate('EditArea', { id })}
-                />
-              ))}
-          </RowGroup>
+          {group(value.filter((area) => !cellOfArea(area)))}
+          {group(value.filter(cellOfArea), t('world:privateCells'))}
         </>
       );
     }

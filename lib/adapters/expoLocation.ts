@@ -6,10 +6,26 @@ import { BRAND } from '@/constants/colors';
 import { createFixClock, isFromFuture } from '@/domain/recording/fixClock';
 import type { Fix } from '@/domain/ride/fix';
 import { SECOND_MS } from '@/domain/time';
-import type { LocationAccess, LocationSource } from '@/lib/ports/LocationSource';
+import type { LocationAccess, LocationSource, RecordingPurpose } from '@/lib/ports/LocationSource';
 import { reportError } from '@/lib/utils/reportError';
 
+/** Exploring shares it, since Android could start no other once a ride ends in the background. */
 const RIDE_TASK = 'voltflock-ride';
+
+const EFFORT: Record<RecordingPurpose, Location.LocationTaskOptions> = {
+  ride: {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: SECOND_MS,
+    distanceInterval: 0,
+    showsBackgroundLocationIndicator: true,
+  },
+  // Anything below High may be 100 m off, which no ride's judge accepts.
+  exploring: {
+    accuracy: Location.Accuracy.High,
+    timeInterval: 5 * SECOND_MS,
+    distanceInterval: 10,
+  },
+};
 
 const fixClock = createFixClock();
 
@@ -94,18 +110,15 @@ export const expoLocation: LocationSource = {
     );
   },
 
-  async startRecording(notice) {
+  async startRecording(notice, purpose = 'ride') {
     // Android throws if this is called in the background, where the task is running already.
     const inFront = AppState.currentState === 'active';
     if (!inFront && (await Location.hasStartedLocationUpdatesAsync(RIDE_TASK))) return;
     await Location.startLocationUpdatesAsync(RIDE_TASK, {
-      accuracy: Location.Accuracy.BestForNavigation,
+      ...EFFORT[purpose],
       activityType: Location.ActivityType.OtherNavigation,
-      timeInterval: SECOND_MS,
-      distanceInterval: 0,
       // The native default is true, whatever the typings say.
       pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
       foregroundService: {
         notificationTitle: notice.title,
         notificationBody: notice.body,

@@ -23,12 +23,12 @@ export interface AreaDraft {
   removeCorner(index: number): void;
 }
 
-export function useAreaDraft(saved: readonly LatLng[]): AreaDraft {
+export function useAreaDraft(saved: readonly LatLng[], firstShape: Shape = 'circle'): AreaDraft {
   const { random } = useServices();
   const savedCircle = circleOf(saved);
   const wasDrawn = saved.length > 0 && !savedCircle;
   const [shift] = useState(() => drawShift(random.fraction));
-  const [shape, setShape] = useState<Shape>(wasDrawn ? 'drawn' : 'circle');
+  const [shape, setShape] = useState<Shape>(wasDrawn ? 'drawn' : firstShape);
   const [place, setPlace] = useState<LatLng | null>(null);
   const [radiusM, setRadiusM] = useState(savedCircle?.radiusM ?? AREA_LIMITS.radiiM[0]);
   // After a corner is removed, the next tap takes its turn in the outline, which is how one moves.

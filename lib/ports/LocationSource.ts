@@ -13,6 +13,9 @@ export interface Notice {
   readonly body: string;
 }
 
+/** Exploring goes on all day, so it makes do with fewer fixes, and with none while still. */
+export type RecordingPurpose = 'ride' | 'exploring';
+
 export interface LocationSource {
   readPermissions(): Promise<LocationPermissions>;
   askWhileUsing(): Promise<void>;
@@ -29,7 +32,10 @@ export interface LocationSource {
    * of order. In the background the app runs only until the returned promise settles.
    */
   deliverTo(receiver: (fixes: readonly Fix[]) => Promise<void>): void;
-  /** Goes on with the screen locked. Android shows `notice` meanwhile. Safe to call twice. */
-  startRecording(notice: Notice): Promise<void>;
+  /**
+   * Goes on with the screen locked. Android shows `notice` meanwhile. Calling it again changes the
+   * notice and the purpose, if the app is in front.
+   */
+  startRecording(notice: Notice, purpose?: RecordingPurpose): Promise<void>;
   stopRecording(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import type { Recorder } from './recorder';
 export interface RideSensors {
   /** Passes fixes to the recorder, with what the accelerometer felt. */
   receive(fixes: readonly Fix[]): Promise<void>;
-  /** Switches location on or off to match the ride, and rejects if the system refuses. */
+  /** Switches location on or off as the ride and exploring need, and rejects if the system refuses. */
   align(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -21,8 +21,13 @@ export interface RideSensors {
 /**
  * Keeps location, motion and the ride's clock running while a ride is under way. That includes
  * pauses, since Android would not let the app start location again from the background.
+ * Between rides, location alone stays on while `isExploring`.
  */
-export function startRideSensors(recorder: Recorder, device: Device): RideSensors {
+export function startRideSensors(
+  recorder: Recorder,
+  device: Device,
+  isExploring: () => boolean,
+): RideSensors {
   const { location, motion, clock } = device;
   const rest = createRestDetector();
   const switching = new Mutex();
@@ -30,6 +35,7 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
   let stopped = false;
 
   const isUnderWay = (): boolean => !stopped && idUnderWay(recorder.ride.getState()) !== null;
+  const needsLocation = (): boolean => isUnderWay() || (!stopped && isExploring());
 
   function sense(): () => void {
     const unwatch = motion.watch((g) => rest.feel(clock.now(), g));
@@ -48,7 +54,9 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
       }
       stopSensing?.();
       stopSensing = null;
-      return location.stopRecording();
+      if (!needsLocation()) return location.stopRecording();
+      const notice = i18n.t('world:exploring.notice', { returnObjects: true });
+      return location.startRecording(notice, 'exploring');
     });
   const alignQuietly = (): void => void align().catch(reportError);
 
@@ -56,7 +64,7 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
   const subscriptions = [
     recorder.ride.subscribe(() => isUnderWay() !== (stopSensing !== null) && alignQuietly()),
     // The system may have ended the task, or given a permission back, while the app was away.
-    location.onPermissionsStale(() => isUnderWay() && alignQuietly()),
+    location.onPermissionsStale(() => needsLocation() && alignQuietly()),
   ];
 
   return {
@@ -64,7 +72,7 @@ export function startRideSensors(recorder: Recorder, device: Device): RideSensor
     async receive(fixes) {
       await recorder.receive(fixes.map((fix) => ({ ...fix, atRest: rest.wasAtRest(fix.at) })));
       // Location must be off before a background task ends, even if an earlier try failed.
-      if (!isUnderWay()) await align().catch(reportError);
+      if (!needsLocation()) await align().catch(reportError);
     },
     stop() {
       stopped = true;

@@ -1,9 +1,17 @@
 import type { RiderApi } from '@/lib/api';
 
-import type { Couriers } from '../outbox/parcel';
+import type { Carrying, Couriers } from '../outbox/parcel';
 
-export type WorldKinds = object;
+export interface WorldKinds {
+  exploration: Carrying<'submitExploration'>;
+}
 
-export function worldCouriers(_api: RiderApi): Pick<Couriers, keyof WorldKinds> {
-  return {};
+export function worldCouriers(api: RiderApi): Pick<Couriers, keyof WorldKinds> {
+  return {
+    // In order, since the server takes whatever ends before the last one for a repeat.
+    exploration: {
+      thread: () => 'exploration',
+      send: (outing) => api.world.submitExploration(outing),
+    },
+  };
 }
