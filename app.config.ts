@@ -4,6 +4,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const TEAL = '#0D4D63';
 const APP_ID = 'app.voltflock';
+const PASSKEY_DOMAIN = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
+const APP_STORE_ID = process.env.APP_STORE_ID;
 
 // Absolute, so that the dev entries can reuse this file from their own folders.
 const asset = (name: string): string => path.join(__dirname, 'assets', name);
@@ -19,10 +21,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
+    ...(PASSKEY_DOMAIN && { associatedDomains: [`webcredentials:${PASSKEY_DOMAIN}`] }),
+    ...(APP_STORE_ID && { appStoreUrl: `https://apps.apple.com/app/id${APP_STORE_ID}` }),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     adaptiveIcon: {
       backgroundColor: TEAL,
       foregroundImage: asset('adaptive-icon.png'),

@@ -12,6 +12,8 @@ import { localUrl, LOOPBACK } from './stack/addresses';
 const smtpPort = defineInt('SMTP_PORT');
 const toolsPort = defineInt('TOOLS_PORT');
 const signInSecret = defineString('SIGN_IN_SECRET');
+const passkeyDomain = defineString('PASSKEY_DOMAIN');
+const passkeyOrigins = defineString('PASSKEY_ORIGINS');
 const mediaOrigin = defineString('MEDIA_ORIGIN');
 const mediaFolder = defineString('MEDIA_FOLDER');
 const mediaSecret = defineString('MEDIA_SECRET');
@@ -34,6 +36,10 @@ const functions = createFunctions({
   ),
   push: relayGateway(() => localUrl(toolsPort.value())),
   secrets: { signInKey: () => signInSecret.value() },
+  relyingParty: () => ({
+    domain: passkeyDomain.value(),
+    origins: passkeyOrigins.value().split(','),
+  }),
 });
 
 /** The emulator fires no schedules, so the job ticker calls this. */

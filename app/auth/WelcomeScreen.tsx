@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EnvelopeIcon from 'react-native-heroicons/outline/EnvelopeIcon';
 
+import { PasskeySignIn } from '@/components/auth/PasskeySignIn';
 import { WelcomeTour } from '@/components/auth/WelcomeTour';
 import { BrandMark } from '@/components/brand/BrandMark';
 import { Page } from '@/components/layout/Page';
@@ -17,11 +18,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Page
       footer={
-        <Button
-          label={t('continue')}
-          icon={EnvelopeIcon}
-          onPress={() => navigation.navigate('Email')}
-        />
+        <>
+          <Button
+            label={t('continue')}
+            icon={EnvelopeIcon}
+            onPress={() => navigation.navigate('Email')}
+          />
+          <PasskeySignIn />
+        </>
       }
     >
       <View style={styles.brand}>

@@ -9,7 +9,7 @@ import { preparePackage } from '@/functions/bundle';
 
 import type { FileServerSettings } from '../media/permits';
 import type { Ports } from '../ports';
-import { functionUrl, localUrl } from './addresses';
+import { functionUrl, localUrl, pageUrl } from './addresses';
 import { emulatorLog } from './emulators';
 import { ROOT, stackFolder } from './folders';
 import type { Log, Running } from './running';
@@ -45,6 +45,9 @@ export async function buildDevFunctions(
     SMTP_PORT: ports.smtp,
     TOOLS_PORT: ports.tools,
     SIGN_IN_SECRET: randomBytes(32).toString('hex'),
+    // A phone makes passkeys only for a real domain.
+    PASSKEY_DOMAIN: process.env.PASSKEY_DOMAIN || 'localhost',
+    PASSKEY_ORIGINS: process.env.PASSKEY_ORIGINS || pageUrl(ports.app),
     MEDIA_ORIGIN: media.origin,
     MEDIA_FOLDER: media.folder,
     MEDIA_SECRET: media.secret,

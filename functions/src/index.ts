@@ -15,4 +15,5 @@ export = createFunctions({
   mailer: smtpMailer(() => readSettings().smtp),
   vault: bucketVault(() => readSettings().bucket, Date),
   secrets: { signInKey: () => readSettings().signInKey },
+  relyingParty: () => readSettings().relyingParty,
 });

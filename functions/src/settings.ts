@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { requireSettings } from '@/domain/requireSettings';
 
+import type { RelyingParty } from './core/services';
 import type { SmtpSettings } from './mail/smtpMailer';
 import type { BucketSettings } from './media/bucketVault';
 
@@ -14,6 +15,8 @@ const bucketUrl = defineString('BUCKET_URL');
 const bucketPublicUrl = defineString('BUCKET_PUBLIC_URL');
 const bucketRegion = defineString('BUCKET_REGION');
 const bucketKeyId = defineString('BUCKET_KEY_ID');
+const passkeyDomain = defineString('PASSKEY_DOMAIN');
+const passkeyOrigins = defineString('PASSKEY_ORIGINS');
 const bucketSecret = defineSecret('BUCKET_SECRET');
 const smtpPassword = defineSecret('SMTP_PASSWORD');
 const signInSecret = defineSecret('SIGN_IN_SECRET');
@@ -26,15 +29,34 @@ const baseUrl = z
   .regex(/^[^?#]+$/, 'Must end with its path')
   .transform((url) => url.replace(/\/+$/, ''));
 
+const origin = z
+  .string()
+  .regex(
+    /^(https:\/\/[a-z0-9.-]+|android:apk-key-hash:[\w-]{43})$/,
+    'Must be https://<domain> or android:apk-key-hash:<SHA-256 in base64url>',
+  );
+
 const formats = z.object({
   SMTP_PORT: z.coerce.number().int().min(1).max(65_535),
   SIGN_IN_SECRET: z.string().min(32),
   BUCKET_URL: baseUrl,
   BUCKET_PUBLIC_URL: baseUrl,
+  PASSKEY_DOMAIN: z.hostname().lowercase(),
+  PASSKEY_ORIGINS: z
+    .string()
+    .transform((list) => list.split(',').map((one) => one.trim()))
+    .pipe(z.array(origin)),
 });
 
+interface Settings {
+  readonly smtp: SmtpSettings;
+  readonly bucket: BucketSettings;
+  readonly signInKey: string;
+  readonly relyingParty: RelyingParty;
+}
+
 /** Throws an error that names each setting that is missing or unusable. */
-export function readSettings(): { smtp: SmtpSettings; bucket: BucketSettings; signInKey: string } {
+export function readSettings(): Settings {
   const settings = requireSettings({
     SMTP_HOST: smtpHost.value(),
     SMTP_PORT: smtpPort.value(),
@@ -47,6 +69,8 @@ export function readSettings(): { smtp: SmtpSettings; bucket: BucketSettings; si
     BUCKET_REGION: bucketRegion.value(),
     BUCKET_KEY_ID: bucketKeyId.value(),
     BUCKET_SECRET: bucketSecret.value(),
+    PASSKEY_DOMAIN: passkeyDomain.value(),
+    PASSKEY_ORIGINS: passkeyOrigins.value(),
   });
   const checked = formats.safeParse(settings);
   if (!checked.success) {
@@ -56,6 +80,7 @@ export function readSettings(): { smtp: SmtpSettings; bucket: BucketSettings; si
   }
   return {
     signInKey: checked.data.SIGN_IN_SECRET,
+    relyingParty: { domain: checked.data.PASSKEY_DOMAIN, origins: checked.data.PASSKEY_ORIGINS },
     smtp: {
       host: settings.SMTP_HOST,
       port: checked.data.SMTP_PORT,

@@ -1,5 +1,7 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
+import type { Passkeys } from '@/lib/ports/Passkeys';
+
 import type { Backend } from './backend';
 import { callFunction } from './connection';
 import { request } from './errors';
@@ -7,6 +9,7 @@ import { request } from './errors';
 export interface AuthApi {
   requestCode(email: string): Promise<unknown>;
   signIn(email: string, code: string): Promise<void>;
+  signInWithPasskey(passkeys: Passkeys): Promise<void>;
   signOut(): Promise<void>;
   watchRider(listener: (riderId: string | null) => void): () => void;
 }
@@ -26,6 +29,13 @@ export function createAuthApi(backend: Backend): AuthApi {
         await signInWithCustomToken(backend.auth, accepted.token);
         accepted = null;
       }),
+    async signInWithPasskey(passkeys) {
+      const prompt = await request(() => callFunction(backend, 'beginPasskeySignIn', {}));
+      // Outside any request, since the rider may take longer than its deadline.
+      const proof = await passkeys.prove(prompt);
+      const { token } = await request(() => callFunction(backend, 'verifyPasskey', proof));
+      await request(() => signInWithCustomToken(backend.auth, token));
+    },
     signOut: () => signOut(backend.auth),
     watchRider: (listener) =>
       onAuthStateChanged(backend.auth, (user) => listener(user?.uid ?? null)),

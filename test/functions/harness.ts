@@ -90,6 +90,10 @@ export function setUpServer() {
     vault: notingVault(removed, removedFolders),
     push: notingGateway(pushed),
     secrets: { signInKey: () => signInKey },
+    relyingParty: () => ({
+      domain: 'voltflock.test',
+      origins: ['https://voltflock.test', `android:apk-key-hash:${'k'.repeat(43)}`],
+    }),
   };
 
   /** Calls as the deployed function would, with the check of the input and the pace. */

@@ -22,6 +22,8 @@ const SETTINGS = {
   BUCKET_REGION: 'us-east-1',
   BUCKET_KEY_ID: 'a key',
   BUCKET_SECRET: 'its secret',
+  PASSKEY_DOMAIN: 'voltflock.test',
+  PASSKEY_ORIGINS: `https://voltflock.test, android:apk-key-hash:${'k'.repeat(43)}`,
 };
 
 beforeAll(async () => {
@@ -44,7 +46,7 @@ const firstCallWith = (settings: Partial<typeof SETTINGS>) =>
 
 test('it loads without settings, as deploying needs, and exports nothing for development', () => {
   const { stdout } = runWith({}, "console.log(JSON.stringify(Object.keys(require('./'))))");
-  const released = ['api', 'rideApi', 'onErrand', 'onPrivateArea', ...JOB_NAMES];
+  const released = ['api', 'rideApi', 'onErrand', 'onPrivateArea', 'onPreferences', ...JOB_NAMES];
   expect(JSON.parse(stdout).sort()).toEqual(released.sort());
 });
 
@@ -65,7 +67,11 @@ test('it names unusable settings without showing them', () => {
     SMTP_PORT: 'smtp',
     SIGN_IN_SECRET: 'guessable',
     BUCKET_URL: 'http://bucket.voltflock.test',
+    PASSKEY_DOMAIN: 'https://voltflock.test',
+    PASSKEY_ORIGINS: 'https://voltflock.test,android:apk-key-hash:91:F7:CB',
   });
-  expect(message).toMatch(/Unusable settings.*SMTP_PORT.*SIGN_IN_SECRET.*BUCKET_URL/s);
+  expect(message).toMatch(
+    /Unusable settings.*SMTP_PORT.*SIGN_IN_SECRET.*BUCKET_URL.*PASSKEY_DOMAIN.*PASSKEY_ORIGINS/s,
+  );
   expect(message).not.toContain('guessable');
 });

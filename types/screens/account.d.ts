@@ -1,5 +1,7 @@
 declare namespace ReactNavigation {
   interface RootParamList {
     Contact: undefined;
+    Passkeys: undefined;
+    TrackingHealth: undefined;
   }
 }

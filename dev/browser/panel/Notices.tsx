@@ -7,6 +7,7 @@ import type { Controls } from './controls';
 export function Notices({ phone }: Controls) {
   const alerts = useStore(phone, (state) => state.alerts);
   const isInSettings = useStore(phone, (state) => state.isInSettings);
+  const storeView = useStore(phone, (state) => state.storeView);
   return (
     <div className="notices">
       {alerts.map((alert) => (
@@ -20,8 +21,20 @@ export function Notices({ phone }: Controls) {
       {isInSettings && (
         <p role="status" className="notice">
           <strong>The app opened the system’s Settings</strong>
-          Set Location access, Notifications or Camera access here.
+          Set Location access, Notifications, Camera access or Battery here.
         </p>
+      )}
+      {storeView && (
+        <div role="status">
+          <button
+            type="button"
+            className="notice"
+            onClick={() => phone.setState({ storeView: null })}
+          >
+            <strong>The app opened the {storeView}</strong>
+            Tap to close it.
+          </button>
+        </div>
       )}
     </div>
   );

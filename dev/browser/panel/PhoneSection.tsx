@@ -8,6 +8,7 @@ import type { Controls } from './controls';
 const SIGNALS = { good: 'Good', weak: 'Weak', lost: 'Lost' };
 const NETWORK = { wifi: 'Wi-Fi', mobile: 'Mobile', offline: 'Offline' };
 const ACCESS = { unasked: 'Not asked yet', allowed: 'Allowed', denied: 'Denied' };
+const BATTERY = { unrestricted: 'Unrestricted', optimised: 'Optimised', saver: 'Power saving' };
 const LOCATION_ACCESS: Record<LocationAccess, string> = {
   unasked: 'Not asked yet',
   precise: 'Precise',
@@ -17,7 +18,7 @@ const LOCATION_ACCESS: Record<LocationAccess, string> = {
 };
 
 export function PhoneSection({ phone, simulator }: Controls) {
-  const { gps, offline, mobileData, access, alertAccess, cameraAccess } = useStore(phone);
+  const { gps, offline, mobileData, access, alertAccess, cameraAccess, battery } = useStore(phone);
   const connection = mobileData ? 'mobile' : 'wifi';
   return (
     <section aria-label="Phone">
@@ -49,6 +50,7 @@ export function PhoneSection({ phone, simulator }: Controls) {
         value={cameraAccess}
         onChange={simulator.setCameraAccess}
       />
+      <Menu label="Battery" options={BATTERY} value={battery} onChange={simulator.setBattery} />
     </section>
   );
 }

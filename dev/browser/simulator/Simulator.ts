@@ -5,6 +5,8 @@ import type { LocationAccess } from '@/lib/ports/LocationSource';
 
 export type GpsSignal = 'good' | 'weak' | 'lost';
 export type AlertAccess = 'unasked' | 'allowed' | 'denied';
+export type BatteryUse = 'unrestricted' | 'optimised' | 'saver';
+export type StoreView = 'review sheet' | 'store page';
 
 /**
  * Drives the rider and their phone; the panel and the browser tests share it.
@@ -32,6 +34,7 @@ export interface Simulator {
   setLocationAccess(access: LocationAccess): void;
   setAlertAccess(access: AlertAccess): void;
   setCameraAccess(access: CameraAccess): void;
+  setBattery(use: BatteryUse): void;
 
   /** The notifications now showing, oldest first. */
   alerts(): Alert[];
@@ -39,6 +42,8 @@ export interface Simulator {
   openAlert(title: string): void;
   /** How often the app has asked to open the system's Settings since the page loaded. */
   settingsOpened(): number;
+  /** What the app has opened of its store, until the panel's notice of that is tapped. */
+  storeView(): StoreView | null;
   place(): LatLng;
 }
 

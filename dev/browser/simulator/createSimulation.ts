@@ -95,6 +95,8 @@ export function createSimulation(
     setLocationAccess: (access) => phone.setState({ access, always: false, isInSettings: false }),
     setAlertAccess: (alertAccess) => phone.setState({ alertAccess, isInSettings: false }),
     setCameraAccess: (cameraAccess) => phone.setState({ cameraAccess, isInSettings: false }),
+    setBattery: (battery) => phone.setState({ battery, isInSettings: false }),
+    storeView: () => phone.getState().storeView,
     alerts: () => phone.getState().alerts.map(({ notice }) => notice),
     openAlert(title) {
       const alert = phone.getState().alerts.findLast(({ notice }) => notice.title === title);

@@ -7,7 +7,7 @@ import type { Alert } from '@/lib/ports/DeviceAlerts';
 import type { LocationAccess } from '@/lib/ports/LocationSource';
 
 import { DEFAULT_PLACE } from '../../city/chicago';
-import type { AlertAccess, GpsSignal } from './Simulator';
+import type { AlertAccess, BatteryUse, GpsSignal, StoreView } from './Simulator';
 
 export type Activity = 'standing' | 'waiting' | 'riding';
 
@@ -18,6 +18,7 @@ interface Lasting {
   readonly always: boolean;
   readonly alertAccess: AlertAccess;
   readonly cameraAccess: CameraAccess;
+  readonly battery: BatteryUse;
   readonly offline: boolean;
   readonly mobileData: boolean;
   readonly clockOffsetMs: number;
@@ -40,6 +41,7 @@ interface Passing {
   readonly settingsOpened: number;
   /** The app opened Settings, and no permission has been changed since. */
   readonly isInSettings: boolean;
+  readonly storeView: StoreView | null;
 }
 
 export type PhoneState = Lasting & Passing;
@@ -51,6 +53,7 @@ const NEW_PHONE: Lasting = {
   always: false,
   alertAccess: 'unasked',
   cameraAccess: 'unasked',
+  battery: 'unrestricted',
   offline: false,
   mobileData: false,
   clockOffsetMs: 0,
@@ -68,11 +71,16 @@ const AT_LAUNCH: Passing = {
   tapped: {},
   settingsOpened: 0,
   isInSettings: false,
+  storeView: null,
 };
 
 export function tapAlert(phone: PhoneStore, alert: PhoneState['alerts'][number]): void {
   const alerts = phone.getState().alerts.filter(({ id }) => id !== alert.id);
   phone.setState({ alerts, tapped: { link: alert.notice.link } });
+}
+
+export function openSettings(phone: PhoneStore): void {
+  phone.setState({ settingsOpened: phone.getState().settingsOpened + 1, isInSettings: true });
 }
 
 export function createPhoneStore(storage: StateStorage): PhoneStore {

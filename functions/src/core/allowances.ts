@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { FEEDBACK_LIMITS } from '@/domain/account/feedback';
 import { RATE_LIMITS } from '@/domain/signIn/rateLimits';
 
 import { SOCIAL_RATE_LIMITS } from '../social/limits';
@@ -8,7 +9,11 @@ import { refusal } from './refusal';
 import type { Server } from './services';
 import { keyedHash } from './keyedHash';
 
-const LIMITS = { ...RATE_LIMITS, ...SOCIAL_RATE_LIMITS };
+const LIMITS = {
+  ...RATE_LIMITS,
+  ...SOCIAL_RATE_LIMITS,
+  feedbackPerRider: FEEDBACK_LIMITS.perRider,
+};
 
 export interface Allowance {
   readonly limit: keyof typeof LIMITS;

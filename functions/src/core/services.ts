@@ -31,6 +31,13 @@ export interface PushGateway {
   send(token: string, notification: Notification): Promise<'sent' | 'unknown_token'>;
 }
 
+/** Whom passkeys are made for. */
+export interface RelyingParty {
+  readonly domain: string;
+  /** The apps and pages that may use them, as WebAuthn names them. */
+  readonly origins: readonly string[];
+}
+
 /** What an entry hands to `createFunctions`. */
 export interface Services {
   readonly clock: { now(): number };
@@ -39,6 +46,7 @@ export interface Services {
   readonly push?: PushGateway;
   /** Functions, because a secret has no value until a request arrives. */
   readonly secrets: { signInKey(): string };
+  relyingParty(): RelyingParty;
 }
 
 /** What every handler works with. */

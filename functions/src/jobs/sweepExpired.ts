@@ -29,6 +29,7 @@ export async function sweepExpired(db: Firestore, now: number): Promise<void> {
     sweep(buildQuery(db, 'everyBeacon', {}), hasLasted(DEAD_BEACON_MS)),
     sweep(buildQuery(db, 'everyLivePosition', {}), hasLasted(LIVE_LIMITS.goneAfterMs)),
     sweep(buildQuery(db, 'expiredSignInCodes', { expiresAt })),
+    sweep(buildQuery(db, 'expiredPasskeyChallenges', { expiresAt })),
     sweep(buildQuery(db, 'expiredRateLimits', { expiresAt })),
   ]);
 }
