@@ -15,7 +15,7 @@ interface Props {
 export function LanguageRow({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <ChoiceRow
+    <ChoiceRow<keyof typeof TRANSLATIONS>
       icon={LanguageIcon}
       title={t('language')}
       choices={LANGUAGES.filter(isTranslated)}
