@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JoinGroupRide } from '@/components/groupRide/JoinGroupRide';
+import { GroupChatRow } from '@/components/groups/GroupChatRow';
 import { Absent } from '@/components/layout/Absent';
 import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
@@ -10,7 +11,6 @@ import { Attendees } from '@/components/meetups/Attendees';
 import { MeetingPlace } from '@/components/meetups/MeetingPlace';
 import { MeetupHeading } from '@/components/meetups/MeetupHeading';
 import { MeetupMenu } from '@/components/meetups/MeetupMenu';
-import { GroupChatRow } from '@/components/groups/GroupChatRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { pathTo } from '@/domain/links';
 import { useReading } from '@/lib/hooks/useInbox';

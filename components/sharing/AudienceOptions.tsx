@@ -10,8 +10,9 @@ import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { Audience } from '@/domain/live/position';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { usePreference } from '@/lib/hooks/usePreferences';
+import { useTies } from '@/lib/hooks/useTies';
 
-const OFFERED: readonly Audience[] = ['everyone', 'friends'];
+const OFFERED: readonly Audience[] = ['everyone', 'friends', 'clan'];
 
 /** Who sees the rider, and for how long. */
 export function AudienceOptions(): ReactElement {
@@ -19,13 +20,15 @@ export function AudienceOptions(): ReactElement {
   const [{ kind }, setAudience] = usePreference('audience');
   const [sharedRides, setSharedRides] = usePreference('sharedRides');
   const precision = useFormat().gap(LIVE_LIMITS.gridM);
+  const { clanId = null } = useTies();
+  const offered = OFFERED.filter((value) => value !== 'clan' || clanId !== null);
   return (
     <>
       <Segmented
         label={t('audience.title')}
-        options={OFFERED.map((value) => ({ value, label: t(`audience.names.${value}`) }))}
+        options={offered.map((value) => ({ value, label: t(`audience.names.${value}`) }))}
         value={kind}
-        onChange={(chosen) => setAudience({ kind: chosen, id: null })}
+        onChange={(chosen) => setAudience({ kind: chosen, id: chosen === 'clan' ? clanId : null })}
       />
       <Point
         icon={EyeIcon}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../id';
-import { NEWEST_FIRST, type QueryShapes } from '../queryShape';
+import { BY_NAME, NEWEST_FIRST, type QueryShapes } from '../queryShape';
 import { type Clan, clanFormSchema } from './clan';
 
 const pair = z.strictObject({ clanId: idSchema, riderId: idSchema });
@@ -33,6 +33,11 @@ export const CLAN_QUERIES = {
     collection: 'clans',
     where: { week: '==', hidden: '==' },
     orderBy: { weeklyKm: 'desc', __name__: 'desc' },
+  },
+  clanOfRider: {
+    collection: 'clans',
+    where: { memberIds: 'array-contains', hidden: '==' },
+    orderBy: BY_NAME,
   },
   requestsToClan: { collection: 'clanRequests', where: { clanId: '==' }, orderBy: NEWEST_FIRST },
   requestsOfRider: { collection: 'clanRequests', where: { userId: '==' }, orderBy: NEWEST_FIRST },

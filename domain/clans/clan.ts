@@ -39,6 +39,9 @@ export interface Clan extends Readonly<z.output<typeof clanFormSchema>> {
   readonly hidden: boolean;
 }
 
+/** What a clan is found by. */
+export const namesOf = ({ name, tag }: Pick<Clan, 'name' | 'tag'>): string => `${name} ${tag}`;
+
 /** `clanRequests/{clanId}_{userId}`: a membership that one side wants, until the other agrees. */
 export interface ClanRequest {
   readonly id: string;

@@ -1,22 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { groupId } from '@/domain/chat/conversation';
+import { namesOf } from '@/domain/clans/clan';
 import { weekOf } from '@/domain/ranking/ranking';
 import { prefixesOf } from '@/domain/search';
 
-import { newConversation } from '../chat/conversations';
+import { conversationRef, newConversation } from '../chat/conversations';
 import type { Handler } from '../core/callable';
-import { PATIENT } from '../core/documents';
+import { PATIENT, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 import { viewerOf } from '../core/viewer';
 import { callingMember } from '../groups/member';
 import { notify } from '../inbox/notify';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
-import { admit, clanNews, readRoster, storeRoster } from './roster';
+import { admit, clanNews, readProposals, readRoster, storeRoster } from './roster';
 
 export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
   const { db, clock } = server;
-  const written = { ...form, prefixes: prefixesOf(`${form.name} ${form.tag}`) };
+  const written = { ...form, prefixes: prefixesOf(namesOf(form)) };
   const emblems = form.emblem ? [form.emblem] : [];
 
   return db.runTransaction(async (transaction) => {
@@ -46,7 +47,10 @@ export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
       { id: groupId('clan', form.id), kind: 'clan', memberIds: [], title: form.name },
       now,
     );
-    return { clan: admit(server, transaction, { clan, chat }, leader) };
+    const [formerChat] = await readAll(transaction, conversationRef(db, chat.id));
+    if (formerChat) throw refusal('gone');
+    const proposals = await readProposals(db, transaction, leader.uid);
+    return { clan: admit(server, transaction, { clan, chat }, leader, proposals) };
   }, PATIENT);
 };
 

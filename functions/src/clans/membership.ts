@@ -7,7 +7,7 @@ import { actorOf, viewerOf } from '../core/viewer';
 import { readMember } from '../groups/member';
 import { notify } from '../inbox/notify';
 import { hasNoBlockWith } from '../social/blockers';
-import { admit, clanNews, readRoster, release } from './roster';
+import { admit, clanNews, readProposals, readRoster, release } from './roster';
 
 export const proposeMember: Handler<'proposeMember'> = async (
   server,
@@ -38,7 +38,7 @@ export const proposeMember: Handler<'proposeMember'> = async (
     if (earlier?.status === status) return { status };
 
     if (earlier) {
-      admit(server, transaction.delete(ref), roster, member);
+      admit(server, transaction, roster, member, await readProposals(db, transaction, riderId));
       if (!isAsking)
         notify(server, transaction, riderId, { ...clanNews('clanAccepted', clan, riderId), actor });
       return { status: 'active' };
@@ -67,8 +67,14 @@ export const dropMember: Handler<'dropMember'> = async (server, { clanId, riderI
     if (uid !== riderId && roster?.clan.leaderId !== uid) throw refusal('not_allowed');
 
     transaction.delete(ownedRef(db, 'clanRequests', clanId, riderId));
-    if (member && roster?.clan.memberIds.includes(riderId))
-      release(server, transaction, roster, member);
+    if (!roster) return null;
+    const { clan } = roster;
+    transaction
+      .delete(
+        ownedRef(db, 'notifications', clan.leaderId, clanNews('clanRequest', clan, riderId).id),
+      )
+      .delete(ownedRef(db, 'notifications', riderId, clanNews('clanInvite', clan, riderId).id));
+    if (member && clan.memberIds.includes(riderId)) release(server, transaction, roster, member);
     return null;
   }, PATIENT);
 };

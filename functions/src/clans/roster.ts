@@ -1,4 +1,9 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { type Conversation, groupId } from '@/domain/chat/conversation';
 import type { Clan } from '@/domain/clans/clan';
@@ -6,6 +11,7 @@ import type { NotificationKind } from '@/domain/inbox/notification';
 import { pathTo } from '@/domain/links';
 
 import { conversationRef, storeGroupChat } from '../chat/conversations';
+import { buildQuery } from '../core/buildQuery';
 import { collection, readAll } from '../core/documents';
 import type { Server } from '../core/services';
 import { queue } from '../errands/errand';
@@ -68,14 +74,27 @@ function reshuffle(
   if (otherIds.length > 0) queue(server, transaction, 'syncClanHomes', { riderId: uid, otherIds });
 }
 
+/** A rider's requests and invitations, to and from any clan. */
+export async function readProposals(
+  db: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<DocumentReference[]> {
+  const { docs } = await transaction.get(buildQuery(db, 'requestsOfRider', { userId }));
+  return docs.map(({ ref }) => ref);
+}
+
+/** All of the rider's proposals end, so that no old request can pull them into a clan later. */
 export function admit(
   server: Server,
   transaction: Transaction,
   roster: Roster,
   member: Member,
+  proposals: readonly DocumentReference[],
 ): Clan {
   const { db } = server;
   const { clan } = roster;
+  for (const ref of proposals) transaction.delete(ref);
   regroup(db, transaction, member, { clanId: clan.id, clanmates: clan.memberIds });
   award(server, transaction, member, ['firstClan']);
   reshuffle(server, transaction, clan, member.uid, FieldValue.arrayUnion(member.uid));
@@ -102,7 +121,10 @@ export function release(
       notify(server, transaction, leaderId, clanNews('clanLead', clan, leaderId));
     return;
   }
-  transaction.delete(collection(db, 'clans').doc(clan.id)).delete(conversationRef(db, chat.id));
+  // The emptied chat keeps the id taken. A new clan under it could read the old one's posts.
+  transaction
+    .delete(collection(db, 'clans').doc(clan.id))
+    .update(conversationRef(db, chat.id), { title: '', last: null });
   dropMedia(server, transaction, clan.emblem ? [clan.emblem] : []);
   queue(server, transaction, 'clearChat', { conversationId: chat.id });
   queue(server, transaction, 'clearClan', { clanId: clan.id });

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Cog6ToothIcon from 'react-native-heroicons/outline/Cog6ToothIcon';
+import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { useProposals } from '@/lib/hooks/useClans';
+
+export function ManageRow({ id }: { readonly id: string }): ReactElement {
+  const { t } = useTranslation('clans');
+  const navigation = useNavigation();
+  const count = useProposals(id).data?.filter(({ status }) => status === 'requested').length ?? 0;
+  return (
+    <Row
+      icon={Cog6ToothIcon}
+      title={t('manage.title')}
+      onPress={() => navigation.navigate('ManageClan', { id })}
+    >
+      {count > 0 && (
+        <View>
+          <Chip icon={UserPlusIcon} tone="warning" label={t('manage.waiting', { count })} />
+        </View>
+      )}
+    </Row>
+  );
+}
