@@ -2,7 +2,7 @@ import { SIZE } from '@/constants/layout';
 import type { LatLng } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
 import { PAGE_SIZE } from '@/domain/page';
-import type { Track } from '@/domain/routes/track';
+import { halfwayAlong, type Track } from '@/domain/routes/track';
 import { useMapLook } from '@/lib/hooks/useMapLook';
 import { useSavedRoutes } from '@/lib/hooks/useRoutes';
 import { colorsOf, useScheme } from '@/lib/hooks/useTheme';
@@ -11,12 +11,12 @@ import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
 import { RoutePin } from './RoutePin';
 
 // The map renders at every fix, and redraws a line whenever its paths are a new array.
-const decoded = new WeakMap<Track['line'], LatLng[][]>();
+const drawings = new WeakMap<Track['line'], { paths: LatLng[][]; at: LatLng | undefined }>();
 
-function pathsOf({ line }: Track): LatLng[][] {
-  const paths = decoded.get(line) ?? line.map(decodePath);
-  decoded.set(line, paths);
-  return paths;
+function drawingOf({ line }: Track) {
+  const drawing = drawings.get(line) ?? { paths: line.map(decodePath), at: halfwayAlong(line) };
+  drawings.set(line, drawing);
+  return drawing;
 }
 
 /** The newest saved routes. Each has its pin halfway, since many start at the same door. */
@@ -27,15 +27,14 @@ export function useRouteLayer(shown: boolean): Pick<MapSurfaceProps, 'lines' | '
   const look = { color: colorsOf(style === 'auto' ? scheme : style).tint, width: SIZE.line / 2 };
   const routes = shown ? rows.slice(0, PAGE_SIZE) : [];
   return {
-    lines: routes.map(({ id, track }) => ({ id: `route-${id}`, paths: pathsOf(track), ...look })),
+    lines: routes.map(({ id, track }) => ({
+      id: `route-${id}`,
+      paths: drawingOf(track).paths,
+      ...look,
+    })),
     markers: routes.flatMap(({ id, name, track }) => {
-      const path = middleOf(pathsOf(track));
-      const at = path && middleOf(path);
+      const { at } = drawingOf(track);
       return at ? { id: `route-${id}`, at, view: <RoutePin id={id} name={name} /> } : [];
     }),
   };
-}
-
-function middleOf<Item>(items: readonly Item[]): Item | undefined {
-  return items[Math.floor(items.length / 2)];
 }

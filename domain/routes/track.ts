@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { type LatLng, metresAlong } from '../geo/point';
+import { bearingBetween, type LatLng, metresAlong, metresBetween, travel } from '../geo/point';
 import { decodePath, encodePath } from '../geo/polyline';
 import { cutLine } from '../privacy/cutLine';
 import { flatten } from '../privacy/outline';
@@ -52,6 +52,20 @@ export function trackOf({ line, distanceKm, durationS }: Omit<Track, 'cutFor'>):
 
 const metresOf = (line: Track['line']): number =>
   line.reduce((sum, path) => sum + metresAlong(decodePath(path)), 0);
+
+/** Always on the line itself, never in a gap. */
+export function halfwayAlong(line: Track['line']): LatLng | undefined {
+  let leftM = metresOf(line) / 2;
+  for (const path of line.map(decodePath)) {
+    for (const [index, to] of path.entries()) {
+      const from = path[index - 1] ?? to;
+      const stepM = metresBetween(from, to);
+      if (stepM >= leftM) return travel(from, bearingBetween(from, to), leftM);
+      leftM -= stepM;
+    }
+  }
+  return undefined;
+}
 
 /**
  * What others may see of a track that `riderId` shares. The phone's preview and the server both run

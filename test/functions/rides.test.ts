@@ -47,6 +47,7 @@ describe('submitting', () => {
       maxSpeedKmh: expect.closeTo(18, 0),
       line: [expect.any(String)],
       flag: null,
+      credited: true,
     });
   });
 

@@ -1,4 +1,4 @@
-import { travel } from '../../geo/point';
+import { metresBetween, travel } from '../../geo/point';
 import { decodePath, encodePath } from '../../geo/polyline';
 import { closestApproachM } from '../../privacy/__tests__/oneDoor';
 import { cutLine } from '../../privacy/cutLine';
@@ -6,7 +6,7 @@ import { centresOf, HIDDEN_END } from '../../privacy/hiddenEnds';
 import { type Zone, zonesOf } from '../../privacy/zones';
 import { START } from '../../ride/__tests__/route';
 import { startCellOf } from '../route';
-import { sharedTrack, trackOf } from '../track';
+import { halfwayAlong, sharedTrack, trackOf } from '../track';
 
 const north = (metres: number) => travel(START, 0, metres);
 const circlesAt = (...metres: number[]) => ({
@@ -69,4 +69,10 @@ test('a winding ride of 20,000 points, among 200 circles, takes little work', ()
   for (const centre of centresOf(secrets.circles.slice(0, 20))) {
     expect(closestApproachM(centre, cut)).toBeGreaterThanOrEqual(HIDDEN_END.radiusM);
   }
+});
+
+test('the halfway point goes by distance, and leaves out the gaps', () => {
+  const line = [encodePath([START, north(100)]), encodePath([north(4000), north(4900)])];
+  expect(metresBetween(halfwayAlong(line)!, north(4400))).toBeLessThan(2);
+  expect(halfwayAlong([])).toBeUndefined();
 });

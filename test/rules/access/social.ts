@@ -8,8 +8,8 @@ export const SOCIAL = {
   follows: {
     id: (owner) => `${owner}_friend`,
     data: (owner) => follow(owner, 'friend'),
-    listedBy: ['followerId'],
-    allowed: { get: [...OWNERS, 'friend'] },
+    listedBy: ['followeeId'],
+    allowed: { get: [...OWNERS, 'friend'], list: ['friend'] },
   },
   blocks: {
     id: (owner) => `${owner}_blocked`,
