@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { AttachedTrack } from '@/components/feed/AttachedTrack';
@@ -11,9 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirm } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
 import { FEED_LIMITS } from '@/domain/feed/limits';
 import { POST_AUDIENCES, postTextSchema } from '@/domain/feed/post';
 import { useAttempt } from '@/lib/hooks/useAttempt';
@@ -67,6 +68,18 @@ export function ComposeScreen({ navigation }: ScreenProps<'Compose'>): ReactElem
       }
       footer={<Button label={t('compose.send')} disabled={!isReady} onPress={post} />}
     >
+      {/* First, so that nothing attached can push it out of sight. */}
+      <View style={styles.audience}>
+        <Segmented
+          label={t('compose.audience')}
+          options={POST_AUDIENCES.map((value) => ({ value, label: t(`audiences.${value}`) }))}
+          value={audience}
+          onChange={(chosen) => change({ audience: chosen })}
+        />
+        <Text type="small" color={lacksClan ? 'danger' : 'secondText'} centred>
+          {t(lacksClan ? 'compose.noClan' : `compose.seenBy.${audience}`)}
+        </Text>
+      </View>
       <Card>
         <PostTextField value={text} onChangeText={(typed) => change({ text: typed })} />
         <MediaTray
@@ -81,17 +94,8 @@ export function ComposeScreen({ navigation }: ScreenProps<'Compose'>): ReactElem
         routeName={attached?.routeName ?? null}
         onRemove={() => change({ attached: null })}
       />
-      <Section caption={t('compose.audience')}>
-        <Segmented
-          label={t('compose.audience')}
-          options={POST_AUDIENCES.map((value) => ({ value, label: t(`audiences.${value}`) }))}
-          value={audience}
-          onChange={(chosen) => change({ audience: chosen })}
-        />
-        <Text type="small" color={lacksClan ? 'danger' : 'secondText'}>
-          {t(lacksClan ? 'compose.noClan' : `compose.seenBy.${audience}`)}
-        </Text>
-      </Section>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ audience: { gap: SPACE.sm } });

@@ -11,6 +11,7 @@ import MapSolid from 'react-native-heroicons/solid/MapIcon';
 import FeedSolid from 'react-native-heroicons/solid/NewspaperIcon';
 import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 
+import { NewsToast } from '@/components/inbox/NewsToast';
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
@@ -41,7 +42,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
     if (recorder.ride.getState()) navigation.navigate('CurrentRide');
   }, [navigation, recorder]);
   useIncomingLinks();
-  useNews();
+  useNews(NewsToast);
 
   return (
     <Navigator

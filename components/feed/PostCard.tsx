@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Byline } from '@/components/social/Byline';
 import { RiderText } from '@/components/social/RiderText';
-import { Button } from '@/components/ui/Button';
 import { Press } from '@/components/ui/Press';
-import { Text } from '@/components/ui/Text';
 import type { SeenPost } from '@/domain/feed/post';
 import { useAgo, useFormat } from '@/lib/hooks/useFormat';
 import { useWithUnsent } from '@/lib/hooks/usePosts';
-import { useChangeTie, useTies } from '@/lib/hooks/useTies';
-import { useSession } from '@/providers/contexts';
 
 import { PostFrame } from './PostFrame';
 import { PostMenu } from './PostMenu';
+import { QuickFollow } from './QuickFollow';
 import { Reactions } from './Reactions';
 import { TrackPreview } from './TrackPreview';
 
@@ -28,27 +25,6 @@ interface Props {
 }
 
 const LINES_IN_LIST = 6;
-
-function QuickFollow({ riderId }: { readonly riderId: string }): ReactElement | null {
-  const { t } = useTranslation('social');
-  const change = useChangeTie(riderId);
-  const isOwn = riderId === useSession().riderId;
-  const isFollowed = useTies().following.includes(riderId);
-  const [wasTapped, setWasTapped] = useState(false);
-  if (isOwn || (isFollowed && !wasTapped)) return null;
-
-  function follow(): void {
-    setWasTapped(true);
-    void change('follow');
-  }
-  return isFollowed ? (
-    <Text type="smallLabel" color="secondText" aria-live="polite">
-      {t('following')}
-    </Text>
-  ) : (
-    <Button label={t('follow')} look="tonal" size="small" onPress={follow} />
-  );
-}
 
 export function PostCard({ post: stored, inView, offersFollow, onComment }: Props): ReactElement {
   const { t } = useTranslation('feed');

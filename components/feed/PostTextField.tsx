@@ -19,6 +19,7 @@ export function PostTextField(props: Props): ReactElement {
     <Field
       {...props}
       label={t('compose.text')}
+      placeholder={t('compose.prompt')}
       hint={t('common:counter', counted)}
       error={counted.length > counted.longest ? t('common:counterOver', counted) : undefined}
       multiline

@@ -60,7 +60,7 @@ export function Reactions({ post, onComment }: Props): ReactElement {
           <Heart {...quiet} {...(liked && { color: colors.danger })} />
         </Animated.View>
         <Text type="smallLabel" color={liked ? 'danger' : 'secondText'}>
-          {format.count(likeCount)}
+          {likeCount > 0 && format.count(likeCount)}
         </Text>
       </Press>
       <Press
@@ -70,7 +70,7 @@ export function Reactions({ post, onComment }: Props): ReactElement {
       >
         <ChatBubbleOvalLeftIcon {...quiet} />
         <Text type="smallLabel" color="secondText">
-          {format.count(commentCount)}
+          {commentCount > 0 && format.count(commentCount)}
         </Text>
       </Press>
       <Press
@@ -89,11 +89,11 @@ const styles = StyleSheet.create({
   action: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACE.xs,
-    minWidth: SIZE.touch,
+    // Room for a count, so that the first like moves nothing.
+    minWidth: SIZE.field,
     minHeight: SIZE.touch,
     paddingHorizontal: SPACE.sm,
   },
-  last: { marginStart: 'auto' },
+  last: { justifyContent: 'flex-end', marginStart: 'auto' },
 });

@@ -1,42 +1,31 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
-import TrophyIcon from 'react-native-heroicons/outline/TrophyIcon';
+import { StyleSheet } from 'react-native';
 
 import { RiderAvatar } from '@/components/profile/RiderAvatar';
-import { CardRow } from '@/components/ui/CardRow';
-import { Chip } from '@/components/ui/Chip';
-import { IconDisc } from '@/components/ui/IconDisc';
-import { SIZE } from '@/constants/layout';
+import { SIZE, SPACE } from '@/constants/layout';
 import type { Notification } from '@/domain/inbox/notification';
 import { useAgo } from '@/lib/hooks/useFormat';
 import { useOpenLink } from '@/lib/hooks/useLinks';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
-import { wordNotification } from '@/lib/i18n/wordNotification';
+
+import { NewsCard } from './NewsCard';
 
 export function NotificationRow({ news }: { readonly news: Notification }): ReactElement | null {
-  const { t, i18n } = useTranslation('inbox');
+  const { actorId, actorName } = news;
   const when = useAgo(news.createdAt);
   const open = useOpenLink();
-  const { title, body } = wordNotification(i18n, news);
-  if (useIsShutOut(news.actorId)) return null;
+  if (useIsShutOut(actorId)) return null;
 
   return (
-    <CardRow
-      label={[news.unread && t('new'), title, body, when].filter(Boolean).join(', ')}
-      picture={
-        news.actorId ? (
-          <RiderAvatar riderId={news.actorId} name={news.actorName} size={SIZE.touch} />
-        ) : (
-          <IconDisc icon={TrophyIcon} tone="gold" />
-        )
-      }
-      title={title}
-      detail={body || when}
-      aside={body ? when : undefined}
+    <NewsCard
+      news={news}
+      picture={actorId && <RiderAvatar riderId={actorId} name={actorName} size={SIZE.touch} />}
+      when={when}
+      isNew={news.unread}
+      style={styles.row}
       onPress={() => open(news.link)}
-    >
-      {news.unread && <Chip icon={SparklesIcon} tone="tint" label={t('new')} />}
-    </CardRow>
+    />
   );
 }
+
+const styles = StyleSheet.create({ row: { marginBottom: SPACE.sm } });

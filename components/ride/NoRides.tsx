@@ -15,7 +15,7 @@ export function NoRides(): ReactElement {
         label={t('history.none.action')}
         look="tonal"
         size="small"
-        onPress={() => navigation.navigate('Map')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true })}
       />
     </EmptyState>
   );

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 
 import { useKeepRoute } from '@/components/routes/useKeepRoute';
 import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
+import { SPACE } from '@/constants/layout';
 import type { Ride } from '@/domain/ride/ride';
 import { timeOfDay } from '@/domain/ride/timeOfDay';
 import { routeIdFor } from '@/domain/routes/route';
@@ -41,11 +42,12 @@ export function RideSharing({ ride, secure = async () => true, onCompose }: Prop
   }
 
   return (
-    <Columns>
+    <View style={styles.row}>
       <Button
         label={t('feed:compose.send')}
         look="tonal"
         size="small"
+        style={styles.grown}
         busy={post.isPending}
         onPress={post.mutate}
       />
@@ -54,9 +56,15 @@ export function RideSharing({ ride, secure = async () => true, onCompose }: Prop
         icon={isSaved ? CheckIcon : undefined}
         look="tonal"
         size="small"
+        style={styles.grown}
         disabled={isSaved}
         onPress={saveAsRoute}
       />
-    </Columns>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  grown: { flexGrow: 1, flexShrink: 1 },
+});

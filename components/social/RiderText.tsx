@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, Linking } from 'react-native';
+import { I18nManager, Linking, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Text } from '@/components/ui/Text';
+import { TYPE } from '@/constants/typography';
 import type { Mention } from '@/domain/feed/mentions';
 import { pathTo } from '@/domain/links';
 import { directionOf } from '@/domain/text';
@@ -37,7 +38,7 @@ export function RiderText({ text, mentions = [], style, ...look }: Props): React
             role="link"
             type={look.type}
             color={look.color ?? 'tint'}
-            style={{ textDecorationLine: 'underline' }}
+            style={span.url ? styles.link : styles.handle}
             onPress={() => open(span)}
           >
             {span.text}
@@ -49,3 +50,9 @@ export function RiderText({ text, mentions = [], style, ...look }: Props): React
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+  // A line under a handle would hide its underscores.
+  handle: { fontFamily: TYPE.label.fontFamily },
+});

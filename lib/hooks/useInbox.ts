@@ -1,19 +1,26 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentType, createElement, useEffect, useEffectEvent, useState } from 'react';
 import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import type { Notification } from '@/domain/inbox/notification';
-import { wordNotification } from '@/lib/i18n/wordNotification';
+import { destinationOf } from '@/domain/links';
 import { useSession } from '@/providers/contexts';
 
 import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
 import { useOpenLink } from './useLinks';
 import { type Paged, placeRow, usePages } from './usePages';
+import { useRereadPost } from './usePosts';
 import { useTies } from './useTies';
 
 const INBOX_KEY = ['inbox'] as const;
+/** All news shares one toast, so that a burst of likes cannot cover the screen. */
+const TOAST_ID = 'news';
+
+export interface NewsProps {
+  readonly news: Notification;
+  onPress(): void;
+}
 
 export function useUnread(): readonly Notification[] {
   const { blocking } = useTies();
@@ -23,29 +30,27 @@ export function useUnread(): readonly Notification[] {
 }
 
 /** Tells the rider of news as it comes, unless they are riding or already looking at it. */
-export function useNews(): void {
-  const { t, i18n } = useTranslation('inbox');
+export function useNews(Toast: ComponentType<NewsProps>): void {
   const { inbox, recorder } = useSession();
   const client = useQueryClient();
   const inFront = useIsInFront();
   const open = useOpenLink();
+  const reread = useRereadPost();
 
   const tell = useEffectEvent((news: Notification): boolean => {
     placeRow(client, INBOX_KEY, news.id, news);
-    if (recorder.ride.getState()?.status === 'recording' || inbox.inView.has(news.link))
-      return true;
+    const about = destinationOf(news.link);
+    const inView = inbox.inView.has(news.link);
+    // An open post hears of its comments by itself.
+    if (about?.section === 'posts' && (news.kind === 'like' || !inView)) reread(about.id);
+    if (recorder.ride.getState()?.status === 'recording' || inView) return true;
     if (!inFront) return false;
 
-    const { title, body } = wordNotification(i18n, news);
-    function view(): void {
-      toast.dismiss(news.id);
+    function onPress(): void {
+      toast.dismiss(TOAST_ID);
       open(news.link);
     }
-    toast(title, {
-      id: news.id,
-      description: body || undefined,
-      action: { label: t('view'), onClick: view },
-    });
+    toast.custom(createElement(Toast, { news, onPress }), { id: TOAST_ID });
     return true;
   });
   useEffect(() => inbox.listen((news) => tell(news)), [inbox]);

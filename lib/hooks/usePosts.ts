@@ -1,5 +1,6 @@
 import {
   type QueryClient,
+  queryOptions,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -9,6 +10,7 @@ import { type SeenPost, withEdit } from '@/domain/feed/post';
 import type { Timeline } from '@/domain/feed/timeline';
 import type { Page } from '@/domain/page';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
+import type { RiderSession } from '@/lib/services/riderSession';
 import { useSession } from '@/providers/contexts';
 
 import { afterReadsToo, rewritePages } from './usePages';
@@ -64,26 +66,44 @@ function findListed(client: QueryClient, id: string): SeenPost | undefined {
     .find((post) => post.id === id);
 }
 
-/** Shows a list's copy at once, and gives the lists what it then reads. Null if the post has gone. */
-export function usePost(id: string): UseQueryResult<SeenPost | null> {
-  const { api, outbox } = useSession();
-  const client = useQueryClient();
-  return useQuery({
+function postQuery({ api, outbox }: RiderSession, client: QueryClient, id: string) {
+  return queryOptions({
     queryKey: postKeys.one(id),
-    async queryFn({ queryKey }) {
+    async queryFn({ queryKey, signal }) {
       const read = await api.feed.post(id);
       // The count and the rider's own like are two reads, and a like under way can land between them.
       const liking = outbox.parcels.getState().some(({ subject }) => subject === SUBJECT.like(id));
       const known = liking ? client.getQueryData<SeenPost | null>(queryKey) : null;
       const post =
         read && known ? { ...read, liked: known.liked, likeCount: known.likeCount } : read;
-      rewriteInTimelines(client, id, post);
+      if (!signal.aborted) rewriteInTimelines(client, id, post);
       return post;
     },
-    initialData: () => findListed(client, id),
-    initialDataUpdatedAt: 0,
     staleTime: 0,
   });
+}
+
+/** Shows a list's copy at once, and gives the lists what it then reads. Null if the post has gone. */
+export function usePost(id: string): UseQueryResult<SeenPost | null> {
+  const client = useQueryClient();
+  return useQuery({
+    ...postQuery(useSession(), client, id),
+    initialData: () => findListed(client, id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** Brings a post's counts up to date. One that no screen or list holds is not read. */
+export function useRereadPost(): (id: string) => void {
+  const session = useSession();
+  const client = useQueryClient();
+  return (id) => {
+    const query = postQuery(session, client, id);
+    const isOpen = client.getQueryCache().find({ queryKey: query.queryKey, type: 'active' });
+    if (!isOpen && !findListed(client, id)) return;
+    // A read that is under way may be older than the change.
+    void client.cancelQueries({ queryKey: query.queryKey }).then(() => client.prefetchQuery(query));
+  };
 }
 
 /** The post with the rider's unsent like and edit already made. */

@@ -68,6 +68,15 @@ export function useSharedRoute(id: string): UseQueryResult<SharedRoute | null> {
   return useQuery({ queryKey: routeKeys.shared(id), queryFn: () => api.routes.shared(id) });
 }
 
+/** Until the rider's profile has loaded, the limit is left to the server. */
+export function useRouteAllowance(): { saved: number; most: number } {
+  const rider = useOwnRider().data;
+  return {
+    saved: useSavedRoutes().rows.length,
+    most: rider ? perksOf(rider).mostRoutes : Infinity,
+  };
+}
+
 type ToSave = Pick<Route, 'name' | 'track' | 'authorId'>;
 
 /** The server holds the limit. The phone checks it too, to say so at once. */
@@ -78,10 +87,9 @@ export function useSaveRoute(): {
   const { clock } = useServices();
   const { riderId: userId } = useSession();
   const send = useSend();
-  const rider = useOwnRider().data;
-  const { rows } = useSavedRoutes();
+  const { saved, most } = useRouteAllowance();
   return {
-    isFull: rider !== undefined && rows.length >= perksOf(rider).mostRoutes,
+    isFull: saved >= most,
     save(from, toSave) {
       const id = routeIdFor(from);
       const known = {

@@ -168,8 +168,10 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
       riderNamed('Ben'),
       riderNamed('Cy'),
     ]);
-    await ann.tab('Feed').click();
     const postId = await publish(ann.account, 'First ride done');
+    await ann.tab('Feed').click();
+    await ann.choice('Following').click();
+    await expect(ann.button('Like, 0 likes')).toBeVisible();
     await ben.call('setLike', { postId, liked: true });
     await expect(ann.text('Ben liked your post')).toBeVisible();
     await cy.call('setLike', { postId, liked: true });
@@ -177,7 +179,8 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await publish(cy, `Ride with @${ann.account.rider.handle} today`);
     await follow(cy, ann.account);
     await ann.account.call('submitRide', upload({ seconds: 10_200 }));
-    await expect(ann.button('Notifications, 5 new')).toBeVisible();
+    for (const name of ['Notifications, 5 new', 'Like, 2 likes', '1 comment'])
+      await expect(ann.button(name)).toBeVisible();
 
     await ann.open();
     await ann.tab('You').click();
@@ -196,7 +199,7 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await ann.button(/Ben commented/).click();
     await expect(card(ann, 'Well done')).toBeVisible();
     await publish(ben, `Thanks, @${ann.account.rider.handle}`);
-    await ann.text('View').click();
+    await ann.button(/^Ben mentioned you/).click();
     await expect(card(ann, 'Thanks, ')).toBeVisible();
     await ann.button('Back').click();
     await expect(card(ann, 'First ride done')).toBeVisible();

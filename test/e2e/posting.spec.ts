@@ -30,6 +30,9 @@ test.describe('posting', { tag: '@feed' }, () => {
     await ann.choice('My clan').click();
     await expect(ann.button('Post')).toBeDisabled();
     await ann.choice('Friends').click();
+    await ann.button('Add a ride or route').click();
+    await ann.button('Go to the map').click();
+    await expect(ann.button('Start Ride')).toBeVisible();
     await relaunch();
     await ann.button('New post').click();
     await expect(field).toHaveValue('Coffee ride at nine');
