@@ -18,6 +18,7 @@ import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 import { badgeText } from '@/components/chat/badgeText';
 import { CallBar } from '@/components/chat/CallBar';
 import { useRinging } from '@/components/chat/useRinging';
+import { NewsToast } from '@/components/inbox/NewsToast';
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
@@ -59,7 +60,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
     if (recorder.ride.getState()) navigation.navigate('CurrentRide');
   }, [navigation, recorder]);
   useIncomingLinks();
-  useNews();
+  useNews(NewsToast);
   useRinging();
 
   const badge = unread > 0 && {

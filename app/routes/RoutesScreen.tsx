@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { TopBar } from '@/components/layout/TopBar';
 import { NearbyRoutes } from '@/components/routes/NearbyRoutes';
+import { RouteAllowance } from '@/components/routes/RouteAllowance';
 import { SavedRoutes } from '@/components/routes/SavedRoutes';
 import { Segmented } from '@/components/ui/Segmented';
 
@@ -20,7 +21,12 @@ export function RoutesScreen({ navigation }: ScreenProps<'Routes'>): ReactElemen
     <PageFrame grouped top={<TopBar title={t('title')} />}>
       {list === 'saved' ? (
         <SavedRoutes
-          header={header}
+          header={
+            <>
+              {header}
+              <RouteAllowance />
+            </>
+          }
           onChoose={({ id }) => navigation.navigate('Route', { kind: 'route', id })}
         />
       ) : (

@@ -1,3 +1,8 @@
+import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
+import AtSymbolIcon from 'react-native-heroicons/outline/AtSymbolIcon';
+import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
+import HeartIcon from 'react-native-heroicons/outline/HeartIcon';
+import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
@@ -15,6 +20,12 @@ interface Emblem {
 }
 
 const EMBLEMS: Partial<Record<NotificationKind, Emblem>> = {
+  like: { icon: HeartIcon },
+  comment: { icon: ChatBubbleOvalLeftIcon },
+  reply: { icon: ArrowUturnLeftIcon },
+  mention: { icon: AtSymbolIcon },
+  follow: { icon: UserPlusIcon },
+  message: { icon: ChatBubbleOvalLeftIcon },
   rank: { icon: TrophyIcon, tone: 'gold' },
   badge: { icon: CheckBadgeIcon, tone: 'gold' },
   meetupSoon: { icon: ClockIcon },
@@ -23,5 +34,4 @@ const EMBLEMS: Partial<Record<NotificationKind, Emblem>> = {
   clanLead: { icon: GROUP_ICONS.clan, tone: 'gold' },
 };
 
-/** Stands in for an avatar, in news that no rider caused. */
 export const emblemOf = (kind: NotificationKind): Emblem => EMBLEMS[kind] ?? { icon: BellIcon };
