@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachedTrack } from '@/components/feed/AttachedTrack';
+import { TrackPreview } from '@/components/feed/TrackPreview';
 import { Page } from '@/components/layout/Page';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { TopBar } from '@/components/layout/TopBar';
 import { SavedRoutes } from '@/components/routes/SavedRoutes';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import type { Route } from '@/domain/routes/route';
 import { useAttempt } from '@/lib/hooks/useAttempt';
 import { useSharedTrack } from '@/lib/hooks/useComposer';
@@ -17,7 +20,7 @@ import type { ScreenProps } from '../navigation/Stack';
 
 /** The rider picks a saved route, and sees what others will get of it before it goes. */
 export function SendRouteScreen({ navigation, route }: ScreenProps<'SendRoute'>): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'feed', 'common']);
   const { hiddenEnds } = useSession();
   const attempt = useAttempt();
   const sendMessage = useSendMessage(route.params.conversationId);
@@ -36,24 +39,37 @@ export function SendRouteScreen({ navigation, route }: ScreenProps<'SendRoute'>)
   }
 
   const top = <TopBar title={t('attach.route')} />;
-  if (!chosen) {
+  if (!chosen || !shared) {
     return (
       <PageFrame grouped top={top}>
         <SavedRoutes toShare onChoose={choose} />
       </PageFrame>
     );
   }
+  const isVisible = shared.line.length > 0;
   const footer = (
-    <Button
-      label={t('sendRoute')}
-      busy={sending}
-      disabled={!shared?.line.length}
-      onPress={() => send(chosen.id)}
-    />
+    <>
+      <Button
+        label={t('sendRoute')}
+        busy={sending}
+        disabled={!isVisible}
+        onPress={() => send(chosen.id)}
+      />
+      <Button label={t('otherRoute')} look="plain" size="small" onPress={() => setChosen(null)} />
+    </>
   );
   return (
-    <Page top={top} footer={footer}>
-      <AttachedTrack shared={shared} routeName={chosen.name} onRemove={() => setChosen(null)} />
+    <Page grouped top={top} footer={footer}>
+      <Section caption={t('feed:attach.preview')}>
+        {isVisible ? (
+          <TrackPreview track={shared} routeName={chosen.name} />
+        ) : (
+          <Callout body={t('common:failures.nothing_visible')} />
+        )}
+        <Text type="small" color="secondText">
+          {t('feed:attach.explained')}
+        </Text>
+      </Section>
     </Page>
   );
 }

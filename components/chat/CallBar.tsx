@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import PhoneIcon from 'react-native-heroicons/solid/PhoneIcon';
 
 import { Button } from '@/components/ui/Button';
+import { RADIUS } from '@/constants/layout';
 import { useCurrentCall } from '@/lib/hooks/useTelephone';
 import { isUnderWay } from '@/lib/services/chat/currentCall';
 
@@ -17,6 +18,7 @@ export function CallBar(): ReactElement | null {
       label={t('call.return')}
       icon={PhoneIcon}
       size="small"
+      style={{ borderRadius: RADIUS.pill }}
       onPress={() => navigation.navigate('Call')}
     />
   );

@@ -13,6 +13,7 @@ import { type ShownMessage, useMarkedRead, useMessages } from '@/lib/hooks/useTh
 
 import type { ThreadProps } from './ChatHeader';
 import { MessageRow } from './MessageRow';
+import { useFollowingEnd } from './useFollowingEnd';
 
 /** New messages move the thread only for a rider who is at its end. */
 const FROM_THE_END = {
@@ -27,6 +28,7 @@ export function MessageList({ id, chat }: ThreadProps): ReactElement {
   const messages = useMessages(id);
   const { query, rows } = messages;
   const { fetchNextPage, hasNextPage } = query;
+  const following = useFollowingEnd(list, rows.at(-1)?.unsent?.subject);
   useMarkedRead(chat, messages);
 
   const mayReadOn = hasNextPage && query.fetchStatus === 'idle';
@@ -35,12 +37,6 @@ export function MessageList({ id, chat }: ThreadProps): ReactElement {
   useEffect(() => {
     if (mustReadOn) void fetchNextPage();
   }, [fetchNextPage, mustReadOn, query.data]);
-
-  const justWritten = rows.at(-1)?.unsent?.subject;
-  useEffect(() => {
-    // The list's own `scrollToEnd` throws if the screen closes before its timer fires.
-    if (justWritten) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, [justWritten]);
 
   if (rows.length === 0) {
     const isEmpty = query.isSuccess && query.isFetchedAfterMount && !hasNextPage;
@@ -78,6 +74,7 @@ export function MessageList({ id, chat }: ThreadProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_END}
       onStartReached={readOn}
+      {...following}
     />
   );
 }

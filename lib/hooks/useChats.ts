@@ -81,14 +81,17 @@ export function useChats(options?: { reading?: boolean }): Paged<ListedChat> {
   const { riderId } = useSession();
   const paged = useChatPages(options);
   const unreadOf = useUnreadIn();
-  const isShutOut = useShutOutAmong(
-    paged.rows.map(({ id, last }) => partnerIn(id, riderId) ?? last?.senderId),
+  const isShutOut = useShutOutAmong(paged.rows.map(({ id }) => partnerIn(id, riderId)));
+  const quoting = paged.rows.filter(({ kind }) => options?.reading && kind !== 'direct');
+  const isSilenced = useShutOutAmong(
+    quoting.map(({ last }) => last?.senderId),
+    { wary: true },
   );
   const rows = paged.rows
     .filter(({ id }) => !isShutOut(partnerIn(id, riderId)))
     .map((chat) => ({
       ...chat,
-      last: isShutOut(chat.last?.senderId) ? null : chat.last,
+      last: isSilenced(chat.last?.senderId) ? null : chat.last,
       unread: unreadOf(chat),
     }));
   return { ...paged, rows };

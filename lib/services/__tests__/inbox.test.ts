@@ -126,3 +126,15 @@ test('the push token is sent until it arrives, and signing out takes it and the 
     [true, true, false].map((active) => ({ token: 'token', active })),
   );
 });
+
+test("a call's alert goes once it is answered, or gives way to the missed call", () => {
+  const { hear, unread } = listenToInbox({ inFront: false });
+  hear([]);
+  hear([like('a', 10, { kind: 'call' })]);
+  expect([noticeTitles(), unread()]).toEqual([['Bo is calling'], []]);
+  hear([]);
+  expect(noticeTitles()).toEqual([]);
+  hear([like('b', 20, { kind: 'call' })]);
+  hear([like('b', 30, { kind: 'missedCall' })]);
+  expect([noticeTitles(), unread()]).toEqual([['Missed call from Bo'], ['b']]);
+});

@@ -1,0 +1,5 @@
+import { simulatedVoice } from '@/dev/voice/simulatedVoice';
+
+import { testVoiceContract } from './voiceContract';
+
+testVoiceContract(simulatedVoice);
