@@ -31,9 +31,13 @@ export function endsOf(line: readonly string[]): LatLng[] {
 
 const REACH_M = HIDDEN_END.radiusM - HIDDEN_END.leastDepthM;
 
-export function isHiddenEnd(circles: readonly HiddenEnd[]): (end: LatLng) => boolean {
+/** Whether an end, and any other within `spreadM` of it, lies deep enough in a circle. */
+export function isHiddenEnd(
+  circles: readonly HiddenEnd[],
+  spreadM: number,
+): (end: LatLng) => boolean {
   const centres = centresOf(circles);
-  return (end) => centres.some((centre) => metresBetween(centre, end) <= REACH_M);
+  return (end) => centres.some((centre) => metresBetween(centre, end) <= REACH_M - spreadM);
 }
 
 const WIDEST_LEAN_DEG = 30;

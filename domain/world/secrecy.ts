@@ -17,7 +17,8 @@ import {
 /** So that an area drawn along a cell's edges, to the metre, leaves its neighbours alone. */
 const EDGE_SHARE = 0.03;
 const BLOCK_CELLS = 4;
-const SAME_END_M = 50;
+/** Small enough that the circle made for an end always serves all that pass for it. */
+const SAME_END_M = 20;
 
 type CellTest = (cell: Cell) => boolean;
 
@@ -85,7 +86,7 @@ export function isWithheld(secrets: Secrets, ends: string): CellTest {
   const places = decodePath(ends);
   // With no room to note another end, any cell might be beside one.
   if (places.length >= HIDDEN_END.most) return () => true;
-  const isCircled = isHiddenEnd(secrets.circles);
+  const isCircled = isHiddenEnd(secrets.circles, SAME_END_M);
   const isNearEnd = isInAny(places.filter((end) => !isCircled(end)).map(hiddenAround));
   const isSecret = touches(secrets);
   return (cell) => isNearEnd(cell) || isSecret(cell);

@@ -76,6 +76,16 @@ test('records every second under a foreground service, and never pauses by itsel
   ]);
 });
 
+test("explores under the ride's own task and service, with fewer fixes", async () => {
+  await expoLocation.startRecording(NOTICE);
+  await expoLocation.startRecording(NOTICE, 'exploring');
+  const [riding, exploring] = system.startLocationUpdatesAsync.mock.calls;
+  expect(exploring).toMatchObject([
+    riding![0],
+    { timeInterval: 5000, distanceInterval: 10, foregroundService: riding![1]!.foregroundService! },
+  ]);
+});
+
 test('leaves a running task alone in the background, where Android would throw', async () => {
   AppState.currentState = 'background';
   system.hasStartedLocationUpdatesAsync.mockResolvedValue(true);

@@ -16,7 +16,7 @@ const [A, B, C] = [
   { lat: 43, lng: -86 },
 ];
 
-function show() {
+function show(fills?: MapSurfaceProps['fills']) {
   NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('token');
   // Both native modules have this event; the library's Jest set-up leaves it out.
   NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
@@ -27,12 +27,13 @@ function show() {
     camera: { centre: A, zoom: 14, bearing: 90 },
     interactive: true,
     creditInset: 160,
-    fills: [{ id: 'home', outline: [A, B, C], color: 'teal', edgeColor: 'teal' }],
+    fills: fills ?? [{ id: 'home', outline: [A, B, C], color: 'teal', edgeColor: 'teal' }],
     lines: [{ id: 'ride', paths: [[A, B]], color: 'teal', width: 5 }],
     markers: [{ id: 'ben', at: B, view: <Text>Ben</Text> }],
     onGesture: jest.fn(),
     onSettle: jest.fn(),
     onPress: jest.fn(),
+    onLongPress: jest.fn(),
   } satisfies MapSurfaceProps;
   render(<Surface {...props} camera={{ centre: C, zoom: 1, bearing: 0 }} />).rerender(
     <Surface {...props} />,
@@ -84,6 +85,15 @@ test("a pan is reported once, and the app's own camera moves are no gesture", ()
   expect(props.onGesture).toHaveBeenCalledTimes(1);
   expect(props.onSettle).toHaveBeenCalledWith({ centre: B, zoom: 12, bearing: 10 });
   expect(props.onPress).toHaveBeenCalledWith(C);
+});
+
+test('many shapes are one source, and a long press gives its place', () => {
+  const { props, map } = show([{ id: 'cells', outlines: Array(3).fill([A, B, C]), color: 'teal' }]);
+  const [cells, ...lines] = screen.UNSAFE_getAllByType(ShapeSource);
+  expect(cells!.props.shape).toMatchObject({ type: 'MultiPolygon', coordinates: { length: 3 } });
+  expect(lines).toHaveLength(1);
+  map.onLongPress({ geometry: { coordinates: [-86, 43] } });
+  expect(props.onLongPress).toHaveBeenCalledWith(C);
 });
 
 test('telemetry is switched off', async () => {
