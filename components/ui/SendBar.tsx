@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
 
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';

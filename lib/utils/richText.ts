@@ -9,11 +9,13 @@ export interface Span {
 }
 
 const WEB = /^https?:\/\//i;
+/** What follows this is the rest of an e-mail address, however much it looks like a site. */
+const IN_ADDRESS = /\w@[\w.-]*$/;
 
 /** Splits a rider's text into plain words, web links, and the handles that the server has found. */
 export function spansOf(text: string, mentions: readonly Mention[]): Span[] {
   const links = find(text, 'url', { defaultProtocol: 'https' })
-    .filter(({ href }) => WEB.test(href))
+    .filter(({ href, start }) => WEB.test(href) && !IN_ADDRESS.test(text.slice(0, start)))
     .map(({ start, end, href }) => ({
       start,
       end,
