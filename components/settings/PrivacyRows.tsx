@@ -16,7 +16,7 @@ import { usePreference } from '@/lib/hooks/usePreferences';
 import { ChoiceRow } from './ChoiceRow';
 
 export function PrivacyRows(): ReactElement {
-  const { t } = useTranslation(['settings', 'sharing', 'social']);
+  const { t } = useTranslation(['settings', 'sharing', 'social', 'world']);
   const navigation = useNavigation();
   const [worldSharing, setWorldSharing] = usePreference('worldSharing');
   const [choosingAudience, setChoosingAudience] = useState(false);
@@ -39,7 +39,10 @@ export function PrivacyRows(): ReactElement {
         title={t('worldSharing.title')}
         choices={preferencesSchema.shape.worldSharing.options}
         value={worldSharing}
-        word={(choice) => t(`worldSharing.${choice}`, { returnObjects: true })}
+        word={(choice) => ({
+          title: t(`world:sharing.names.${choice}`),
+          detail: t(`worldSharing.${choice}`),
+        })}
         onChange={setWorldSharing}
       />
       <Row

@@ -9,7 +9,9 @@ export interface PhoneFacts extends LocationPermissions, PowerLimits {
   readonly hasRoom: boolean;
 }
 
-export type Verdict = 'fine' | 'risky' | 'blocked';
+const TROUBLES = ['risky', 'blocked'] as const;
+
+export type Verdict = 'fine' | (typeof TROUBLES)[number];
 export type Remedy = 'askWhileUsing' | 'askAlways' | 'openSettings' | keyof PowerLimits;
 
 export interface Check {
@@ -23,6 +25,7 @@ export interface Check {
 
 export interface TrackingHealth {
   readonly verdict: Verdict;
+  /** The gravest first. */
   readonly checks: readonly Check[];
 }
 
@@ -57,9 +60,11 @@ export function judgeTracking(facts: PhoneFacts): TrackingHealth {
     ...(optimised === null ? [] : [check('optimised', !optimised, 'risky', 'optimised')]),
     check('room', hasRoom, 'blocked'),
   ];
-  const states = checks.map(({ state }) => state);
-  const worst = (['blocked', 'risky'] as const).find((state) => states.includes(state));
-  return { verdict: worst ?? 'fine', checks };
+  const gravityOf = ({ state }: Check): number => TROUBLES.findIndex((one) => one === state);
+  return {
+    verdict: TROUBLES[Math.max(...checks.map(gravityOf))] ?? 'fine',
+    checks: checks.sort((a, b) => gravityOf(b) - gravityOf(a)),
+  };
 }
 
 /** About what two hours of fixes take. */
