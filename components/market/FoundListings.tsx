@@ -4,7 +4,6 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import { useDebounce } from 'use-debounce';
 
 import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { type LatLng, metresBetween } from '@/domain/geo/point';
 import { CATEGORIES, type Listing } from '@/domain/market/listing';
 import { DISTANCES_KM } from '@/domain/market/search';
@@ -12,6 +11,7 @@ import { SEARCH_LIMITS, soughtSchema } from '@/domain/search';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useFoundListings } from '@/lib/hooks/useMarket';
 
+import { Filter } from './Filter';
 import { ListingGrid } from './ListingGrid';
 import { NoListings } from './NoListings';
 
@@ -44,7 +44,7 @@ export function FoundListings({ near }: { readonly near: LatLng }): ReactElement
         enterKeyHint="search"
         onChangeText={setTyped}
       />
-      <Segmented<typeof category>
+      <Filter<typeof category>
         label={t('form.category')}
         options={[
           { value: ANY, label: t('search.all') },
@@ -53,7 +53,7 @@ export function FoundListings({ near }: { readonly near: LatLng }): ReactElement
         value={category}
         onChange={setCategory}
       />
-      <Segmented<typeof km>
+      <Filter<typeof km>
         quiet
         label={t('search.distance')}
         options={[
