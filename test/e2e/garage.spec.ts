@@ -160,8 +160,10 @@ test("the server's refusal opens the paywall too, and a lapse leaves the extras 
   const [ann, route] = await Promise.all([newRider('Ann Lee'), publicRoute('Eleventh')]);
   await ann.open(pathTo('routes', route.sharedId!));
   await expect(ann.text('Ben Ortiz')).toBeVisible();
-  await fillRoutes(ann.account, route);
+  await ann.world('setOffline', true);
   await ann.button('Save').click();
+  await fillRoutes(ann.account, route);
+  await ann.world('setOffline', false);
   await ann.button('Subscribe').click();
   await ann.button(ANSWERS.pay).click();
   await expect.poll(() => storedFor(ann, 'routes')).toHaveLength(11);
@@ -238,13 +240,11 @@ test("a profile is edited offline, and a follower's shows their bio and garage",
   await expect(ann.text(/ · Lisbon$/)).toBeVisible();
   await ann.world('setOffline', false);
   const profile = async () => (await adminDb.doc(`users/${ann.account.uid}`).get()).data()!;
-  await expect
-    .poll(profile)
-    .toMatchObject({
-      displayName: 'Ann Ribeiro',
-      bio: 'Hills, mostly.',
-      homeCity: { name: 'Lisbon' },
-    });
+  await expect.poll(profile).toMatchObject({
+    displayName: 'Ann Ribeiro',
+    bio: 'Hills, mostly.',
+    homeCity: { name: 'Lisbon' },
+  });
   expect(await holdsLocation((await profile()).avatar.url)).toBe(false);
 
   await ann.button('1 follower').click();
