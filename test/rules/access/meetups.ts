@@ -1,3 +1,10 @@
-import type { Rows } from './row';
+import { ONLOOKERS, type Rows } from './row';
 
-export const MEETUPS = {} satisfies Rows;
+export const MEETUPS = {
+  meetups: {
+    id: (owner) => `meetup-of-${owner}`,
+    data: (organiserId) => ({ organiserId, attendeeIds: [organiserId], hidden: false }),
+    listedBy: ['organiserId', 'hidden'],
+    allowed: { get: ['owner', ...ONLOOKERS] },
+  },
+} satisfies Rows;
