@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PhoneStorage } from '@/test/support/phoneStorage';
 
@@ -45,6 +45,7 @@ test('it says blocked just when no ride could start, and offers only what the sy
     const { verdict, checks } = judgeTracking(facts);
     const isPrecise = facts.access === 'precise';
     expect(verdict === 'blocked').toBe(!isPrecise || !facts.hasRoom);
+    if (verdict !== 'fine') expect(checks[0]?.state).toBe(verdict);
     expect(checks.some(({ remedy }) => remedy === 'askAlways')).toBe(isPrecise && !facts.always);
     expect(checks.some(({ name }) => name === 'optimised')).toBe(facts.optimised !== null);
   });
