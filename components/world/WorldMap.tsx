@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
@@ -26,9 +27,13 @@ interface Props extends Pick<
   readonly children: ReactNode;
 }
 
+/** On a small phone the panel scrolls, and leaves the map its half. */
+const MOST_PANEL_SHARE = 0.46;
+
 export function WorldMap({ view, chosen, children, ...map }: Props): ReactElement {
   const { t } = useTranslation(['world', 'common']);
   const scheme = useMapScheme();
+  const maxHeight = useSafeAreaFrame().height * MOST_PANEL_SHARE;
   const { camera, layers, inView } = view;
   const fills = layers.map(({ shade, outlines }) => ({
     id: `cells-${shade}`,
@@ -60,13 +65,17 @@ export function WorldMap({ view, chosen, children, ...map }: Props): ReactElemen
         />
       </View>
       <MapPanel>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
-          {children}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ maxHeight }}
+          contentContainerStyle={styles.panel}
+        >
           {inView.isStuck && (
             <Callout body={t('partMissing')}>
               <Button label={t('common:retry')} look="plain" size="small" onPress={inView.retry} />
             </Callout>
           )}
+          {children}
         </ScrollView>
       </MapPanel>
     </View>
