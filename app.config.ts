@@ -52,7 +52,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Voltflock uses your location to record your rides and to show who is riding near you.',
         locationAlwaysAndWhenInUsePermission:
-          'Voltflock uses your location in the background so that a ride goes on recording if the phone closes the app.',
+          'Voltflock uses your location in the background so that a ride goes on recording if the phone closes the app, and to explore My World if you switch that on.',
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,

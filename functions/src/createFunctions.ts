@@ -48,9 +48,12 @@ export function createFunctions(services: Services): Functions {
     onPrivateArea: onDocumentWritten(
       { document: 'privateAreas/{id}', retry: true, ...UNHURRIED },
       async ({ data }) => {
-        const area = data?.after.data() as Documents['privateAreas'] | undefined;
-        if (!area || area.outline === data?.before.get('outline')) return;
-        await recutLines(server, { riderId: area.userId });
+        const [was, is] = [data?.before, data?.after].map(
+          (one) => one?.data() as Documents['privateAreas'] | undefined,
+        );
+        // A deleted area restores no line, but its cells are shared again.
+        const riderId = (is ?? was)?.userId;
+        if (riderId && is?.outline !== was?.outline) await recutLines(server, { riderId });
       },
     ),
     onPreferences: onDocumentUpdated(
