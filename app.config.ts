@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
@@ -10,6 +11,18 @@ const APP_STORE_ID = process.env.APP_STORE_ID;
 // Absolute, so that the dev entries can reuse this file from their own folders.
 const asset = (name: string): string => path.join(__dirname, 'assets', name);
 
+const LOCALES = path.join(__dirname, 'locales');
+const permissionTexts = (language: string): Record<string, string> =>
+  JSON.parse(readFileSync(path.join(LOCALES, language, 'system.json'), 'utf8'));
+
+const english = permissionTexts('en');
+const locales = Object.fromEntries(
+  readdirSync(LOCALES)
+    .filter((name) => !name.startsWith('.'))
+    // Phones know Chinese by its script.
+    .map((name) => [name === 'zh' ? 'zh-Hans' : name, { ios: permissionTexts(name) }]),
+);
+
 const config: ExpoConfig = {
   name: 'Voltflock',
   slug: 'voltflock',
@@ -18,6 +31,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: asset('icon.png'),
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
@@ -49,10 +63,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Voltflock uses your location to record your rides and to show who is riding near you.',
-        locationAlwaysAndWhenInUsePermission:
-          'Voltflock uses your location in the background so that a ride goes on recording if the phone closes the app, and to explore My World if you switch that on.',
+        locationWhenInUsePermission: english.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: english.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -60,10 +72,7 @@ const config: ExpoConfig = {
         androidForegroundServiceIcon: asset('notification-icon.png'),
       },
     ],
-    [
-      'expo-sensors',
-      { motionPermission: 'Voltflock uses motion to tell when you are standing still on a ride.' },
-    ],
+    ['expo-sensors', { motionPermission: english.NSMotionUsageDescription }],
     ['expo-notifications', { icon: asset('notification-icon.png'), color: TEAL }],
     [
       'expo-splash-screen',
@@ -72,20 +81,17 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission:
-          'Voltflock uses the camera for the photos and videos that you choose to share.',
-        microphonePermission: 'Voltflock uses the microphone for the sound of your videos.',
+        cameraPermission: english.NSCameraUsageDescription,
+        microphonePermission: english.NSMicrophoneUsageDescription,
         barcodeScannerEnabled: false,
       },
     ],
-    [
-      'expo-image-picker',
-      { photosPermission: 'Voltflock opens only the photos and videos that you choose to share.' },
-    ],
+    ['expo-image-picker', { photosPermission: english.NSPhotoLibraryUsageDescription }],
     'expo-image',
     'expo-video',
     'expo-font',
-    'expo-localization',
+    // The app mirrors itself by its own language, so the phone's must not mirror it too.
+    ['expo-localization', { supportedLocales: Object.keys(locales), supportsRTL: false }],
     '@rnmapbox/maps',
   ],
   experiments: { reactCompiler: true },

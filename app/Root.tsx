@@ -2,16 +2,15 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { CrashGuard } from '@/components/layout/CrashGuard';
+import { InLanguage } from '@/components/layout/InLanguage';
 import { DialogHost } from '@/components/ui/Dialog';
 import { Toasts } from '@/components/ui/Toasts';
 import { FONTS } from '@/constants/typography';
-import { i18n } from '@/lib/i18n';
 import type { Runtime } from '@/lib/services/runtime';
 import type { Services } from '@/lib/services/Services';
 import { RuntimeContext, ServicesContext } from '@/providers/contexts';
@@ -36,7 +35,7 @@ export function Root({ services, runtime }: Props): ReactElement | null {
   return (
     <ServicesContext value={services}>
       <RuntimeContext value={runtime}>
-        <I18nextProvider i18n={i18n}>
+        <InLanguage>
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <StatusBar style="auto" />
@@ -48,7 +47,7 @@ export function Root({ services, runtime }: Props): ReactElement | null {
               <Toasts />
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </InLanguage>
       </RuntimeContext>
     </ServicesContext>
   );

@@ -20,7 +20,7 @@ import { hiddenEndsSchema } from './privacy/hiddenEnds';
 import type { Verdict } from './ride/ride';
 import { rideUploadSchema } from './ride/upload';
 import { handlePrefixSchema, handleSchema } from './rider/names';
-import type { Preferences } from './rider/preferences';
+import { LANGUAGES, type Preferences } from './rider/preferences';
 import { newRiderSchema, profileChangeSchema, type Rider } from './rider/rider';
 import { ROUTE_INPUTS, type RouteOutputs } from './routes/callables';
 import { codeSchema, emailSchema } from './signIn/signIn';
@@ -29,7 +29,7 @@ import { TIE_CHANGES } from './social/ties';
 
 /** What each callable takes. The app's calls and the server's checks are both typed from this. */
 export const CALLABLE_INPUTS = {
-  requestSignInCode: z.strictObject({ email: emailSchema }),
+  requestSignInCode: z.strictObject({ email: emailSchema, lang: z.enum(LANGUAGES).optional() }),
   verifySignInCode: z.strictObject({ email: emailSchema, code: codeSchema }),
   checkHandle: z.strictObject({ handle: handleSchema }),
   createRider: newRiderSchema,

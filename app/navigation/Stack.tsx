@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useDirection } from '@/lib/hooks/useLanguage';
 import { useColors, useScheme } from '@/lib/hooks/useTheme';
 
 export type Screens = {
@@ -20,8 +21,9 @@ export { Screen };
 export function Stack({ children }: { readonly children: ReactNode }): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().page } };
+  const direction = useDirection();
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer direction={direction} theme={theme} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
         <Navigator screenOptions={{ headerShown: false }}>{children}</Navigator>
       </BottomSheetModalProvider>

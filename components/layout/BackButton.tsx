@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager } from 'react-native';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { mirrored } from '@/components/ui/mirrored';
+
+const BackIcon = mirrored(ChevronLeftIcon, ChevronRightIcon);
 
 export function BackButton({ floating }: { readonly floating?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +15,7 @@ export function BackButton({ floating }: { readonly floating?: boolean }): React
   return (
     <IconButton
       label={t('back')}
-      icon={I18nManager.isRTL ? ChevronRightIcon : ChevronLeftIcon}
+      icon={BackIcon}
       look={floating ? 'floating' : 'tonal'}
       onPress={() => navigation.goBack()}
     />

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use, useState } from 'react';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
 import { useEdges } from '@/lib/hooks/useEdges';
+import { useOnwardSign } from '@/lib/hooks/useLanguage';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 interface Props extends BottomTabBarProps {
@@ -30,7 +31,7 @@ export function TabBar({ state, descriptors, navigation, accessory }: Props): Re
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const [pillWidth, setPillWidth] = useState(2 * RIM);
   const tabWidth = (pillWidth - 2 * RIM) / state.routes.length;
-  const shift = state.index * tabWidth * (I18nManager.isRTL ? -1 : 1);
+  const shift = state.index * tabWidth * useOnwardSign();
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(shift, SPRING.move) }],
   }));

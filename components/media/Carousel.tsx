@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useSwipedPage } from '@/components/layout/useSwipedPage';
 import { Text } from '@/components/ui/Text';
 import { STAGE } from '@/constants/colors';
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
@@ -18,21 +19,13 @@ interface Props {
   onOpen(index: number): void;
 }
 
-/** Android measures a scroll from the left edge, also where the first page is on the right. */
-const COUNTS_BACKWARDS = I18nManager.isRTL && Platform.OS === 'android';
 const SCROLL_REPORT_MS = 50;
 
 export function Carousel({ photos, width, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { labelOf } = useMediaNames(photos);
-  const [page, setPage] = useState(0);
-
-  function follow(offset: number): void {
-    const last = photos.length - 1;
-    const passed = Math.min(last, Math.round(Math.abs(offset) / width));
-    setPage(COUNTS_BACKWARDS ? last - passed : passed);
-  }
+  const [page, followScroll] = useSwipedPage(photos.length, width);
 
   const pages = photos.map((photo, index) => (
     <Pressable
@@ -56,7 +49,7 @@ export function Carousel({ photos, width, onOpen }: Props): ReactElement {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_REPORT_MS}
         style={styles.pages}
-        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+        onScroll={followScroll}
       >
         {pages}
       </ScrollView>

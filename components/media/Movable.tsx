@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { I18nManager } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPRING } from '@/constants/motion';
+import { useOnwardSign } from '@/lib/hooks/useLanguage';
 import { tick } from '@/lib/utils/haptics';
 
 export interface Drag {
@@ -28,7 +28,7 @@ const LIFT_AFTER_MS = 300;
 
 /** An item of a row that is held and dragged to another place, while the others make way. */
 export function Movable({ drag, index, count, pitch, children, onMove }: Props): ReactElement {
-  const step = I18nManager.isRTL ? -pitch : pitch;
+  const step = pitch * useOnwardSign();
 
   function drop(to: number): void {
     if (to !== index) onMove(to);

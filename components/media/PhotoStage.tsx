@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { fitContainer, Gallery as Zoomable, type GalleryRefType } from 'react-native-zoom-toolkit';
 
@@ -9,6 +9,7 @@ import { STAGE } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import type { Media } from '@/domain/media/media';
 import { useEdges } from '@/lib/hooks/useEdges';
+import { useDirection } from '@/lib/hooks/useLanguage';
 import { useMediaNames } from '@/lib/hooks/useMedia';
 
 import { EarlierIcon, LaterIcon } from './arrows';
@@ -29,6 +30,7 @@ export function PhotoStage({ photos, first, pull: { offset, follow } }: Props): 
   const { nameOf } = useMediaNames(photos);
   const screen = useSafeAreaFrame();
   const edges = useEdges();
+  const direction = useDirection();
   const zoomable = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(first);
   const [captioned, setCaptioned] = useState(true);
@@ -57,7 +59,7 @@ export function PhotoStage({ photos, first, pull: { offset, follow } }: Props): 
         initialIndex={first}
         windowSize={3}
         gap={SPACE.lg}
-        rtl={I18nManager.isRTL}
+        rtl={direction === 'rtl'}
         tapOnEdgeToItem={false}
         renderItem={(photo) => (
           <Picture

@@ -1,8 +1,8 @@
-import { I18nManager } from 'react-native';
 import ArrowLeftIcon from 'react-native-heroicons/outline/ArrowLeftIcon';
 import ArrowRightIcon from 'react-native-heroicons/outline/ArrowRightIcon';
 
 import type { Icon } from '@/components/ui/Icon';
+import { mirrored } from '@/components/ui/mirrored';
 
-export const EarlierIcon: Icon = I18nManager.isRTL ? ArrowRightIcon : ArrowLeftIcon;
-export const LaterIcon: Icon = I18nManager.isRTL ? ArrowLeftIcon : ArrowRightIcon;
+export const EarlierIcon: Icon = mirrored(ArrowLeftIcon, ArrowRightIcon);
+export const LaterIcon: Icon = mirrored(ArrowRightIcon, ArrowLeftIcon);

@@ -1,13 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Text } from '@/components/ui/Text';
-import { TYPE } from '@/constants/typography';
+import { ALIGN, TYPE } from '@/constants/typography';
 import type { Mention } from '@/domain/feed/mentions';
 import { pathTo } from '@/domain/links';
 import { directionOf } from '@/domain/text';
+import { useDirection } from '@/lib/hooks/useLanguage';
 import { useOpenLink } from '@/lib/hooks/useLinks';
 import { type Span, spansOf } from '@/lib/utils/richText';
 
@@ -21,8 +22,7 @@ export function RiderText({ text, mentions = [], style, ...look }: Props): React
   const { t } = useTranslation('social');
   const openLink = useOpenLink();
   const writingDirection = directionOf(text);
-  // React Native swaps left and right in a right-to-left layout.
-  const textAlign = (writingDirection === 'rtl') === Boolean(I18nManager.isRTL) ? 'left' : 'right';
+  const textAlign = writingDirection === useDirection() ? ALIGN.start : ALIGN.end;
 
   function open({ url, riderId }: Span): void {
     if (riderId) openLink(pathTo('riders', riderId));

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, type TextStyle, View } from 'react-nati
 import type { Palette } from '@/constants/colors';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/typography';
+import { useDirection } from '@/lib/hooks/useLanguage';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
@@ -21,6 +22,7 @@ export function Field(props: FieldProps): ReactElement {
   const { label, icon: Glyph, hint, error, style, onBlur, ...input } = props;
   const styles = useStyles();
   const colors = useColors();
+  const alignment = useInputAlignment();
   const [focused, setFocused] = useState(false);
   const note = error ?? hint;
   return (
@@ -35,7 +37,7 @@ export function Field(props: FieldProps): ReactElement {
           accessibilityHint={note}
           placeholderTextColor={colors.secondText}
           cursorColor={colors.tint}
-          style={[styles.input, style]}
+          style={[styles.input, alignment, style]}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
@@ -56,6 +58,11 @@ export function Field(props: FieldProps): ReactElement {
       )}
     </View>
   );
+}
+
+/** Unlike a text, an input is not mirrored with the layout. */
+export function useInputAlignment(): TextStyle | undefined {
+  return useDirection() === 'rtl' ? { textAlign: 'right' } : undefined;
 }
 
 export function inputLook(colors: Palette): TextStyle {

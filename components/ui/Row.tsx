@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { I18nManager, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
@@ -8,9 +8,10 @@ import { SIZE, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
+import { mirrored } from './mirrored';
 import { Text } from './Text';
 
-export const OnwardIcon: Icon = I18nManager.isRTL ? ChevronLeftIcon : ChevronRightIcon;
+export const OnwardIcon: Icon = mirrored(ChevronRightIcon, ChevronLeftIcon);
 
 interface Props {
   readonly title: string;

@@ -8,7 +8,7 @@ import { isBlank, tidyProse } from '@/domain/text';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 import { useTyped } from '@/lib/hooks/useTyped';
 
-import { inputLook } from './Field';
+import { inputLook, useInputAlignment } from './Field';
 import { Floating } from './Floating';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ export function SendBar(props: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const alignment = useInputAlignment();
   const [typed, setTyped] = useTyped(where);
   const text = tidyProse(typed);
   const isOver = text.length > longest;
@@ -65,7 +66,7 @@ export function SendBar(props: Props): ReactElement {
           cursorColor={colors.tint}
           multiline
           value={typed}
-          style={[styles.input, !typed && styles.empty]}
+          style={[styles.input, alignment, !typed && styles.empty]}
           onChangeText={setTyped}
         />
         <Press

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Palette } from '@/constants/colors';
-import { TYPE, type TypeStyle } from '@/constants/typography';
+import { ALIGN, typeFor, type TypeStyle } from '@/constants/typography';
+import { useLanguage } from '@/lib/hooks/useLanguage';
 import { useColors } from '@/lib/hooks/useTheme';
 
 interface Props extends TextProps {
@@ -13,22 +14,32 @@ interface Props extends TextProps {
 
 /** Figures are large already; scaled up as far as body text, they would not fit. */
 const MOST_SCALE: Partial<Record<TypeStyle, number>> = { hero: 1, largeFigure: 1.1, figure: 1.3 };
+/** `textTransform` ignores the app's language: Turkish would lose its İ, and Greek keep accents. */
+const OWN_CAPITALS = ['tr', 'el'];
 
 export function Text({
   type = 'body',
   color = 'text',
   centred,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
-  // React Native flips an explicit 'left' in right-to-left layouts, but not its default.
-  const textAlign = centred ? 'center' : 'left';
+  const language = useLanguage();
+  const words = [children].flat().filter((child) => typeof child === 'string');
+  const face = typeFor(type, words.join(''));
+  const capitalised = face.textTransform === 'uppercase' && OWN_CAPITALS.includes(language);
+  const textAlign = centred ? 'center' : ALIGN.start;
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_SCALE[type] ?? 2}
-      style={[TYPE[type], { color: colors[color], textAlign }, style]}
+      style={[face, { color: colors[color], textAlign }, style]}
       {...rest}
-    />
+    >
+      {capitalised && typeof children === 'string'
+        ? children.toLocaleUpperCase(language)
+        : children}
+    </NativeText>
   );
 }

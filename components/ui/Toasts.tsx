@@ -2,11 +2,16 @@ import type { ReactElement } from 'react';
 import { Toaster } from 'sonner-native';
 
 import { RADIUS, SHADOW } from '@/constants/layout';
-import { TYPE } from '@/constants/typography';
+import { ALIGN, typeFor } from '@/constants/typography';
+import { useLanguage } from '@/lib/hooks/useLanguage';
 import { useColors, useScheme } from '@/lib/hooks/useTheme';
+import { TRANSLATIONS } from '@/lib/i18n/languages';
 
 export function Toasts(): ReactElement {
   const colors = useColors();
+  // One style serves all toasts, so the language's own name stands for their script.
+  const { name } = TRANSLATIONS[useLanguage()];
+  const textAlign = ALIGN.start;
   return (
     <Toaster
       theme={useScheme()}
@@ -17,8 +22,13 @@ export function Toasts(): ReactElement {
           backgroundColor: colors.floating,
           boxShadow: SHADOW.floating,
         },
-        titleStyle: { ...TYPE.smallLabel, fontWeight: 'normal', color: colors.text },
-        descriptionStyle: { ...TYPE.small, color: colors.secondText },
+        titleStyle: {
+          fontWeight: 'normal',
+          ...typeFor('smallLabel', name),
+          textAlign,
+          color: colors.text,
+        },
+        descriptionStyle: { ...typeFor('small', name), textAlign, color: colors.secondText },
       }}
     />
   );

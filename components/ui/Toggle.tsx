@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { RADIUS, SIZE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
+import { useOnwardSign } from '@/lib/hooks/useLanguage';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 import { Press } from './Press';
@@ -21,7 +22,7 @@ const TRAVEL = 20;
 /** Unlike the system's switch, it moves only once its value has, so it never shows a false "on". */
 export function Toggle({ label, value, onChange }: Props): ReactElement {
   const styles = useStyles();
-  const shift = value ? TRAVEL * (I18nManager.isRTL ? -1 : 1) : 0;
+  const shift = (value ? TRAVEL : 0) * useOnwardSign();
   const moved = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(shift, SPRING.settle) }],
   }));

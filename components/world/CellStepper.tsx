@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ArrowDownIcon from 'react-native-heroicons/outline/ArrowDownIcon';
 import ArrowLeftIcon from 'react-native-heroicons/outline/ArrowLeftIcon';
 import ArrowRightIcon from 'react-native-heroicons/outline/ArrowRightIcon';
 import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
+import { Directed } from '@/components/layout/Directed';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Cell, cellAt, stepFrom } from '@/domain/world/cells';
 import { useOwnPlace } from '@/lib/hooks/useLocation';
@@ -28,7 +29,8 @@ export function CellStepper({ cell, onChoose }: Props): ReactElement {
   const { t } = useTranslation('world');
   const here = useOwnPlace({ exact: true });
   return (
-    <View style={styles.row}>
+    // West lies to the left in every language.
+    <Directed dir="ltr" style={styles.row}>
       {STEPS.map(({ way, icon, north, east }) => (
         <IconButton
           key={way}
@@ -44,14 +46,10 @@ export function CellStepper({ cell, onChoose }: Props): ReactElement {
           onPress={() => onChoose(cellAt(here))}
         />
       )}
-    </View>
+    </Directed>
   );
 }
 
 const styles = StyleSheet.create({
-  // West lies to the left in every language.
-  row: {
-    flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row',
-    justifyContent: 'space-between',
-  },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -5,19 +5,14 @@ import { Columns } from '@/components/ui/Columns';
 import { Figure } from '@/components/ui/Figure';
 import { useFormat } from '@/lib/hooks/useFormat';
 import type { WorldView } from '@/lib/hooks/useWorldView';
-import { formattingLocale } from '@/lib/i18n/device';
 
 export function WorldTotals({ view }: { readonly view: WorldView }): ReactElement {
-  const { t, i18n } = useTranslation('world');
+  const { t } = useTranslation('world');
   const format = useFormat();
   const { cellCount, coverage, ground } = view;
 
   function worded(share: number): string {
-    // By significant digits, since a first ride covers a few hundredths of a percent.
-    const percent = share.toLocaleString(formattingLocale(i18n.language), {
-      style: 'percent',
-      maximumSignificantDigits: share < 0.1 ? 2 : 3,
-    });
+    const percent = format.percent(share);
     return ground.isEstimate && share > 0 ? t('totals.estimate', { percent }) : percent;
   }
 

@@ -1,3 +1,8 @@
+/* Grows with its text, as a phone's multiline input does. */
+textarea {
+  field-sizing: content;
+}
+
 /* In a window wider than a phone, the app sits in a phone-sized frame. */
 @media (min-width: 501px) {
   html body {

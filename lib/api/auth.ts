@@ -1,5 +1,6 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
+import { spokenLanguage } from '@/lib/i18n/languages';
 import type { Passkeys } from '@/lib/ports/Passkeys';
 
 import type { Backend } from './backend';
@@ -19,7 +20,8 @@ export function createAuthApi(backend: Backend): AuthApi {
   let accepted: { email: string; code: string; token: string } | null = null;
 
   return {
-    requestCode: (email) => request(() => callFunction(backend, 'requestSignInCode', { email })),
+    requestCode: (email) =>
+      request(() => callFunction(backend, 'requestSignInCode', { email, lang: spokenLanguage() })),
     signIn: (email, code) =>
       request(async () => {
         if (accepted?.email !== email || accepted.code !== code) {

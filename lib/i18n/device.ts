@@ -1,14 +1,18 @@
 import { getLocales } from 'expo-localization';
 
 import { isCurrency } from '@/domain/market/currency';
+import type { Language } from '@/domain/rider/preferences';
 
-import { isTranslated, type Translated } from './languages';
+import { isLanguage } from './languages';
+import { writeNumbersFor } from './placeholders';
 
 const locales = getLocales();
 const [{ regionCode, decimalSeparator }] = locales;
 
-export function deviceLanguage(): Translated {
-  return locales.map((locale) => locale.languageCode).find(isTranslated) ?? 'en';
+export function deviceLanguage(): Language {
+  // Android may call Hebrew by its old code.
+  const codes = locales.map(({ languageCode }) => (languageCode === 'iw' ? 'he' : languageCode));
+  return codes.find(isLanguage) ?? 'en';
 }
 
 export function deviceCurrency(): string {
@@ -24,3 +28,5 @@ export function deviceDecimalMark(): string {
 export function formattingLocale(language: string): string {
   return regionCode ? `${language}-${regionCode}` : language;
 }
+
+writeNumbersFor(formattingLocale);

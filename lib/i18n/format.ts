@@ -6,6 +6,8 @@ import type { Price } from '@/domain/market/listing';
 import type { Units } from '@/domain/rider/preferences';
 import { inUnits } from '@/domain/rider/units';
 
+import { writeNumber } from './numbers';
+
 /** A number and its unit, apart for large figures and as one text for sentences. */
 export interface Measure {
   readonly value: string;
@@ -29,6 +31,8 @@ export interface Format {
   /** "Just now", "5 min ago", and from a day back as `moment`. */
   ago(at: number, now: number): string;
   count(value: number): string;
+  /** By significant digits, so that a tiny share still shows: "0.034%", "12.5%". */
+  percent(share: number): string;
   /** "€249.90", "€250" and "Free". */
   price(price: Price): string;
 }
@@ -39,7 +43,7 @@ const SHORT_UNITS = { km: { per: 1000, step: 50 }, mi: { per: 5280, step: 150 } 
 export function createFormat(t: TFunction, locale: string, units: Units): Format {
   function measure(km: number, unit: string, fewest: number, most: number): Measure {
     const digits = { minimumFractionDigits: fewest, maximumFractionDigits: most };
-    const value = inUnits(km, units).toLocaleString(locale, digits);
+    const value = writeNumber(inUnits(km, units), locale, digits);
     return { value, unit, text: t('formats.measure', { value, unit }) };
   }
 
@@ -54,14 +58,15 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
   }
 
   const lengthUnit = t(`units.${units}.length`);
-  const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
+  const count = (value: number): string => writeNumber(value, locale);
+  const twoDigits = (value: number): string => count(Math.floor(value)).padStart(2, count(0));
 
   return {
     distance: (km) => measure(km, lengthUnit, 1, 2),
     runningDistance: (km) => measure(km, lengthUnit, 2, 2),
     roughDistance: (km) => measure(km, lengthUnit, 0, 1),
     wholeDistance(km) {
-      const value = Math.max(1, Math.round(inUnits(km, units))).toLocaleString(locale);
+      const value = count(Math.max(1, Math.round(inUnits(km, units))));
       return t('formats.measure', { value, unit: lengthUnit });
     },
     gap(metres) {
@@ -74,7 +79,7 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
     duration(seconds) {
       const hours = Math.floor(seconds / 3600);
       const rest = `${twoDigits((seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
-      return hours > 0 ? `${hours}:${rest}` : rest;
+      return hours > 0 ? `${count(hours)}:${rest}` : rest;
     },
     moment,
     ago(at, now) {
@@ -84,13 +89,18 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
       const hours = Math.floor(minutes / 60);
       return hours < 24 ? t('formats.hoursAgo', { hours }) : moment(at);
     },
-    count: (value) => value.toLocaleString(locale),
+    count,
+    percent: (share) =>
+      writeNumber(share, locale, {
+        style: 'percent',
+        maximumSignificantDigits: share < 0.1 ? 2 : 3,
+      }),
     price({ priceMinor, currency }) {
       if (priceMinor === 0) return t('free', { ns: 'market' });
       const decimals = decimalsOf(currency);
       // Left to itself, Intl rounds away the decimals of some currencies, such as the Iraqi dinar.
       const shown = priceMinor % 10 ** decimals === 0 ? 0 : decimals;
-      return (priceMinor / 10 ** decimals).toLocaleString(locale, {
+      return writeNumber(priceMinor / 10 ** decimals, locale, {
         style: 'currency',
         currency,
         minimumFractionDigits: shown,

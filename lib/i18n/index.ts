@@ -5,6 +5,8 @@ import { createInstance } from 'i18next';
 
 import { english } from '@/locales/en';
 
+import { anchoring, placeholders } from './placeholders';
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
@@ -12,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = createInstance().use(placeholders).use(anchoring);
 
 void i18n.init({
   lng: 'en',
@@ -22,5 +24,6 @@ void i18n.init({
   initAsync: false,
   showSupportNotice: false,
   // Texts go into native views, never into markup.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, alwaysFormat: true },
+  postProcess: anchoring.name,
 });

@@ -8,7 +8,7 @@ import settings from './settings.json';
 import sharing from './sharing.json';
 import social from './social.json';
 
-export const spanish = {
+export const texts = {
   auth,
   common,
   map,

@@ -9,7 +9,7 @@ import { issueCode } from './codes';
 /** Looks up no account, so neither the reply nor its timing tells whether the address has one. */
 export const requestSignInCode: Handler<'requestSignInCode'> = async (
   server,
-  { email },
+  { email, lang },
   caller,
 ) => {
   const shortTerm: Allowance = { limit: 'codesPerAddress', holder: email };
@@ -21,7 +21,7 @@ export const requestSignInCode: Handler<'requestSignInCode'> = async (
 
   const code = await issueCode(server, email);
   try {
-    await server.mailer.send(signInMail(email, code));
+    await server.mailer.send(signInMail(email, code, lang));
   } catch (error) {
     logger.error('A sign-in code could not be mailed', error);
     // Retry must keep working through an outage. The daily count stands, since it bounds guessing.

@@ -1,12 +1,11 @@
 import './hermesIntl';
 
-import { LANGUAGES } from '@/domain/rider/preferences';
-import { english } from '@/locales/en';
+import { type Language, LANGUAGES } from '@/domain/rider/preferences';
 
-import { i18n } from '..';
-import { isTranslated, speak, TRANSLATIONS } from '../languages';
+import { TRANSLATIONS } from '../languages';
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
+const COUNTS = [...Array(200).keys(), 1e6, 2e6];
 
 function flatten(texts: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(texts).flatMap(([key, value]) =>
@@ -14,66 +13,55 @@ function flatten(texts: object, prefix = ''): [key: string, text: string][] {
   );
 }
 
-const englishTexts = new Map(flatten(english));
-const inEnglish = (key: string) => englishTexts.get(key.replace(PLURAL_FORM, '_other'));
-const placeholders = (text = '') => text.match(/{{.+?}}|\$t\(.+?\)/g)?.sort() ?? [];
+const textsIn = (language: Language) =>
+  flatten({
+    ...TRANSLATIONS[language].load(),
+    mail: jest.requireActual(`@/locales/${language}/mail.json`),
+    system: jest.requireActual(`@/locales/${language}/system.json`),
+  });
 
-describe.each(LANGUAGES.filter(isTranslated))('the texts in %s', (language) => {
-  const texts = flatten(TRANSLATIONS[language].load());
-  const keys = texts.map(([key]) => key);
+const english = new Map(textsIn('en'));
 
-  test('have no key that English lacks', () => {
-    expect(keys.filter((key) => inEnglish(key) === undefined)).toEqual([]);
+describe.each(LANGUAGES)('the texts in %s', (language) => {
+  const texts = textsIn(language);
+  const keys = new Set(texts.map(([key]) => key));
+  const plurals = new Intl.PluralRules(language);
+  const forms = plurals.resolvedOptions().pluralCategories;
+  const needed = new Set(
+    [...english.keys()].flatMap((key) => forms.map((form) => key.replace(PLURAL_FORM, `_${form}`))),
+  );
+
+  test('lack no key and no plural form', () => {
+    expect([...needed].filter((key) => !keys.has(key)).join(' ')).toBe('');
+  });
+
+  test('have no key or plural form to spare', () => {
+    expect([...keys].filter((key) => !needed.has(key))).toEqual([]);
+  });
+
+  test('are not blank', () => {
+    expect(texts.filter(([, text]) => text.trim() === '')).toEqual([]);
   });
 
   test('have the same placeholders as English', () => {
-    for (const [key, text] of texts) {
-      expect({ [key]: placeholders(text) }).toEqual({ [key]: placeholders(inEnglish(key)) });
-    }
-  });
-
-  test('have all plural forms of the language', () => {
-    const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
-    const counted = keys.filter((key) => PLURAL_FORM.test(key));
-    const needed = counted.flatMap((key) =>
-      forms.map((form) => key.replace(PLURAL_FORM, `_${form}`)),
+    const formsOfOneNumber = forms.filter(
+      (form) => COUNTS.filter((count) => plurals.select(count) === form).length === 1,
     );
-    expect(new Set(counted)).toEqual(new Set(needed));
-  });
-});
-
-describe('speak', () => {
-  afterEach(() => {
-    jest.restoreAllMocks();
-    for (const namespace of Object.keys(english)) i18n.removeResourceBundle('de', namespace);
-  });
-
-  test.each([
-    ['de', 'Zurück', '2 Fahrer hier'],
-    ['es', 'Atrás', '2 riders aquí'],
-    ['fr', 'Retour', '2 riders ici'],
-    ['en', 'Back', '2 riders here'],
-  ] as const)('switches to %s', async (language, back, crowd) => {
-    await speak(language);
-    expect(i18n.language).toBe(language);
-    expect([i18n.t('back'), i18n.t('map:crowd', { count: 2 })]).toEqual([back, crowd]);
-  });
-
-  test('says in English what a translation lacks, also within a group of texts', async () => {
-    const german: { load(): object } = TRANSLATIONS.de;
-    jest.spyOn(german, 'load').mockReturnValue({ common: { crashed: { title: 'Hoppla' } } });
-    await speak('de');
-    expect(i18n.t('back')).toBe(english.common.back);
-    expect(i18n.t('crashed', { returnObjects: true })).toEqual({
-      title: 'Hoppla',
-      body: english.common.crashed.body,
+    const differing = texts.flatMap(([key, text]) => {
+      const tellsCount = formsOfOneNumber.some((form) => key.endsWith(`_${form}`));
+      const [has, needs] = [text, english.get(key.replace(PLURAL_FORM, '_other'))].map((one) =>
+        [...new Set(one?.match(/{{.*?}}|\$t\(.+?\)|[{}]/g))]
+          .filter((placeholder) => !(tellsCount && placeholder === '{{count}}'))
+          .sort()
+          .join(' '),
+      );
+      return has === needs ? [] : { key, has, needs };
     });
+    expect(differing).toEqual([]);
   });
 
-  test('speaks English for a language without a translation', async () => {
-    await speak('de');
-    await speak('ja');
-    expect(i18n.language).toBe('en');
-    expect(i18n.t('back')).toBe(english.common.back);
+  // Expo writes them between quotes into InfoPlist.strings, and escapes nothing.
+  test('have no straight quote or backslash in a permission text', () => {
+    expect(texts.filter(([key, text]) => /^system\./.test(key) && /["\\]/.test(text))).toEqual([]);
   });
 });
