@@ -15,7 +15,7 @@ const LAYERS = [
   ['domain'],
 ];
 const APP = [...LAYERS.flat(), 'lib/adapters', 'lib/i18n', 'constants', 'locales'];
-const SOURCE = [...APP, 'functions'];
+const SOURCE = [...APP, 'functions', 'staff', 'operator'];
 const outsideDomain = APP.filter((folder) => folder !== 'domain');
 
 const zones = [
@@ -24,8 +24,17 @@ const zones = [
     from: LAYERS.slice(0, index + 1).flat(),
     message: 'Imports run app → components → hooks → stores, services → api → domain.',
   })),
-  { target: ['domain', 'functions'], from: outsideDomain, message: 'Only domain/ is shared.' },
-  { target: APP, from: 'functions', message: 'Only domain/ is shared.' },
+  {
+    target: ['domain', 'functions', 'operator'],
+    from: outsideDomain,
+    message: 'Only domain/ is shared.',
+  },
+  {
+    target: [...APP, 'staff'],
+    from: ['functions', 'operator'],
+    message: 'Only domain/ is shared.',
+  },
+  { target: [...APP, 'functions', 'operator'], from: 'staff', message: 'Only domain/ is shared.' },
   {
     target: APP.filter((folder) => folder !== 'lib/adapters'),
     from: 'lib/adapters',
@@ -69,6 +78,10 @@ module.exports = defineConfig([
     rules: forbid(firebase),
   },
   { files: ['domain/**', 'lib/services/**'], ignores: TESTS, rules: forbid(firebase, react) },
+  {
+    files: ['staff/**'],
+    rules: forbid({ regex: '^@?(react-native|expo)', message: 'The staff site is plain React.' }),
+  },
   {
     files: ['app/**', 'components/**'],
     ignores: TESTS,

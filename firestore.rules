@@ -346,6 +346,9 @@ service cloud.firestore {
     match /passkeyChallenges/{challenge} { allow read, write: if false; }
     match /handles/{handle} { allow read, write: if false; }
     match /reports/{reportId} { allow read, write: if false; }
+    match /cases/{targetHash} { allow read, write: if false; }
+    match /withheld/{targetHash} { allow read, write: if false; }
+    match /decisions/{decisionId} { allow read, write: if false; }
     match /signInCodes/{addressHash} { allow read, write: if false; }
     match /rateLimits/{holderHash} { allow read, write: if false; }
   }

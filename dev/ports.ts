@@ -16,11 +16,13 @@ const SERVICES = [
   'logging',
   'eventarc',
   'tasks',
+  'staff',
 ] as const;
 
 export type Ports = Record<(typeof SERVICES)[number], number>;
 
-/** All ports follow from the app's, so a page or phone finds the rest from its own address. */
-export function portsFrom(appPort: number): Ports {
+/** All ports follow from any one, so a page or phone finds the rest from its own address. */
+export function portsFrom(port: number, of: keyof Ports = 'app'): Ports {
+  const appPort = port - SERVICES.indexOf(of);
   return Object.fromEntries(SERVICES.map((name, index) => [name, appPort + index])) as Ports;
 }

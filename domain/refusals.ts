@@ -45,6 +45,12 @@ export const REFUSALS = [
   'clan_full',
   'passkey_failed',
   'too_many_passkeys',
+  'too_many_areas',
+  'upload_limit',
+  'not_moderator',
+  'own_case',
+  /** A report has come in since the moderator read the case. */
+  'case_changed',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

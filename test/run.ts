@@ -9,6 +9,7 @@ import { startBackend } from '@/dev/stack/backend';
 import { serveBrowserApp } from '@/dev/stack/browserApp';
 import { ROOT, stackFolder } from '@/dev/stack/folders';
 import { runCommand, startTogether, untilEnded } from '@/dev/stack/running';
+import { serveStaffSite } from '@/dev/stack/staffSite';
 
 import { chromiumLaunchOptions } from './support/chromium';
 
@@ -92,6 +93,7 @@ runCommand(async (interrupted) => {
     for (const part of parts) {
       if (part === 'e2e') {
         console.log('Exporting the browser app…');
+        keep(await serveStaffSite(ports));
         keep(await serveBrowserApp(ports, interrupted));
       }
       await run(part);

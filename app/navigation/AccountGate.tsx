@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/layout/Page';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { Account } from '@/lib/services/runtime';
-import { useRuntime } from '@/providers/contexts';
+import { finishForgetting } from '@/lib/services/storage/forgetRider';
+import { reportError } from '@/lib/utils/reportError';
+import { useRuntime, useServices } from '@/providers/contexts';
 import { SessionProvider } from '@/providers/SessionProvider';
 
 import { SignInJourney } from '../auth/SignInJourney';
@@ -12,7 +14,13 @@ import { ProfileGate } from './ProfileGate';
 
 export function AccountGate({ account }: { readonly account: Account }): ReactElement {
   const { t } = useTranslation();
-  const { reopen } = useRuntime();
+  const runtime = useRuntime();
+  const services = useServices();
+  const isReadable = account.phase !== 'unreadable';
+
+  useEffect(() => {
+    if (isReadable) finishForgetting(runtime, services).catch(reportError);
+  }, [isReadable, runtime, services]);
 
   if (account.phase === 'open') {
     return (
@@ -24,7 +32,7 @@ export function AccountGate({ account }: { readonly account: Account }): ReactEl
   if (account.phase === 'unreadable') {
     return (
       <Page>
-        <ErrorState {...t('unreadable', { returnObjects: true })} onRetry={reopen} />
+        <ErrorState {...t('unreadable', { returnObjects: true })} onRetry={runtime.reopen} />
       </Page>
     );
   }

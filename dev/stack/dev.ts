@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { FIRST_PORTS, type Ports } from '../ports';
 import { startSampleRiders } from '../riders/sampleRiders';
 import { startSamples } from '../samples';
+import { appointSampleModerator, SAMPLE_MODERATOR } from '../samples/trust';
 import { choosePorts, EVERY_INTERFACE, LOOPBACK, pageUrl } from './addresses';
 import { startBackend } from './backend';
 import { emulatorLog } from './emulators';
@@ -12,6 +13,7 @@ import { ROOT, stackFolder } from './folders';
 import { buildWebBundle, startBrowserMetro, startPhoneMetro } from './metro';
 import { requireFreePorts } from './prerequisites';
 import { runCommand, startTogether } from './running';
+import { serveStaffSite } from './staffSite';
 
 const dataFolder = (ports: Ports) => path.join(stackFolder(ports), 'data');
 
@@ -23,6 +25,7 @@ Voltflock is ready.
 
   App        ${app}
   Mailbox    ${pageUrl(ports.tools)}  (sign in with any address; its code arrives here)
+  Staff      ${pageUrl(ports.staff)}  (sign in as ${SAMPLE_MODERATOR})
   Data       ${path.relative(ROOT, dataFolder(ports))}  (saved on exit; delete it to start afresh)
   Server log ${path.relative(ROOT, emulatorLog(ports))}
 
@@ -41,6 +44,8 @@ runCommand(async (interrupted) => {
     log('Checking ports and prerequisites…');
     await requireFreePorts(ports, host);
     keep(await startBackend({ ports, host, dataDir: dataFolder(ports), log, watch: true }));
+    keep(await serveStaffSite(ports, { watch: true }));
+    await appointSampleModerator(ports);
 
     interrupted.throwIfAborted();
     log('Sending the sample riders out…');

@@ -21,3 +21,8 @@ export const reportSchema = z.strictObject({
 });
 
 export type ReportTarget = Pick<z.output<typeof reportSchema>, 'targetType' | 'targetId'>;
+
+export const messageTarget = (message: { conversationId: string; id: string }): ReportTarget => ({
+  targetType: 'message',
+  targetId: `${message.conversationId}.${message.id}`,
+});

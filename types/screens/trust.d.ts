@@ -1,5 +1,6 @@
 declare namespace ReactNavigation {
   interface RootParamList {
+    AccountHidden: undefined;
     DeleteAccount: undefined;
   }
 }

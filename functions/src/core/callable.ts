@@ -37,9 +37,7 @@ export async function answer<Name extends CallableName>(
 ): Promise<CallableOutputs[Name]> {
   const [handle, pace] = handlers[name];
   const accepted = checked(CALLABLE_INPUTS[name], input) as CheckedInput<Name>;
-  if (pace !== 'unpaced' && caller.uid !== null) {
-    await keepPace(server, pace, `${caller.uid}/${name}`);
-  }
+  if (caller.uid !== null) await keepPace(server, pace, `${caller.uid}/${name}`);
   return handle(server, accepted, caller);
 }
 

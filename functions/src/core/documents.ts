@@ -7,7 +7,6 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
-import type { CheckedInput } from '@/domain/callables';
 import type { Call } from '@/domain/chat/call';
 import type { Conversation, Message, ReadMarks } from '@/domain/chat/conversation';
 import type { Clan, ClanRequest } from '@/domain/clans/clan';
@@ -32,6 +31,7 @@ import type { Block, Ties } from '@/domain/social/ties';
 import type { AccountDocuments } from '../account/documents';
 import type { Errand } from '../errands/errand';
 import type { GroupRideDocuments } from '../groupRide/documents';
+import type { TrustDocuments } from '../trust/documents';
 import type { WorldDocuments } from '../world/documents';
 
 /** All that the rules need to know about a rider, so that a rule costs one look-up. */
@@ -77,14 +77,8 @@ interface DiscardedRide {
   readonly status: 'discarded';
 }
 
-interface ReportDocument extends CheckedInput<'report'> {
-  readonly id: string;
-  readonly reporterId: string;
-  readonly status: 'open' | 'actioned' | 'dismissed';
-  readonly createdAt: Timestamp;
-}
-
-export interface Documents extends AccountDocuments, WorldDocuments, GroupRideDocuments {
+export interface Documents
+  extends AccountDocuments, WorldDocuments, GroupRideDocuments, TrustDocuments {
   users: UserDocument;
   preferences: Preferences;
   handles: { userId: string };
@@ -92,7 +86,6 @@ export interface Documents extends AccountDocuments, WorldDocuments, GroupRideDo
   ties: Ties;
   follows: { followerId: string; followeeId: string; createdAt: Timestamp };
   blocks: Block & { blockerId: string; createdAt: Timestamp };
-  reports: ReportDocument;
   rides: FinishedRide | DiscardedRide;
   privateAreas: { userId: string; id: string; name: string; outline: string };
   hiddenEnds: { circles: readonly HiddenEnd[] };

@@ -20,12 +20,17 @@ export async function pageOf<Data extends DocumentData>(
   return { docs, next: docs[size - 1]?.id ?? null };
 }
 
+/** Says whether there may be more. */
+export async function deletePage(query: Query): Promise<boolean> {
+  const { docs } = await query.select().limit(ERRAND_PAGE_SIZE).get();
+  if (docs.length === 0) return false;
+  await docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit();
+  return docs.length === ERRAND_PAGE_SIZE;
+}
+
 /** If it is cut short, running it again finishes the work. */
 export async function deleteAll(query: Query): Promise<void> {
-  const { docs } = await query.select().limit(ERRAND_PAGE_SIZE).get();
-  if (docs.length === 0) return;
-  await docs.reduce((batch, { ref }) => batch.delete(ref), query.firestore.batch()).commit();
-  if (docs.length === ERRAND_PAGE_SIZE) await deleteAll(query);
+  if (await deletePage(query)) await deleteAll(query);
 }
 
 /** For a query that each document leaves once it is dealt with. One failure holds up no other. */

@@ -5,12 +5,14 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { collection, type Writer } from '../core/documents';
 import type { Server } from '../core/services';
+import type { Evidence } from '../trust/documents';
 
 /** What each kind of errand needs to know. */
 export interface Tasks {
   fanOut: { postId: string; after: string | null };
   syncHome: { readerId: string; authorId: string };
   clearPost: { postId: string };
+  unlistPost: { postId: string };
   clearComment: { postId: string; commentId: string };
   recutLines: { riderId: string };
   removeFiles: { urls: readonly string[] };
@@ -23,6 +25,16 @@ export interface Tasks {
   syncClanHomes: { riderId: string; otherIds: readonly string[] };
   clearClan: { clanId: string };
   push: { notification: Notification };
+  retractNews: { link: string };
+  reportWords: { evidence: Evidence; words: readonly string[] };
+  veilRider: { riderId: string; step: number; after: string | null };
+  purgeRider: {
+    riderId: string;
+    handle: string;
+    eraseWords: boolean;
+    isLast: boolean;
+    step: number;
+  };
 }
 
 export type ErrandKind = keyof Tasks;

@@ -3,17 +3,22 @@ import { clearChat } from '../chat/messages';
 import { clearClan, sumClanWeek, syncClanHomes } from '../clans/errands';
 import { creditOldRides } from '../rides/credit';
 import { exploreRide, rebuildWorld } from '../world/exploring';
-import { clearComment, clearPost } from '../feed/clearing';
+import { clearComment, clearPost, unlistPost } from '../feed/clearing';
 import { fanOut, syncHome } from '../feed/timelines';
+import { retractNews } from '../inbox/notify';
 import { push } from '../inbox/push';
 import { removeFiles } from '../media/ownMedia';
 import { recutLines } from '../privacy/recutLines';
+import { purgeRider } from '../trust/deletion/purge';
+import { veilRider } from '../trust/moderation/veilRider';
+import { reportWords } from '../trust/moderation/wordList';
 import type { ErrandKind, Runner } from './errand';
 
 export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {
   fanOut,
   syncHome,
   clearPost,
+  unlistPost,
   clearComment,
   recutLines,
   removeFiles,
@@ -26,4 +31,8 @@ export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {
   syncClanHomes,
   clearClan,
   push,
+  retractNews,
+  reportWords,
+  veilRider,
+  purgeRider,
 };

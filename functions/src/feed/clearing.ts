@@ -3,16 +3,21 @@ import { pathTo } from '@/domain/links';
 import { buildQuery } from '../core/buildQuery';
 import { deleteAll } from '../core/pages';
 import type { Runner } from '../errands/errand';
+import { retractNews } from '../inbox/notify';
 import { ERASED } from './comments';
 
 const REPLIES_AT_ONCE = 50;
 
-export const clearPost: Runner<'clearPost'> = async ({ db }, { postId }) => {
+export const unlistPost: Runner<'unlistPost'> = ({ db }, { postId }) =>
+  deleteAll(buildQuery(db, 'entriesOfPost', { postId }));
+
+export const clearPost: Runner<'clearPost'> = async (server, { postId }) => {
+  const { db } = server;
   await Promise.all([
-    deleteAll(buildQuery(db, 'entriesOfPost', { postId })),
+    unlistPost(server, { postId }),
     deleteAll(buildQuery(db, 'commentsOfPost', { postId })),
     deleteAll(buildQuery(db, 'likesOfPost', { postId })),
-    deleteAll(buildQuery(db, 'notificationsLinkingTo', { link: pathTo('posts', postId) })),
+    retractNews(server, { link: pathTo('posts', postId) }),
   ]);
 };
 

@@ -13,6 +13,7 @@ import type { Server } from '../core/services';
 import { type Actor, actorOf, viewerOf } from '../core/viewer';
 import { queue } from '../errands/errand';
 import { notify } from '../inbox/notify';
+import { screenWords } from '../trust/moderation/wordList';
 import { mayRead, requireReadable, whoMayHear } from './audience';
 import { findMentions, idsOf } from './mentions';
 
@@ -20,7 +21,11 @@ export const ERASED = { removed: true, text: '', mentions: [], authorId: null } 
 
 const commentRef = (db: Firestore, id: string) => collection(db, 'comments').doc(id);
 
-async function readParent(db: Firestore, transaction: Transaction, parentId: string | null) {
+export async function readParent(
+  db: Firestore,
+  transaction: Transaction,
+  parentId: string | null,
+): Promise<Comment | null | undefined> {
   return parentId === null ? null : (await transaction.get(commentRef(db, parentId))).data();
 }
 
@@ -80,27 +85,38 @@ export const addComment: Handler<'addComment'> = async (server, written, caller)
       const replyCount = parent.replyCount + 1;
       transaction.update(commentRef(db, parent.id), { replyCount, changedAt: now });
     }
+    screenWords(server, transaction, 'comment', comment);
     await announce(server, transaction, actor, { post, parent, comment });
     return { comment, commentCount };
   }, PATIENT);
 };
 
-/** Takes a comment's replies with it, and returns the post's new count. */
-async function remove(server: Server, transaction: Transaction, post: Post, comment: Comment) {
-  const { db, clock } = server;
-  const parent = await readParent(db, transaction, comment.parentId);
+/** Takes a comment out of its thread with its replies, or puts it back. Returns the post's new count. */
+export function storeStanding(
+  { db, clock }: Server,
+  transaction: Transaction,
+  { post, parent, comment }: { post: Post; parent?: Comment | null; comment: Comment },
+  content: Pick<Comment, keyof typeof ERASED>,
+): number {
+  const sign = content.removed ? -1 : 1;
   // A reply under a removed comment was counted out with it.
-  if (comment.removed || parent?.removed) return post.commentCount;
-
+  const commentCount = post.commentCount + (parent?.removed ? 0 : sign * (1 + comment.replyCount));
   const changedAt = clock.now();
-  const commentCount = post.commentCount - 1 - comment.replyCount;
-  transaction.update(commentRef(db, comment.id), { ...ERASED, changedAt });
+  transaction.update(commentRef(db, comment.id), { ...content, changedAt });
   transaction.update(collection(db, 'posts').doc(post.id), { commentCount });
   if (parent) {
-    transaction.update(commentRef(db, parent.id), { replyCount: parent.replyCount - 1, changedAt });
+    transaction.update(commentRef(db, parent.id), {
+      replyCount: parent.replyCount + sign,
+      changedAt,
+    });
   }
-  queue(server, transaction, 'clearComment', { postId: post.id, commentId: comment.id });
   return commentCount;
+}
+
+async function remove(server: Server, transaction: Transaction, post: Post, comment: Comment) {
+  const parent = await readParent(server.db, transaction, comment.parentId);
+  queue(server, transaction, 'clearComment', { postId: post.id, commentId: comment.id });
+  return storeStanding(server, transaction, { post, parent, comment }, ERASED);
 }
 
 /** Its author can delete a comment even after losing sight of the post. */

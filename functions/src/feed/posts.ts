@@ -10,11 +10,12 @@ import type { Handler } from '../core/callable';
 import { collection, type Documents, ownedRef } from '../core/documents';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
-import { type Actor, actorOf, viewerOf } from '../core/viewer';
+import { type Actor, actorOf, viewerIn, viewerOf } from '../core/viewer';
 import { queue } from '../errands/errand';
 import { notify } from '../inbox/notify';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
 import { readSource, shareFound } from '../routes/sources';
+import { screenWords } from '../trust/moderation/wordList';
 import { whoMayHear } from './audience';
 import { findMentions, idsOf } from './mentions';
 import { addEntry } from './timelines';
@@ -28,6 +29,8 @@ export const NO_CONTENT = {
   routeName: null,
 } as const;
 
+export const mentionNewsId = (postId: string): string => `mention-${postId}`;
+
 async function tellMentioned(
   server: Server,
   transaction: Transaction,
@@ -35,7 +38,7 @@ async function tellMentioned(
   post: Post,
   toldBefore: readonly string[] = [],
 ): Promise<void> {
-  const id = `mention-${post.id}`;
+  const id = mentionNewsId(post.id);
   const mentioned = idsOf(post.mentions);
   for (const riderId of toldBefore.filter((told) => !mentioned.includes(told))) {
     transaction.delete(ownedRef(server.db, 'notifications', riderId, id));
@@ -58,6 +61,8 @@ export const publishPost: Handler<'publishPost'> = async (server, input, caller)
   const ref = collection(db, 'posts').doc(written.id);
 
   return db.runTransaction(async (transaction) => {
+    // Held, or the post could appear just after its author's others have been hidden.
+    await viewerIn(db, transaction, caller);
     const earlier = (await transaction.get(ref)).data();
     if (earlier && earlier.authorId !== authorId) throw refusal('invalid_input', 'The id is taken');
     // A deletion that overtook the post knew nothing of its files.
@@ -78,6 +83,7 @@ export const publishPost: Handler<'publishPost'> = async (server, input, caller)
       addEntry(db, transaction, WORLD, post);
     }
     queue(server, transaction, 'fanOut', { postId: post.id, after: null });
+    screenWords(server, transaction, 'post', post);
     await tellMentioned(server, transaction, actor, post);
     return { post };
   });
@@ -98,6 +104,7 @@ export const editPost: Handler<'editPost'> = async (server, { id, text, alts }, 
 
     const post = { ...edited, mentions, editedAt: clock.now() };
     transaction.set(ref, post);
+    screenWords(server, transaction, 'post', post);
     await tellMentioned(server, transaction, actor, post, idsOf(before.mentions));
     return { post };
   });

@@ -1,9 +1,11 @@
 import type { Notification } from '@/domain/inbox/notification';
 
+import { buildQuery } from '../core/buildQuery';
 import { ownedRef, type Writer } from '../core/documents';
+import { deleteAll } from '../core/pages';
 import type { Server } from '../core/services';
 import type { Actor } from '../core/viewer';
-import { queue } from '../errands/errand';
+import { queue, type Runner } from '../errands/errand';
 
 export type News = Pick<Notification, 'id' | 'kind' | 'link'> &
   Partial<Pick<Notification, 'sourceId' | 'detail' | 'count'>> & {
@@ -28,3 +30,6 @@ export function notify(server: Server, writer: Writer, userId: string, news: New
   writer.set(ownedRef(server.db, 'notifications', userId, news.id), notification);
   if (server.push) queue(server, writer, 'push', { notification });
 }
+
+export const retractNews: Runner<'retractNews'> = ({ db }, { link }) =>
+  deleteAll(buildQuery(db, 'notificationsLinkingTo', { link }));

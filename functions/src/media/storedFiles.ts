@@ -42,3 +42,5 @@ export function keyAt(baseUrl: string, url: string): string | null {
 export function isInFolder(baseUrl: string, riderId: string, url: string): boolean {
   return keyAt(baseUrl, url)?.startsWith(folderOf(riderId)) ?? false;
 }
+
+export const uploaderOf = (url: string): string | undefined => url.split('/').at(-2);

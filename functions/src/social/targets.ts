@@ -1,13 +1,16 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { hash } from 'node:crypto';
 
 import type { ReportTarget } from '@/domain/social/report';
 
 import { messageRef } from '../chat/conversations';
+import { collection, type Documents } from '../core/documents';
 
-const HOMES = {
+export const HOMES = {
   rider: 'users',
   post: 'posts',
   comment: 'comments',
+  message: 'messages',
   route: 'sharedRoutes',
   meetup: 'meetups',
   clan: 'clans',
@@ -22,3 +25,17 @@ export function targetRef(
   const [conversationId = targetId, messageId = targetId] = targetId.split('.');
   return messageRef(db, conversationId, messageId);
 }
+
+/** A hash, since a target's id may hold a rider's, and a document cannot be renamed when they leave. */
+const nameOf = ({ targetType, targetId }: ReportTarget) =>
+  hash('sha256', `${targetType}/${targetId}`);
+
+export const caseRef = (
+  db: Firestore,
+  target: ReportTarget,
+): DocumentReference<Documents['cases']> => collection(db, 'cases').doc(nameOf(target));
+
+export const withheldRef = (
+  db: Firestore,
+  target: ReportTarget,
+): DocumentReference<Documents['withheld']> => collection(db, 'withheld').doc(nameOf(target));

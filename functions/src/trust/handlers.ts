@@ -1,5 +1,17 @@
 import type { TRUST_INPUTS } from '@/domain/trust/callables';
 
 import type { Handlers } from '../core/callable';
+import { deleteAccount } from './deletion/deleteAccount';
+import { decideCase, hideRider } from './moderation/decide';
+import { readCases, readDecisions, readFeedback } from './moderation/reading';
+import { saveArea } from './saveArea';
 
-export const TRUST_HANDLERS: Pick<Handlers, keyof typeof TRUST_INPUTS> = {};
+export const TRUST_HANDLERS: Pick<Handlers, keyof typeof TRUST_INPUTS> = {
+  readCases: [readCases, 'unpaced'],
+  readDecisions: [readDecisions, 'unpaced'],
+  readFeedback: [readFeedback, 'unpaced'],
+  decideCase: [decideCase, 'often'],
+  hideRider: [hideRider, 'often'],
+  deleteAccount: [deleteAccount, 'unpaced'],
+  saveArea: [saveArea, 'often'],
+};

@@ -21,12 +21,19 @@ export interface MediaFolder {
   uriOf(url: string): string;
 }
 
+const folderOf = (riderId: string): string => `unsent/${riderId}`;
+
+export async function eraseMediaFolder(riderId: string, files: KeptFiles): Promise<void> {
+  const folder = folderOf(riderId);
+  await Promise.all((await files.namesIn(folder)).map((name) => files.remove(`${folder}/${name}`)));
+}
+
 export async function openMediaFolder(
   riderId: string,
   files: KeptFiles,
   random: Randomness,
 ): Promise<MediaFolder> {
-  const folder = `unsent/${riderId}`;
+  const folder = folderOf(riderId);
   const pathOf = (kept: string): string => `${folder}/${kept.slice(KEPT.length)}`;
   const uriOf = (url: string): string => (isKept(url) ? files.uriOf(pathOf(url)) : url);
   // A folder that cannot be read must not keep a ride from recording.

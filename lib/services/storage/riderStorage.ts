@@ -4,6 +4,12 @@ import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
 export const STORAGE_ROOT = 'voltflock/1/';
 const CACHES = `${STORAGE_ROOT}caches/`;
 const SIGNED_IN = `${STORAGE_ROOT}signedIn`;
+const DELETED = `${STORAGE_ROOT}deleted/`;
+
+/** Work that was under way when a rider was erased must not write their data back. */
+const erased = new Set<string>();
+
+const rootOf = (riderId: string): string => `${STORAGE_ROOT}riders/${riderId}/`;
 
 /** One rider's part of the phone's storage. Values are JSON. */
 export interface RiderStorage {
@@ -39,14 +45,30 @@ export async function noteSignedIn(phone: KeyValueStore, riderId: string | null)
   await removeKeys(phone, others);
 }
 
+/** Notes that a rider is to be erased, in case the app is killed before that is done. */
+export function noteDeleted(phone: KeyValueStore, riderId: string): Promise<void> {
+  return phone.setItem(DELETED + riderId, 'true');
+}
+
+export async function readDeleted(phone: KeyValueStore): Promise<string[]> {
+  return (await keysUnder(phone, DELETED)).map((key) => key.slice(DELETED.length));
+}
+
+export async function eraseRiderStorage(phone: KeyValueStore, riderId: string): Promise<void> {
+  erased.add(riderId);
+  await removeKeys(phone, [...(await keysUnder(phone, rootOf(riderId))), cacheKeyOf(riderId)]);
+  await removeKeys(phone, [DELETED + riderId]);
+}
+
 export function openRiderStorage(phone: KeyValueStore, riderId: string): RiderStorage {
-  const root = `${STORAGE_ROOT}riders/${riderId}/`;
+  const root = rootOf(riderId);
   return {
     async read<Value>(name: string) {
       const stored = await phone.getItem(root + name);
       return stored === null ? null : (JSON.parse(stored) as Value);
     },
     async write(name, value) {
+      if (erased.has(riderId)) return;
       const json = JSON.stringify(value);
       try {
         await phone.setItem(root + name, json);
