@@ -6,11 +6,10 @@ import { encodePath } from '@/domain/geo/polyline';
 import type { Media } from '@/domain/media/media';
 import { messageTarget } from '@/domain/social/report';
 
-import { beacon, position } from '../rules/documents';
 import { newAuthenticator } from './authenticator';
 import { clanChatOf, ring, say } from './chatting';
 import type { Onboarded } from './harness';
-import { decide, flag, offer, organise, targetOf } from './moderating';
+import { appear, decide, flag, offer, organise, targetOf } from './moderating';
 import { befriend, commentOn, like, publish, rideOf, save, tie } from './posting';
 import { START } from './uploads';
 
@@ -114,13 +113,10 @@ async function talk({ ann, others: { bob, dan, moderator }, uploadBy }: Life) {
 
 /** Has Ann do, and have done to her, all that the app allows. */
 export async function liveFully(life: Life) {
-  const { db, ann } = life;
   await liveAlone(life);
   const posted = await post(life);
   const gathered = await gather(life, posted.routeId);
   await talk(life);
-  const { liveId } = await ann.call('openLive', { appearanceId: 'ride' });
-  await db.doc(`beacons/${liveId}`).set(beacon());
-  await db.doc(`livePositions/${liveId}`).set(position(ann.uid));
+  await appear(life.db, life.ann);
   return { ...posted, ...gathered };
 }

@@ -7,10 +7,9 @@ import { messageTarget, type ReportTarget } from '@/domain/social/report';
 import { targetRef } from '@/functions/src/social/targets';
 import { VEILED_AT_ONCE } from '@/functions/src/trust/moderation/veilRider';
 
-import { beacon, position } from '../rules/documents';
 import { clanChatOf, ring, say } from './chatting';
 import { answerTo, atOnce, type Onboarded, setUpServer } from './harness';
-import { appoint, caseOn, decide, flag, offer, organise, targetOf } from './moderating';
+import { appear, appoint, caseOn, decide, flag, offer, organise, targetOf } from './moderating';
 import { commentOn, feedOf, publish, rideOf, save } from './posting';
 import { START, upload } from './uploads';
 
@@ -150,9 +149,7 @@ test('a hidden rider is off the map and mute at once, then out of every list, un
   const everywhere = await whereAnnShows();
   expect(everywhere).toHaveLength(10);
 
-  const { liveId } = await ann.call('openLive', { appearanceId: 'ride' });
-  await db.doc(`beacons/${liveId}`).set(beacon());
-  await db.doc(`livePositions/${liveId}`).set(position(ann.uid));
+  const liveId = await appear(db, ann);
   const call = await ring(ann, bob);
   await bob.call('changeCall', { id: call.id, change: 'accept' });
 

@@ -1,4 +1,8 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { CallableInput } from '@/domain/callables';
+import { geohashOf } from '@/domain/geo/geohash';
+import { toGrid } from '@/domain/live/grid';
 import type { Media } from '@/domain/media/media';
 import type { ReportTarget } from '@/domain/social/report';
 import { DAY_MS } from '@/domain/time';
@@ -68,4 +72,11 @@ export async function organise(organiser: Rider, changes?: Partial<CallableInput
   const plan = { id: uniqueName(), title: 'Sunday loop', description: '', capacity: 10 };
   const where = { startsAt: Date.now() + DAY_MS, place: START, savedRouteId: null };
   return (await organiser.call('saveMeetup', { ...plan, ...where, ...changes })).meetup;
+}
+
+export async function appear(db: Firestore, rider: Rider) {
+  const { liveId } = await rider.call('openLive', { appearanceId: 'ride' });
+  await db.doc(`beacons/${liveId}`).set({ geohash: geohashOf(START, 5) });
+  await db.doc(`livePositions/${liveId}`).set({ userId: rider.uid, ...toGrid(START) });
+  return liveId;
 }
