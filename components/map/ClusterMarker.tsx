@@ -1,6 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { OPACITY } from '@/constants/layout';
+import { useAreBystanders, useSignalOf } from '@/lib/hooks/useGroupRide';
 import { useMapLook } from '@/lib/hooks/useMapLook';
 import { useTies } from '@/lib/hooks/useTies';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
@@ -20,27 +23,33 @@ interface Props extends Cluster<NearbyRider> {
 function Marker({ at, riders, zoom, bearing, onRider, onCrowd }: Props): ReactElement {
   const [{ names }] = useMapLook();
   const { friends } = useTies();
+  const ids = riders.map(({ riderId }) => riderId);
+  const signal = useSignalOf(ids);
+  const faded = useAreBystanders(ids);
   const only = riders.length === 1 ? riders[0] : undefined;
   return (
     <Gliding at={at} zoom={zoom} bearing={bearing}>
-      {only ? (
+<View style={faded && styles.faded}>
+{only ? (
         <RiderMarker
           riderId={only.riderId}
           quietForS={only.quietForS}
           degrees={only.heading === null ? null : only.heading - bearing}
-          named={names}
+          named={names && !faded} signal={signal}
           onPress={onRider}
         />
       ) : (
         <CrowdMarker
-          count={riders.length}
+          count={riders.length} signal={signal}
           hasFriend={riders.some((rider) => friends.includes(rider.riderId))}
           onPress={() => onCrowd(riders)}
         />
       )}
-    </Gliding>
+</View></Gliding>
   );
 }
+
+const styles = StyleSheet.create({ faded: { opacity: OPACITY.disabled } });
 
 /** Clusters are made afresh whenever anyone moves, so they are compared by what they hold. */
 export const ClusterMarker = memo(Marker, (before, after) =>

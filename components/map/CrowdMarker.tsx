@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import UserGroupIcon from 'react-native-heroicons/solid/UserGroupIcon';
 
+import { SignalBadge } from '@/components/groupRide/SignalBadge';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
+import type { SignalKind } from '@/domain/groupRide/summary';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 import { MarkerPress } from './MarkerPress';
@@ -12,16 +14,18 @@ import { MarkerPress } from './MarkerPress';
 interface Props {
   readonly count: number;
   readonly hasFriend: boolean;
+  readonly signal: SignalKind | null;
   onPress(): void;
 }
 
 /** The count sits on the rim, where the rider's own dot does not cover it. */
-export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement {
-  const { t } = useTranslation('map');
+export function CrowdMarker({ count, hasFriend, signal, onPress }: Props): ReactElement {
+  const { t } = useTranslation(['map', 'groupRide']);
   const styles = useStyles();
+  const label = [t('crowd', { count }), signal && t(`groupRide:signals.${signal}`)];
   return (
     <MarkerPress
-      label={t('crowd', { count })}
+      label={label.filter(Boolean).join(', ')}
       style={[styles.crowd, hasFriend && styles.friend]}
       onPress={onPress}
     >
@@ -31,6 +35,7 @@ export function CrowdMarker({ count, hasFriend, onPress }: Props): ReactElement 
           {count}
         </Text>
       </View>
+      {signal && <SignalBadge kind={signal} />}
     </MarkerPress>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Square3Stack3DIcon from 'react-native-heroicons/outline/Square3Stack3DIcon';
 import Squares2X2Icon from 'react-native-heroicons/outline/Squares2X2Icon';
+import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 
 import { LocationNeededSheet } from '@/components/ride/LocationNeededSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,24 +18,24 @@ import { LOCATE_ICONS } from './locateIcons';
 import { usePlacesToGo } from './usePlacesToGo';
 import { ZoomButtons } from './ZoomButtons';
 
-/** While riding there is only the locate button, large enough for a glove. */
+/** While riding there are only the buttons that aim the camera, large enough for a glove. */
 export function LiveControls({ live }: { readonly live: LiveMapState }): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'groupRide']);
   const [{ headingUp }, changeLook] = useMapLook();
   const [sheet, setSheet] = useState<'layers' | 'places' | 'location' | null>(null);
   const access = useLocationAccess() ?? 'precise';
   const places = usePlacesToGo();
-  const { camera, riding } = live;
+  const { camera, riding, keepsGroup } = live;
   const turned = headingUp ? 'headingUp' : 'northUp';
-  const centred = camera.following && !live.focus;
+  const centred = camera.following && !live.focus && !keepsGroup;
+  const showsGroup = camera.following && !live.focus && keepsGroup;
   const mode = centred && live.place ? turned : 'away';
   const close = (): void => setSheet(null);
 
   function locate(): void {
     if (mode !== 'away') changeLook({ headingUp: !headingUp });
     else if (centred && access !== 'precise') setSheet('location');
-    live.focusOn(null);
-    camera.follow();
+    live.keepGroup(false);
   }
 
   return (
@@ -46,6 +47,15 @@ export function LiveControls({ live }: { readonly live: LiveMapState }): ReactEl
         size={riding ? 'glove' : 'touch'}
         onPress={locate}
       />
+      {keepsGroup !== null && (
+        <IconButton
+          label={t(`groupRide:wholeGroup.${showsGroup ? 'stop' : 'keep'}`)}
+          icon={UserGroupIcon}
+          look={showsGroup ? 'filled' : 'floating'}
+          size={riding ? 'glove' : 'touch'}
+          onPress={() => live.keepGroup(!showsGroup)}
+        />
+      )}
       {!riding && (
         <>
           <IconButton

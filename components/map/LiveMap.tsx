@@ -1,7 +1,9 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useMeetingPin } from '@/components/groupRide/useMeetingPin';
 import { MapTop } from '@/components/layout/MapTop';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { SharingCard } from '@/components/sharing/SharingCard';
@@ -9,7 +11,9 @@ import { frame } from '@/domain/geo/mercator';
 import { ZOOM } from '@/lib/hooks/useFollowingCamera';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import type { MapMarker } from '@/lib/ports/MapSurface';
+import { idUnderWay } from '@/lib/stores/currentRide';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
+import { useSession } from '@/providers/contexts';
 
 import { CrowdSheet } from './CrowdSheet';
 import { KeptInView } from './KeptInView';
@@ -18,7 +22,7 @@ import { MapCanvas } from './MapCanvas';
 import { RiderSheet } from './RiderSheet';
 import { useRiderMarkers } from './useRiderMarkers';
 
-interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'guide' | 'lines'> {
+interface Props extends Pick<ComponentProps<typeof MapCanvas>, 'trail' | 'lines'> {
   readonly live: LiveMapState;
   /** Places, which lie under the riders. */
   readonly pins?: readonly MapMarker[];
@@ -34,6 +38,10 @@ const PARTING_ZOOM = ZOOM.closest - 1.5;
 export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props): ReactElement {
   const { t } = useTranslation('map');
   const { camera, focus, focusOn } = live;
+  const { guide, recorder } = useSession();
+  const rideId = useStore(recorder.ride, idUnderWay);
+  const followed = useStore(guide);
+  const meetingPin = useMeetingPin(live.riding);
   const [crowdIds, setCrowdIds] = useState<readonly string[] | null>(null);
 
   function openProfile(riderId: string): void {
@@ -65,7 +73,8 @@ export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props):
         label={t('label')}
         {...camera.mapProps}
         {...lines}
-        markers={[...pins, ...markers]}
+        guide={rideId && followed.rideId === rideId ? followed.line : undefined}
+        markers={[...pins, ...meetingPin, ...markers]}
         onPress={onPress}
         creditInset={covered}
       />

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SignalBadge } from '@/components/groupRide/SignalBadge';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { useSignalOf } from '@/lib/hooks/useGroupRide';
 import { themedStyles } from '@/lib/hooks/useTheme';
+import { useSession } from '@/providers/contexts';
 
 import { Beak } from './Beak';
 import { Dot } from './Dot';
@@ -11,11 +14,13 @@ import { Dot } from './Dot';
 export function OwnMarker({ degrees }: { readonly degrees: number | null }): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const signal = useSignalOf([useSession().riderId]);
   return (
     <View style={styles.halo}>
       <View style={styles.middle}>
         {degrees !== null && <Beak degrees={degrees} />}
         <Dot label={t('ownPlace')} color="line" />
+        {signal && <SignalBadge kind={signal} />}
       </View>
     </View>
   );

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SignalBadge } from '@/components/groupRide/SignalBadge';
 import { RiderAvatar } from '@/components/profile/RiderAvatar';
 import { Text } from '@/components/ui/Text';
 import { OPACITY, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/layout';
+import type { SignalKind } from '@/domain/groupRide/summary';
 import { useRider } from '@/lib/hooks/useRiders';
 import { themedStyles } from '@/lib/hooks/useTheme';
 import { useIsFriend } from '@/lib/hooks/useTies';
@@ -17,12 +19,14 @@ interface Props {
   /** The heading, as it points on screen. */
   readonly degrees: number | null;
   readonly quietForS: number | null;
+  readonly signal: SignalKind | null;
   readonly named: boolean;
   onPress(riderId: string): void;
 }
 
-export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Props): ReactElement {
-  const { t } = useTranslation('map');
+export function RiderMarker(props: Props): ReactElement {
+  const { riderId, degrees, quietForS, signal, named, onPress } = props;
+  const { t } = useTranslation(['map', 'groupRide']);
   const styles = useStyles();
   const name = useRider(riderId).data?.displayName;
   const friend = useIsFriend(riderId);
@@ -30,6 +34,7 @@ export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Pro
   const tag = quiet ? t('age', { seconds: quietForS }) : named && name;
   const label = [
     name ?? t('rider'),
+    signal && t(`groupRide:signals.${signal}`),
     friend && t('friend'),
     quiet && t('lastSeen', { seconds: quietForS }),
   ];
@@ -44,6 +49,7 @@ export function RiderMarker({ riderId, degrees, quietForS, named, onPress }: Pro
       <View style={[styles.ring, friend && styles.friend, quiet && styles.quiet]}>
         <RiderAvatar riderId={riderId} name={name} size={SIZE.marker} />
       </View>
+      {signal && <SignalBadge kind={signal} />}
       {tag ? (
         <View style={styles.below}>
           <Text type="tiny" numberOfLines={1} allowFontScaling={false} style={styles.tag}>

@@ -1,3 +1,4 @@
+import { useGroupSummary } from '@/lib/hooks/useGroupRide';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
@@ -6,13 +7,19 @@ import { clusterNear, clustersInView } from '@/lib/utils/clusters';
 import { ClusterMarker } from './ClusterMarker';
 import { OwnMarker } from './OwnMarker';
 
+/** Beyond this many, a signal shows on the crowd that its rider is in. */
+const MOST_SINGLED_OUT = 5;
+
 export function useRiderMarkers(
   { riders, place, focus, camera: { view } }: LiveMapState,
   onRider: (riderId: string) => void,
   onCrowd: (riders: readonly NearbyRider[]) => void,
 ): Pick<MapSurfaceProps, 'markers' | 'onPress'> {
   const { zoom, bearing } = view;
-  const clusters = clustersInView(riders, view, focus?.riderId ?? null);
+  const signalling = (useGroupSummary()?.riders ?? [])
+    .flatMap(({ riderId, signal }) => (signal ? riderId : []))
+    .slice(0, MOST_SINGLED_OUT);
+  const clusters = clustersInView(riders, view, focus?.riderId ?? null, ...signalling);
   const others = clusters.map((cluster) => ({
     id: cluster.id,
     at: cluster.at,

@@ -13,17 +13,33 @@ import { SPACE } from '@/constants/layout';
 import { useFormat } from '@/lib/hooks/useFormat';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 
+interface Props {
+  readonly ride: CurrentRide;
+  /** One row of figures, with the status only when something is amiss. */
+  readonly compact: boolean;
+}
+
 /** The figures of a ride under way, to be read at a glance. */
-export function Dashboard({ ride }: { readonly ride: CurrentRide }): ReactElement {
+export function Dashboard({ ride, compact }: Props): ReactElement {
   const { t } = useTranslation('ride');
   const format = useFormat();
   const { status, signal, progress } = ride;
   const recording = status === 'recording';
   const speed = format.speed(progress.speedKmh);
+  const type = compact ? 'figure' : 'largeFigure';
+  const speedometer = recording && !ride.idle && (
+    <Figure
+      type={compact ? type : 'hero'}
+      centred
+      label={t('figures.speed')}
+      value={signal === 'good' ? speed.value : t('figures.unknown')}
+      unit={speed.unit}
+    />
+  );
 
   return (
     <View style={styles.dashboard}>
-      <View style={styles.row}>
+      {!(compact && recording && signal === 'good') && (<View style={styles.row}>
         <Chip
           label={t(`status.${status}`)}
           icon={recording ? BoltIcon : PauseIcon}
@@ -36,25 +52,18 @@ export function Dashboard({ ride }: { readonly ride: CurrentRide }): ReactElemen
             tone={signal === 'good' ? 'tint' : 'warning'}
           />
         )}
-      </View>
-      {recording && !ride.idle && (
-        <Figure
-          type="hero"
-          centred
-          label={t('figures.speed')}
-          value={signal === 'good' ? speed.value : t('figures.unknown')}
-          unit={speed.unit}
-        />
-      )}
+      </View>)}
+      {!compact && speedometer}
       <Columns>
+{compact && speedometer}
         <Figure
-          type="largeFigure"
+          type={type}
           centred
           label={t('figures.distance')}
           {...format.runningDistance(progress.distanceM / 1000)}
         />
         <Figure
-          type="largeFigure"
+          type={type}
           centred
           label={t('figures.time')}
           value={format.duration(ride.elapsedS)}

@@ -5,14 +5,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 import PauseIcon from 'react-native-heroicons/solid/PauseIcon';
 import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
-import { useStore } from 'zustand';
 
+import { GroupEnded } from '@/components/groupRide/GroupEnded';
+import { GroupStrip } from '@/components/groupRide/GroupStrip';
+import { SignalButtons } from '@/components/groupRide/SignalButtons';
 import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { LiveMap } from '@/components/map/LiveMap';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/layout';
+import { useGroupMeetupId } from '@/lib/hooks/useGroupRide';
 import { useLiveMap } from '@/lib/hooks/useLiveMap';
 import { useOwnPlace } from '@/lib/hooks/useLocation';
 import type { CurrentRide } from '@/lib/stores/currentRide';
@@ -29,8 +32,8 @@ interface Props {
 
 export function Recorder({ ride, onMinimise }: Props): ReactElement {
   const { t } = useTranslation('ride');
-  const { recorder, guide } = useSession();
-  const followed = useStore(guide);
+  const { recorder } = useSession();
+  const inGroup = useGroupMeetupId() !== null;
   const roughPlace = useOwnPlace();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -47,7 +50,6 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
       <LiveMap
         live={live}
         trail={ride.trail}
-        guide={followed.rideId === ride.id ? followed.line : undefined}
         covered={PANEL_OVERLAP}
         leading={
           <IconButton
@@ -62,8 +64,10 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
       <MapPanel>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.readings}>
           <RideNotice ride={ride} />
-          <Dashboard ride={ride} />
+          {inGroup ? <GroupStrip live={live} /> : <GroupEnded />}
+          <Dashboard ride={ride} compact={inGroup} />
         </ScrollView>
+        {inGroup && <SignalButtons />}
         <Columns>
           <Button
             size="glove"

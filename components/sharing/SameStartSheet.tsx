@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { Point } from '@/components/ui/Point';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePreference } from '@/lib/hooks/usePreferences';
 import { useAreaChanges } from '@/lib/hooks/usePrivateAreas';
+import { useSharingSwitch } from '@/lib/hooks/useSharing';
 import { useSession } from '@/providers/contexts';
 
 import { HidingChoices } from './HidingChoices';
@@ -16,7 +16,7 @@ export function SameStartSheet(): ReactElement {
   const { t } = useTranslation('sharing');
   const { startGuard } = useSession();
   const { hideAround } = useAreaChanges();
-  const [, setSharing] = usePreference('shareLive');
+  const [, setSharing] = useSharingSwitch();
   const start = useStore(startGuard.state, (starts) => starts.doubted);
   return (
     <Sheet title={t('again.title')} onClose={() => setSharing(false)}>

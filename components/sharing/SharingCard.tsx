@@ -11,12 +11,15 @@ import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { useGroupMeetupId } from '@/lib/hooks/useGroupRide';
 import { usePreference } from '@/lib/hooks/usePreferences';
-import { useVisibility } from '@/lib/hooks/useSharing';
+import { useRideSharing, useSharingSwitch, useVisibility } from '@/lib/hooks/useSharing';
 import { useColors } from '@/lib/hooks/useTheme';
+import { useSession } from '@/providers/contexts';
 
 import { AudienceSheet } from './AudienceSheet';
 import { FirstShareSheet } from './FirstShareSheet';
+import { GroupShareSheet } from './GroupShareSheet';
 import { SameStartSheet } from './SameStartSheet';
 import { VISIBILITY_LOOKS } from './visibilityLooks';
 
@@ -27,10 +30,20 @@ export function SharingCard(): ReactElement {
   const roomy = useSafeAreaFrame().width >= SIZE.usualScreen;
   const onTop = useIsFocused();
   const { visibility, told } = useVisibility();
-  const [sharing, setSharing] = usePreference('shareLive');
+  const [sharing, setSharing] = useSharingSwitch();
+  const { rideSharing } = useSession();
+  const answer = useRideSharing();
+  const inGroup = useGroupMeetupId() !== null;
   const [explained] = usePreference('sharingExplained');
   const [sheet, setSheet] = useState<'first' | 'audience' | null>(null);
   const close = (): void => setSheet(null);
+
+  function switchOn(): void {
+    if (inGroup) rideSharing.setState({ answer: 'unasked' });
+    else if (answer !== null) setSheet('audience');
+    else if (explained) void setSharing(true);
+    else setSheet('first');
+  }
 
   return (
     <Floating radius={RADIUS.sheet} style={styles.card}>
@@ -55,10 +68,11 @@ export function SharingCard(): ReactElement {
       <Toggle
         label={t('toggle')}
         value={sharing}
-        onChange={(on) => (on && !explained ? setSheet('first') : setSharing(on))}
+        onChange={(on) => (on ? switchOn() : setSharing(false))}
       />
       {sheet === 'first' && <FirstShareSheet onClose={close} />}
       {sheet === 'audience' && <AudienceSheet onClose={close} />}
+      {answer === 'unasked' && onTop && <GroupShareSheet />}
       {visibility === 'asking' && onTop && <SameStartSheet />}
     </Floating>
   );

@@ -11,6 +11,7 @@ import type { Visibility } from '@/lib/services/live/publisher';
 export const VISIBILITY_LOOKS: Record<Visibility, { icon: Icon; tone: Tone }> = {
   off: { icon: EyeSlashIcon, tone: 'tint' },
   no_ride: { icon: EyeIcon, tone: 'tint' },
+  no_audience: { icon: EyeSlashIcon, tone: 'warning' },
   paused: { icon: EyeSlashIcon, tone: 'tint' },
   idle: { icon: EyeSlashIcon, tone: 'tint' },
   private_area: { icon: ShieldCheckIcon, tone: 'tint' },

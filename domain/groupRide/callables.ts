@@ -1,7 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema } from '../id';
 import type { QueryShapes } from '../queryShape';
+import { type Signal, SIGNALS, type Summary } from './summary';
 
-export const GROUP_RIDE_INPUTS = {} as const;
+const meetup = z.strictObject({ meetupId: idSchema });
 
-export type GroupRideOutputs = Record<keyof typeof GROUP_RIDE_INPUTS, null>;
+export const GROUP_RIDE_INPUTS = {
+  readGroupRide: meetup,
+  /** Null clears the caller's signal. */
+  signalGroup: meetup.extend({ kind: z.enum(SIGNALS).nullable() }),
+} as const;
 
-export const GROUP_RIDE_QUERIES = {} as const satisfies QueryShapes;
+export interface GroupRideOutputs {
+  readGroupRide: Summary;
+  signalGroup: { signal: Signal | null };
+}
+
+export const GROUP_RIDE_QUERIES = {
+  groupPositions: { collection: 'livePositions', where: { audienceId: '==' }, orderBy: {} },
+  attendeesByStatus: {
+    collection: 'access',
+    where: { meetupIds: 'array-contains', status: 'in' },
+    orderBy: {},
+  },
+} as const satisfies QueryShapes;

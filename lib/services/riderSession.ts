@@ -14,7 +14,8 @@ import { restoreAppearance } from './live/appearance';
 import { startAskingAlert } from './live/askingAlert';
 import { startOneRideSharing } from './live/oneRideSharing';
 import { type Publisher, startPublisher } from './live/publisher';
-import { createServerClock } from './live/serverClock';
+import { createServerClock, type ServerClock } from './live/serverClock';
+import { AS_USUAL, type RideSharing } from './live/sharingChoice';
 import { openStartGuard, type StartGuard } from './live/startGuard';
 import { createIntake, type Intake } from './media/intake';
 import { type MediaShelf, openMediaShelf } from './media/shelf';
@@ -54,6 +55,8 @@ export interface RiderSession {
   readonly mapLook: StoreApi<MapLook>;
   readonly recorder: Recorder;
   readonly startGuard: StartGuard;
+  readonly rideSharing: StoreApi<RideSharing>;
+  readonly serverClock: ServerClock;
   readonly publisher: Publisher;
   readonly nearby: NearbyRiders;
   readonly explorer: Explorer;
@@ -110,17 +113,18 @@ export async function openRiderSession(
   const inbox = openInbox(riderId, api.inbox, device);
   const basics = { riderId, api, storage, outbox, preferences, areas, ties, guide, recorder };
   const parts = { ...basics, device, online };
-  const groupRide = await openGroupRide(parts);
+  const serverClock = createServerClock(api.presence.serverTime);
+  const live = { riderId, serverClock, online };
+  const nearby = createNearbyRiders({ ...live, api: api.sightings });
+  const rideSharing = await openKeptStore(storage, 'rideSharing', AS_USUAL);
+  const groupRide = await openGroupRide({ ...parts, rideSharing, nearby });
   const explorer = await openExplorer(parts);
 
   const { ride } = recorder;
-  const serverClock = createServerClock(api.presence.serverTime);
-  const live = { riderId, serverClock, online };
   const { sensors } = explorer;
-  const choices = { preferences, areas, outbox, startGuard };
+  const choices = { preferences, rideSharing, ties, areas, outbox, startGuard };
   const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
   startAskingAlert(publisher.visibility, device.alerts);
-  const nearby = createNearbyRiders({ ...live, api: api.sightings });
 
   function refresh(): void {
     [preferences, areas, hiddenEnds].forEach((mirror) => void mirror.refresh());
@@ -149,6 +153,8 @@ export async function openRiderSession(
     inbox,
     mapLook,
     startGuard,
+    rideSharing,
+    serverClock,
     publisher,
     nearby,
     async startRide() {

@@ -39,18 +39,18 @@ export function clusterNear<Rider extends Placed>(
     .sort((a, b) => pointsFromMiddle(a.at, tap) - pointsFromMiddle(b.at, tap))[0];
 }
 
-/** What to draw for a view. The rider with `apartId` is never merged with others. */
+/** What to draw for a view. The riders with `apartIds` are never merged with others. */
 export function clustersInView<Rider extends Placed>(
   riders: readonly Rider[],
   view: Framing & Size,
-  apartId: string | null,
+  ...apartIds: (string | null)[]
 ): Cluster<Rider>[] {
   const fromMiddle = ({ at }: { at: LatLng }): number => pointsFromMiddle(at, view);
   // A circle round the screen, so that it holds however the map is turned.
   const radius = Math.hypot(view.width, view.height) / 2 + MARGIN;
   // In a fixed order, or clusters would regroup whenever two riders swap places in the list.
   const crowd = riders
-    .filter((rider) => rider.riderId !== apartId && fromMiddle(rider) <= radius)
+    .filter((rider) => !apartIds.includes(rider.riderId) && fromMiddle(rider) <= radius)
     .sort((a, b) => (a.riderId < b.riderId ? -1 : 1));
 
   const level = Math.floor(view.zoom);
@@ -82,7 +82,7 @@ export function clustersInView<Rider extends Placed>(
       return { id: `crowd-${first}`, at: fromPosition(geometry.coordinates), riders: members };
     });
 
-  const singled = riders.filter((rider) => rider.riderId === apartId).map(alone);
+  const singled = riders.filter((rider) => apartIds.includes(rider.riderId)).map(alone);
   return [
     ...clusters
       .sort((a, b) => fromMiddle(a) - fromMiddle(b))

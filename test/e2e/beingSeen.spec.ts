@@ -1,4 +1,5 @@
 import { travel } from '@/domain/geo/point';
+import { NO_TIES } from '@/domain/social/ties';
 import { MINUTE_MS } from '@/domain/time';
 
 import { adminDb } from '../support/backend';
@@ -64,6 +65,7 @@ test.describe('being seen', { tag: '@live' }, () => {
         newRider('Ben', { at: travel(town, 0, 200) }),
       ]);
       await adminDb.doc(`access/${ben.account.uid}`).update({ [field]: member });
+      await adminDb.doc(`ties/${ben.account.uid}`).set({ ...NO_TIES, [field]: member });
       await adminDb
         .doc(`preferences/${ben.account.uid}`)
         .update({ audience: { kind, id: 'owls' } });

@@ -12,9 +12,10 @@ import type { Outbox } from '../outbox/outbox';
 import { ofKind } from '../outbox/parcel';
 import type { OwnAreas } from '../ownAreas';
 import type { OwnPreferences } from '../ownPreferences';
+import type { OwnTies } from '../ownTies';
 import type { Appearance } from './appearance';
-import { isSharing } from './oneRideSharing';
 import type { ServerClock } from './serverClock';
+import { choiceFor, isLost, type RideSharing, type SharingChoice } from './sharingChoice';
 import { decideSharing, type HiddenReason, type SharingDecision } from './sharingDecision';
 import type { StartGuard } from './startGuard';
 
@@ -34,6 +35,8 @@ export interface PublisherParts {
   readonly riderId: string;
   readonly ride: CurrentRideStore;
   readonly preferences: OwnPreferences;
+  readonly rideSharing: StoreApi<RideSharing>;
+  readonly ties: OwnTies;
   readonly areas: OwnAreas;
   readonly outbox: Outbox;
   readonly startGuard: StartGuard;
@@ -48,6 +51,7 @@ const PACE_MS = LIVE_LIMITS.publishEveryMs - SECOND_MS / 10;
 
 export function startPublisher(parts: PublisherParts): Publisher {
   const { ride, preferences, areas, outbox, startGuard, appearance, serverClock, online } = parts;
+  const { rideSharing, ties } = parts;
   const visibility = createStore<Visibility>(() => 'off');
   const turn = new Mutex();
   const triedAt = new Map<() => Promise<void>, number>();
@@ -55,19 +59,25 @@ export function startPublisher(parts: PublisherParts): Publisher {
   let checkedAt = -Infinity;
   let stopped = false;
 
+  const choice = (): SharingChoice =>
+    choiceFor(ride.getState(), preferences.state.getState().value, rideSharing.getState());
+
   function decide(): SharingDecision {
     const current = ride.getState();
-    const sharing = !stopped && isSharing(preferences.state.getState().value, current);
+    const { isOn, audience } = choice();
+    const sharing = !stopped && isOn;
+    const isAudienceLost = isLost(audience, ties.state.getState().value);
     const { value: own } = areas.state.getState();
-    const place = sharing && current?.status === 'recording' && current.progress.position;
+    const place = sharing && !isAudienceLost && current?.status === 'recording' && current.progress.position;
     const asking = place ? startGuard.check(current.id, place, own) : false;
-    return decideSharing({ sharing, asking, ride: current, areas: own, now: parts.clock.now() });
+    const now = parts.clock.now();
+    return decideSharing({ sharing, isAudienceLost, asking, ride: current, areas: own, now });
   }
 
   /** Another ride or audience gets another live id, so that old viewers keep no thread to pull. */
   function occasionNow(): string {
-    const audience = preferences.state.getState().value?.audience;
-    return [ride.getState()?.id, audience?.kind, audience?.id].join();
+    const { audience } = choice();
+    return [ride.getState()?.id, audience.kind, audience.id].join();
   }
 
   const mustClose = (decision: SharingDecision): boolean =>
@@ -76,7 +86,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
 
   /** Someone has been shut out of the audience, and the server does not know it yet. */
   function isPartingUnsent(): boolean {
-    const friendsOnly = preferences.state.getState().value?.audience.kind === 'friends';
+    const friendsOnly = choice().audience.kind === 'friends';
     return ofKind(outbox.parcels.getState(), 'tie').some(
       ({ content: { change }, failure }) =>
         !failure && (change === 'block' || (change === 'unfollow' && friendsOnly)),
@@ -109,8 +119,8 @@ export function startPublisher(parts: PublisherParts): Publisher {
 
     // The rider may have crossed into an area, or changed their mind, during those requests.
     const decision = decide();
-    const audience = preferences.state.getState().value?.audience;
-    if (decision.action !== 'show' || !audience || isServerBehind(decision)) return;
+    const { audience } = choice();
+    if (decision.action !== 'show' || isServerBehind(decision)) return;
     await appearance.publish({
       ...decision.whereabouts,
       userId: parts.riderId,
@@ -141,6 +151,8 @@ export function startPublisher(parts: PublisherParts): Publisher {
       if (failureOf(error) !== 'denied') return;
       appearance.doubt();
       serverClock.doubt();
+      // In the background nothing listens to the ties, so this is the first sign of a removal.
+      if (choice().audience.id !== null) await ties.refresh();
     }
   }
 
@@ -157,7 +169,7 @@ export function startPublisher(parts: PublisherParts): Publisher {
   const wake = (): void => void sync();
   const timer = setInterval(wake, LIVE_LIMITS.publishEveryMs);
   const subscriptions = [
-    ...[ride, preferences.state, areas.state, startGuard.state, online].map((store) =>
+    ...[ride, preferences.state, rideSharing, ties.state, areas.state, startGuard.state, online].map((store) =>
       store.subscribe(wake),
     ),
     // The server answers a block by replacing the live id.

@@ -4,7 +4,7 @@ import type { LivePosition } from '@/domain/live/position';
 import { isInAnyArea, type PrivateArea } from '@/domain/privacy/privateArea';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 
-export type HiddenReason = 'off' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
+export type HiddenReason = 'off' | 'no_audience' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
 
 export type Whereabouts = Pick<LivePosition, 'row' | 'col' | 'heading' | 'speedKmh'>;
 
@@ -16,6 +16,7 @@ export type SharingDecision =
 
 interface Circumstances {
   readonly sharing: boolean;
+  readonly isAudienceLost: boolean;
   readonly ride: CurrentRide | null;
   readonly areas: readonly PrivateArea[];
   /** The rider has yet to say whether they may be seen where this ride started. */
@@ -31,12 +32,14 @@ const hide = (reason: HiddenReason): SharingDecision => ({ action: 'hide', reaso
 
 export function decideSharing({
   sharing,
+  isAudienceLost,
   ride,
   areas,
   asking,
   now,
 }: Circumstances): SharingDecision {
   if (!sharing) return hide('off');
+  if (isAudienceLost) return hide('no_audience');
   if (!ride || ride.status === 'finished') return hide('no_ride');
   if (ride.status === 'paused') return hide('paused');
   if (ride.idle) return hide('idle');

@@ -1,8 +1,8 @@
 import { type Framing, metresOutside, type Size } from '@/domain/geo/mercator';
 import { type LatLng, travel } from '@/domain/geo/point';
 import { LIVE_LIMITS } from '@/domain/live/limits';
-import type { Sighting } from '@/domain/live/sighting';
 import { HOUR_MS } from '@/domain/time';
+import type { NearbyRider } from '@/lib/stores/ridersOnMap';
 
 const NEAREST = 5;
 const FEW = { riders: 100, listeners: 12 };
@@ -11,6 +11,8 @@ const MANY = { riders: 500, listeners: 30 };
 const STREET_ZOOM = 13.5;
 /** Keeps a listener from being closed and reopened while its rider skirts the screen. */
 const HOLD_M = LIVE_LIMITS.gridM;
+/** In a dense bunch the nearest change every second, and each change of listener costs reads. */
+const CROWD_HOLD_M = 3 * LIVE_LIMITS.gridM;
 
 export interface Viewpoint {
   /** The middle of the 10 km circle. */
@@ -29,14 +31,19 @@ export function mostListeners(ridersInRange: number): number {
 
 /** A listener costs a read every five seconds, so it goes only where movement can be seen. */
 export function worthListeningTo(
-  nearestFirst: readonly Sighting[],
+  nearestFirst: readonly NearbyRider[],
   { view, selectedId }: Viewpoint,
   listenedTo: ReadonlySet<string>,
   now: number,
 ): Set<string> {
+  const most = mostListeners(nearestFirst.length);
+  const isDense = (nearestFirst[most]?.distanceM ?? Infinity) < 2 * CROWD_HOLD_M;
+  const claimOf = ({ riderId, distanceM }: NearbyRider): number =>
+    distanceM - (listenedTo.has(riderId) ? CROWD_HOLD_M : 0);
+  const ranked = isDense ? [...nearestFirst].sort((a, b) => claimOf(a) - claimOf(b)) : nearestFirst;
   const outsideView = metresOutside(view);
   const maybeOnScreen: { riderId: string; outsideM: number }[] = [];
-  for (const rider of view.zoom >= STREET_ZOOM ? nearestFirst : []) {
+  for (const rider of view.zoom >= STREET_ZOOM ? ranked : []) {
     const { riderId, at, heading, speedKmh, seenAt } = rider;
     const outsideM = outsideView(at);
     // A position can be a minute old, and its rider well into the view by now.
@@ -49,9 +56,9 @@ export function worthListeningTo(
   }
   const byClaim = [
     ...nearestFirst.filter(({ riderId }) => riderId === selectedId),
-    ...nearestFirst.slice(0, NEAREST),
+    ...ranked.slice(0, NEAREST),
     ...maybeOnScreen.sort((a, b) => a.outsideM - b.outsideM),
   ];
   const wanted = new Set(byClaim.map(({ riderId }) => riderId));
-  return new Set([...wanted].slice(0, mostListeners(nearestFirst.length)));
+  return new Set([...wanted].slice(0, most));
 }

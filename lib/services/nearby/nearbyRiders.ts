@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type LatLng, metresBetween } from '@/domain/geo/point';
+import type { Sighting } from '@/domain/live/sighting';
 import { SECOND_MS } from '@/domain/time';
 import type { SightingsApi } from '@/lib/api/sightings';
 import type { OnlineStore } from '@/lib/stores/online';
@@ -13,7 +14,7 @@ import { createPositionListeners } from './positionListeners';
 import { createPositionReader } from './positionReader';
 import { createRoster } from './roster';
 import { RETRY_MS, type Status, worstOf } from './status';
-import { matchBeacons, type Trace } from './trace';
+import { matchBeacons, record, type Trace } from './trace';
 
 /** Reopening the query bills every beacon again, so it outlasts a hop between two maps. */
 const LINGER_MS = 3 * SECOND_MS;
@@ -26,6 +27,10 @@ export interface NearbyRiders {
   lookFrom(viewpoint: Viewpoint): () => void;
   /** Asks again for the positions that were denied, as a new friend's may have been. */
   retryDenied(): void;
+  /** Asks again for every position, as the viewer may have lost the right to some. */
+  recheck(): void;
+  /** Takes newer positions of shown riders that came another way, which saves reading them. */
+  adopt(sightings: readonly Sighting[]): void;
   /** Closes all listeners at once. */
   stop(): void;
 }
@@ -128,6 +133,13 @@ export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
     stop,
     retryDenied() {
       for (const trace of traces.values()) if (trace.lostAt !== null) trace.readFor = null;
+    },
+    recheck: () => traces.forEach((trace) => (trace.readFor = null)),
+    adopt(sightings) {
+      for (const sighting of sightings) {
+        const trace = roster.traceOf(sighting.riderId);
+        if (trace?.lostAt === null) record(trace, sighting, serverClock.now());
+      }
     },
     lookFrom(next) {
       viewpoint = next;
