@@ -44,7 +44,11 @@ export function GroupStrip({ live }: { readonly live: LiveMapState }): ReactElem
 
   return (
     <>
-      <Press label={t('strip.label', { told })} style={styles.strip} onPress={() => setListing(true)}>
+      <Press
+        label={t('strip.label', { told })}
+        style={styles.strip}
+        onPress={() => setListing(true)}
+      >
         <View style={styles.row}>
           <Text type="title" color={headline.isUrgent ? 'danger' : 'text'} style={styles.grows}>
             {headline.text}

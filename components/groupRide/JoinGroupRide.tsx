@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import UserGroupIcon from 'react-native-heroicons/outline/UserGroupIcon';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 
@@ -9,7 +8,6 @@ import { LocationNeededSheet } from '@/components/ride/LocationNeededSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Point } from '@/components/ui/Point';
-import { SPACE } from '@/constants/layout';
 import { GROUP_LIMITS } from '@/domain/groupRide/limits';
 import type { Meetup } from '@/domain/meetups/meetup';
 import { MINUTE_MS } from '@/domain/time';
@@ -31,7 +29,7 @@ export function JoinGroupRide({ meetup }: { readonly meetup: Meetup }): ReactEle
 
   const minutes = GROUP_LIMITS.opensBeforeMs / MINUTE_MS;
   return (
-    <Card style={styles.card}>
+    <Card>
       <Point icon={UserGroupIcon} title={t('title')} body={t(`join.${phase}`, { minutes })} />
       {phase === 'open' && (
         <Button
@@ -44,5 +42,3 @@ export function JoinGroupRide({ meetup }: { readonly meetup: Meetup }): ReactEle
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACE.lg } });

@@ -47,7 +47,13 @@ export function OrderTrack({ order, spreadM, ownId, organiserId }: Props): React
       )}
       {own && (
         <View style={[styles.slot, at(stepOf(own.behindM))]}>
-          <Text type="tiny" color="page" numberOfLines={1} allowFontScaling={false} style={styles.own}>
+          <Text
+            type="tiny"
+            color="page"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.own}
+          >
             {t('you')}
           </Text>
         </View>

@@ -29,23 +29,26 @@ function Marker({ at, riders, zoom, bearing, onRider, onCrowd }: Props): ReactEl
   const only = riders.length === 1 ? riders[0] : undefined;
   return (
     <Gliding at={at} zoom={zoom} bearing={bearing}>
-<View style={faded && styles.faded}>
-{only ? (
-        <RiderMarker
-          riderId={only.riderId}
-          quietForS={only.quietForS}
-          degrees={only.heading === null ? null : only.heading - bearing}
-          named={names && !faded} signal={signal}
-          onPress={onRider}
-        />
-      ) : (
-        <CrowdMarker
-          count={riders.length} signal={signal}
-          hasFriend={riders.some((rider) => friends.includes(rider.riderId))}
-          onPress={() => onCrowd(riders)}
-        />
-      )}
-</View></Gliding>
+      <View style={faded && styles.faded}>
+        {only ? (
+          <RiderMarker
+            riderId={only.riderId}
+            quietForS={only.quietForS}
+            degrees={only.heading === null ? null : only.heading - bearing}
+            named={names && !faded}
+            signal={signal}
+            onPress={onRider}
+          />
+        ) : (
+          <CrowdMarker
+            count={riders.length}
+            signal={signal}
+            hasFriend={riders.some((rider) => friends.includes(rider.riderId))}
+            onPress={() => onCrowd(riders)}
+          />
+        )}
+      </View>
+    </Gliding>
   );
 }
 

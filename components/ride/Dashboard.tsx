@@ -39,23 +39,25 @@ export function Dashboard({ ride, compact }: Props): ReactElement {
 
   return (
     <View style={styles.dashboard}>
-      {!(compact && recording && signal === 'good') && (<View style={styles.row}>
-        <Chip
-          label={t(`status.${status}`)}
-          icon={recording ? BoltIcon : PauseIcon}
-          tone={recording ? 'live' : 'gold'}
-        />
-        {recording && (
+      {!(compact && recording && signal === 'good') && (
+        <View style={styles.row}>
           <Chip
-            label={t(`signal.${signal}`)}
-            icon={signal === 'lost' ? SignalSlashIcon : SignalIcon}
-            tone={signal === 'good' ? 'tint' : 'warning'}
+            label={t(`status.${status}`)}
+            icon={recording ? BoltIcon : PauseIcon}
+            tone={recording ? 'live' : 'gold'}
           />
-        )}
-      </View>)}
+          {recording && (
+            <Chip
+              label={t(`signal.${signal}`)}
+              icon={signal === 'lost' ? SignalSlashIcon : SignalIcon}
+              tone={signal === 'good' ? 'tint' : 'warning'}
+            />
+          )}
+        </View>
+      )}
       {!compact && speedometer}
       <Columns>
-{compact && speedometer}
+        {compact && speedometer}
         <Figure
           type={type}
           centred

@@ -52,7 +52,12 @@ function holdsForMost(members: readonly Member[], holds: (member: Member) => boo
 }
 
 function meetingPointOn(course: Course): Stretch {
-  const { alongM } = placeOn(course, { spot: MEETING_POINT, heading: null, speedKmh: 0 }, null, START);
+  const { alongM } = placeOn(
+    course,
+    { spot: MEETING_POINT, heading: null, speedKmh: 0 },
+    null,
+    START,
+  );
   return { tailM: alongM, frontM: alongM };
 }
 
@@ -111,7 +116,9 @@ export function advance(
     return { ...NEWCOMER, ...before, key, seen, spot, alongM, offM, backM, lastSeen, doubtM: 0 };
   }
 
-  const visible = [...positions].filter(([, seen]) => !isQuiet(now - seen.seenAt, true)).map(locate);
+  const visible = [...positions]
+    .filter(([, seen]) => !isQuiet(now - seen.seenAt, true))
+    .map(locate);
   const byRoute =
     course !== null && !holdsForMost(visible, ({ offM }) => offM > GROUP_LIMITS.onRouteM);
   const steps = visible.filter(hasReached).flatMap((to) => {

@@ -55,11 +55,17 @@ function wayOf(to: Way['to'], metres: number, riddenM: number, thereM: number): 
 }
 
 /** To the meeting point until the start, or until the group leaves it; then to where the group is now. */
-export function wayFor({ riders, place, hasStarted }: Summary, viewerId: string, from: LatLng): Way {
+export function wayFor(
+  { riders, place, hasStarted }: Summary,
+  viewerId: string,
+  from: LatLng,
+): Way {
   const { togetherM, atMeetingPointM } = GROUP_LIMITS;
   const group = riders
     .filter(isVisible)
-    .filter((rider) => rider.riderId !== viewerId && rider.standing === 'with' && !rider.isOffRoute);
+    .filter(
+      (rider) => rider.riderId !== viewerId && rider.standing === 'with' && !rider.isOffRoute,
+    );
   const metresToGroup = (start: LatLng): number =>
     Math.min(...group.map(({ sighting }) => metresBetween(start, sighting.at)));
 

@@ -1,3 +1,4 @@
+import { isQuiet } from '../live/sighting';
 import { HOUR_MS } from '../time';
 import { least, type Spot } from './bunches';
 import { type Course, type Pass, passesBy } from './course';
@@ -27,9 +28,8 @@ const BRISK_KMH = 30;
 const AGAINST = {
   headingAcross: { moving: 60, standing: 40 },
   eachMetreOutOfReach: 0.5,
-  eachMetreFromGroup: 0.05,
-  farFromGroup: 70,
-  stillFarFromGroup: 10,
+  eachMetreFromGroup: 0.1,
+  farFromGroup: { inDoubt: 60, followed: 10 },
   leapTowardGroup: 120,
   otherLeap: 250,
 } as const;
@@ -57,7 +57,13 @@ export function placeOn(
 
   function againstGettingTo(pass: Pass): number {
     const awayM = metresFrom(group, pass.alongM);
-    if (!earlier) return Math.min(AGAINST.farFromGroup, awayM * AGAINST.eachMetreFromGroup);
+    // In doubt, a rider is taken to be with the group, which raises no alert.
+    const isInDoubt = !earlier || isQuiet(earlier.agoMs, true);
+    const beingAway = Math.min(
+      AGAINST.farFromGroup[isInDoubt ? 'inDoubt' : 'followed'],
+      awayM * AGAINST.eachMetreFromGroup,
+    );
+    if (!earlier) return beingAway;
 
     const reachM = (Math.max(BRISK_KMH, speedKmh) * 1000 * earlier.agoMs) / HOUR_MS;
     const reach = { tailM: earlier.alongM, frontM: earlier.alongM + reachM };
@@ -66,10 +72,7 @@ export function placeOn(
     const { alongM } = isLapped ? onLapNearest(earlier.alongM, pass, lapM) : pass;
     const isToward = awayM + GROUP_LIMITS.onRouteM < metresFrom(group, earlier.alongM);
     const leap = isToward ? AGAINST.leapTowardGroup : AGAINST.otherLeap;
-    return (
-      Math.min(leap, metresFrom(reach, alongM) * AGAINST.eachMetreOutOfReach) +
-      Math.min(AGAINST.stillFarFromGroup, awayM * AGAINST.eachMetreFromGroup)
-    );
+    return Math.min(leap, metresFrom(reach, alongM) * AGAINST.eachMetreOutOfReach) + beingAway;
   }
 
   const against = (pass: Pass): number =>

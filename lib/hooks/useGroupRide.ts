@@ -35,8 +35,12 @@ export function useGroupRidePhase(meetup: Meetup): 'early' | 'open' | 'over' {
 /** The most pressing signal among these riders. */
 export function useSignalOf(riderIds: readonly string[]): SignalKind | null {
   return useStore(useSession().groupRide.heard, ({ summary }) => {
-    const sent = summary?.riders.filter(({ riderId, signal }) => signal && riderIds.includes(riderId));
-    return SIGNALS.filter((kind) => sent?.some(({ signal }) => signal?.kind === kind)).at(-1) ?? null;
+    const sent = summary?.riders.filter(
+      ({ riderId, signal }) => signal && riderIds.includes(riderId),
+    );
+    return (
+      SIGNALS.filter((kind) => sent?.some(({ signal }) => signal?.kind === kind)).at(-1) ?? null
+    );
   });
 }
 

@@ -1,4 +1,5 @@
 import type { ExtractState, StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix } from '@/domain/ride/fix';
 import type { RiderApi } from '@/lib/api';
@@ -136,6 +137,10 @@ export async function openRiderSession(
     outbox.start(),
     startOneRideSharing(preferences, ride),
     startRideAlerts(ride, device.alerts),
+    ties.state.subscribe(({ value }, { value: before }) => {
+      if (value.clanId !== before.clanId || !shallow(value.meetupIds, before.meetupIds))
+        nearby.recheck();
+    }),
     online.subscribe((isOnline) => isOnline && refresh()),
   ];
 

@@ -36,7 +36,7 @@ export interface GroupRide {
   signal(kind: SignalKind | null): Promise<void>;
   /** Follows each batch of fixes, once the position is published. */
   sync(): Promise<void>;
-  /** Ends seeing and being seen. The ride goes on. */
+  /** The ride goes on, hidden from everyone. */
   leave(): void;
   stop(): void;
 }
@@ -64,6 +64,7 @@ export async function openGroupRide(parts: GroupParts): Promise<GroupRide> {
     question++;
     joined.setState(next);
     heard.setState(UNHEARD);
+    nearby.adopt([]);
   }
 
   function leave(next = ALONE): void {
@@ -73,7 +74,6 @@ export async function openGroupRide(parts: GroupParts): Promise<GroupRide> {
 
   function end(): Promise<void> {
     leave({ ...ALONE, rideId: joined.getState().rideId });
-    nearby.recheck();
     return alerts.raiseEnd();
   }
 

@@ -68,7 +68,8 @@ export function startPublisher(parts: PublisherParts): Publisher {
     const sharing = !stopped && isOn;
     const isAudienceLost = isLost(audience, ties.state.getState().value);
     const { value: own } = areas.state.getState();
-    const place = sharing && !isAudienceLost && current?.status === 'recording' && current.progress.position;
+    const place =
+      sharing && !isAudienceLost && current?.status === 'recording' && current.progress.position;
     const asking = place ? startGuard.check(current.id, place, own) : false;
     const now = parts.clock.now();
     return decideSharing({ sharing, isAudienceLost, asking, ride: current, areas: own, now });
@@ -169,9 +170,15 @@ export function startPublisher(parts: PublisherParts): Publisher {
   const wake = (): void => void sync();
   const timer = setInterval(wake, LIVE_LIMITS.publishEveryMs);
   const subscriptions = [
-    ...[ride, preferences.state, rideSharing, ties.state, areas.state, startGuard.state, online].map((store) =>
-      store.subscribe(wake),
-    ),
+    ...[
+      ride,
+      preferences.state,
+      rideSharing,
+      ties.state,
+      areas.state,
+      startGuard.state,
+      online,
+    ].map((store) => store.subscribe(wake)),
     // The server answers a block by replacing the live id.
     outbox.onArrival({
       tie({ change }) {

@@ -4,7 +4,8 @@ import type { LivePosition } from '@/domain/live/position';
 import { isInAnyArea, type PrivateArea } from '@/domain/privacy/privateArea';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 
-export type HiddenReason = 'off' | 'no_audience' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
+export type HiddenReason =
+  'off' | 'no_audience' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
 
 export type Whereabouts = Pick<LivePosition, 'row' | 'col' | 'heading' | 'speedKmh'>;
 

@@ -35,8 +35,8 @@ export function worthListeningTo(
   { view, selectedId }: Viewpoint,
   listenedTo: ReadonlySet<string>,
   now: number,
+  most = mostListeners(nearestFirst.length),
 ): Set<string> {
-  const most = mostListeners(nearestFirst.length);
   const isDense = (nearestFirst[most]?.distanceM ?? Infinity) < 2 * CROWD_HOLD_M;
   const claimOf = ({ riderId, distanceM }: NearbyRider): number =>
     distanceM - (listenedTo.has(riderId) ? CROWD_HOLD_M : 0);

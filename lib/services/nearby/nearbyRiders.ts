@@ -8,7 +8,7 @@ import type { OnlineStore } from '@/lib/stores/online';
 import { createRidersOnMapStore, type RidersOnMap } from '@/lib/stores/ridersOnMap';
 
 import type { ServerClock } from '../live/serverClock';
-import { type Viewpoint, worthListeningTo } from './attention';
+import { mostListeners, type Viewpoint, worthListeningTo } from './attention';
 import { createBeaconWatch } from './beaconWatch';
 import { createPositionListeners } from './positionListeners';
 import { createPositionReader } from './positionReader';
@@ -55,6 +55,7 @@ export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
   let viewpoint: Viewpoint | null = null;
   let readyAround: LatLng | null = null;
   let listenedTo = new Set<string>();
+  let adopted = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let reviewIsDue = false;
 
@@ -114,7 +115,8 @@ export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
     }
     const reading = reader.status();
     roster.review(origin, reading === 'loading', now);
-    listenedTo = worthListeningTo(roster.riders(), viewpoint, listenedTo, now);
+    const most = mostListeners(roster.riders().length - adopted);
+    listenedTo = worthListeningTo(roster.riders(), viewpoint, listenedTo, now, most);
     listeners.listenTo([...listenedTo].flatMap((id) => roster.traceOf(id) ?? []));
     show(settle(worstOf([clock.status, query, reading]), origin));
   }
@@ -136,6 +138,7 @@ export function createNearbyRiders(parts: NearbyParts): NearbyRiders {
     },
     recheck: () => traces.forEach((trace) => (trace.readFor = null)),
     adopt(sightings) {
+      adopted = sightings.length;
       for (const sighting of sightings) {
         const trace = roster.traceOf(sighting.riderId);
         if (trace?.lostAt === null) record(trace, sighting, serverClock.now());
