@@ -8,6 +8,7 @@ import { OnwardIcon } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
 import { lineUpOf } from '@/domain/groupRide/lineUp';
+import { SIGNALS } from '@/domain/groupRide/summary';
 import { useFormat } from '@/lib/hooks/useFormat';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import { useColors } from '@/lib/hooks/useTheme';
@@ -31,6 +32,9 @@ export function GroupStrip({ live }: { readonly live: LiveMapState }): ReactElem
   const others = summary?.riders.filter((rider) => rider.riderId !== riderId) ?? [];
   const visible = others.filter(({ sighting }) => sighting);
   const counts = [
+    ...SIGNALS.map(
+      (kind) => [kind, others.filter(({ signal }) => signal?.kind === kind).length] as const,
+    ).reverse(),
     ['dropped', visible.filter(({ standing }) => standing === 'dropped').length],
     ['offRoute', visible.filter(({ isOffRoute }) => isOffRoute).length],
     ['unseen', others.length - visible.length],

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import MapPinIcon from 'react-native-heroicons/solid/MapPinIcon';
 
-import { IconDisc } from '@/components/ui/IconDisc';
+import { MeetupPin } from '@/components/meetups/MeetupPin';
 import { useGroupSummary } from '@/lib/hooks/useGroupRide';
 import type { MapMarker } from '@/lib/ports/MapSurface';
 
@@ -11,7 +10,7 @@ export function useMeetingPin(isWanted: boolean): MapMarker[] {
   const at = useGroupSummary()?.place;
   const view = (
     <View accessible role="img" aria-label={t('meetingPoint')}>
-      <IconDisc icon={MapPinIcon} tone="gold" />
+      <MeetupPin />
     </View>
   );
   return at && isWanted ? [{ id: 'meetingPoint', at, view }] : [];

@@ -20,8 +20,12 @@ export function OwnMarker({ degrees }: { readonly degrees: number | null }): Rea
       <View style={styles.middle}>
         {degrees !== null && <Beak degrees={degrees} />}
         <Dot label={t('ownPlace')} color="line" />
-        {signal && <SignalBadge kind={signal} />}
       </View>
+      {signal && (
+        <View style={styles.corner}>
+          <SignalBadge kind={signal} />
+        </View>
+      )}
     </View>
   );
 }
@@ -33,6 +37,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  corner: { position: 'absolute', top: SPACE.xs, start: SPACE.xs },
   // Wide enough to show around an avatar on the same spot.
   halo: {
     padding: SPACE.lg,

@@ -2,7 +2,7 @@ import { useGroupSummary } from '@/lib/hooks/useGroupRide';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
 import type { NearbyRider } from '@/lib/stores/ridersOnMap';
-import { clusterNear, clustersInView } from '@/lib/utils/clusters';
+import { clusterNear, clustersInView, MOST_MARKERS } from '@/lib/utils/clusters';
 
 import { ClusterMarker } from './ClusterMarker';
 import { OwnMarker } from './OwnMarker';
@@ -16,10 +16,16 @@ export function useRiderMarkers(
   onCrowd: (riders: readonly NearbyRider[]) => void,
 ): Pick<MapSurfaceProps, 'markers' | 'onPress'> {
   const { zoom, bearing } = view;
-  const signalling = (useGroupSummary()?.riders ?? [])
+  const members = useGroupSummary()?.riders ?? [];
+  const memberIds = new Set(members.map(({ riderId }) => riderId));
+  const signalling = members
     .flatMap(({ riderId, signal }) => (signal ? riderId : []))
     .slice(0, MOST_SINGLED_OUT);
-  const clusters = clustersInView(riders, view, focus?.riderId ?? null, ...signalling);
+  // Bystanders lie under the group, and never add to its head count.
+  const clusters = [false, true]
+    .map((isMember) => riders.filter(({ riderId }) => memberIds.has(riderId) === isMember))
+    .flatMap((some) => clustersInView(some, view, focus?.riderId ?? null, ...signalling))
+    .slice(-MOST_MARKERS);
   const others = clusters.map((cluster) => ({
     id: cluster.id,
     at: cluster.at,

@@ -107,8 +107,13 @@ export function advance(
     const last = before && hasReached(before) ? { ...before.lastSeen, backM: before.backM } : null;
     const earlier = last && { alongM: last.alongM, agoMs: seen.seenAt - last.at };
     const spot = spotOf(plan.place, seen.at);
+    // A rider who comes back into sight is looked for where they were thought to be.
+    const likely =
+      last && before?.seen === null
+        ? { tailM: before.alongM, frontM: before.alongM + before.doubtM }
+        : stretch;
     const { alongM, offM } = course
-      ? placeOn(course, { ...seen, spot }, earlier, stretch)
+      ? placeOn(course, { ...seen, spot }, earlier, likely)
       : { alongM: 0, offM: 0 };
     const isOnRoute = last && offM <= GROUP_LIMITS.onRouteM;
     const backM = isOnRoute ? Math.max(0, last.backM + last.alongM - alongM) : 0;

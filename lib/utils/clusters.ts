@@ -20,7 +20,7 @@ const REACH = 48;
 /** Markers beyond the edge of the screen, so that a pan does not reveal an empty map. */
 const MARGIN = 120;
 /** Mapbox's limit for markers that are views. */
-const MOST_MARKERS = 100;
+export const MOST_MARKERS = 100;
 /** About one step of the 50 m grid at the closest zoom that riders use. */
 const NEAR_MISS = 64;
 
