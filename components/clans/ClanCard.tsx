@@ -11,8 +11,8 @@ import { ClanEmblem } from './ClanEmblem';
 
 interface Props {
   readonly clan: Clan;
-  /** In this week's table. */
-  readonly place?: number;
+  /** Given in this week's table. Null for a clan that has not ridden. */
+  readonly place?: number | null;
 }
 
 export function ClanCard({ clan, place }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function ClanCard({ clan, place }: Props): ReactElement {
     <CardRow
       picture={<ClanEmblem clan={clan} size={SIZE.field} />}
       title={place ? t('placed', { place, name }) : name}
-      value={place ? format.roughDistance(weeklyKm).text : undefined}
+      value={place === undefined ? undefined : format.roughDistance(weeklyKm).text}
       detail={t('tagAndSize', { tag, count: memberCount })}
       onPress={() => navigation.navigate('Clan', { id })}
     />

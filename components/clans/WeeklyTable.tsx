@@ -37,11 +37,12 @@ export function WeeklyTable({ clan }: { readonly clan: Clan }): ReactElement {
           title: place ? t('placed', { place, name: one.name }) : one.name,
           value: format.roughDistance(one.weeklyKm).text,
         };
+        const unplaced = one.weeklyKm > 0 ? 'furtherDown' : 'notRidden';
         return one.id === clan.id ? (
           <Row
             key={one.id}
             picture={<ClanEmblem clan={one} size={SIZE.touch} />}
-            detail={t(place ? 'thisClan' : 'furtherDown')}
+            detail={t(place ? 'thisClan' : unplaced)}
             {...words}
           />
         ) : (

@@ -9,13 +9,16 @@ import { RiderText } from '@/components/social/RiderText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SIZE, SPACE } from '@/constants/layout';
-import type { LatLng } from '@/domain/geo/point';
+import { type LatLng, travel } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
 import type { Meetup } from '@/domain/meetups/meetup';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useSharedRoute } from '@/lib/hooks/useRoutes';
 
 import { MeetupPin } from './MeetupPin';
+
+/** Close enough to read the streets. The whole route is a tap away. */
+const AROUND_M = 200;
 
 function PlaceMap({ place, line }: { place: LatLng; line?: readonly string[] }): ReactElement {
   const { t } = useTranslation('meetups');
@@ -24,7 +27,7 @@ function PlaceMap({ place, line }: { place: LatLng; line?: readonly string[] }):
     <View style={styles.map}>
       <FramedMap
         label={t('placeMap')}
-        places={[place, ...paths.flat()]}
+        places={[travel(place, 0, AROUND_M), travel(place, 180, AROUND_M)]}
         trail={[paths]}
         markers={[{ id: 'meeting-point', at: place, view: <MeetupPin /> }]}
       />

@@ -5,13 +5,13 @@ const LEADERS_SHOWN = 3;
 export const weeklyKmIn = (clan: Pick<Clan, 'week' | 'weeklyKm'>, week: string): number =>
   clan.week === week ? clan.weeklyKm : 0;
 
-/** In a table that runs from the top. Equal distances share a place. */
-export const placeIn = (table: readonly Pick<Clan, 'weeklyKm'>[], km: number): number =>
-  table.filter(({ weeklyKm }) => weeklyKm > km).length + 1;
+/** In a table that runs from the top. Equal distances share a place, and no distance has none. */
+export const placeIn = (table: readonly Pick<Clan, 'weeklyKm'>[], km: number): number | null =>
+  km > 0 ? table.filter(({ weeklyKm }) => weeklyKm > km).length + 1 : null;
 
 /**
  * The leaders of `top`, and then `own` if it is not among them. `own` is the newer copy. Its place
- * is null where unread clans may lie ahead of it.
+ * is also null where unread clans may lie ahead of it.
  */
 export function tableAround<Entry extends Pick<Clan, 'id' | 'week' | 'weeklyKm'>>(
   own: Entry,

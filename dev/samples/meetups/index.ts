@@ -2,8 +2,10 @@ import dayjs from 'dayjs';
 
 import type { CallableInput } from '@/domain/callables';
 
+import { CAST } from '../../riders/cast';
+import { pastRide } from '../../riders/pastRides';
 import type { Handle } from '../looks';
-import type { Habit, Sample } from '../stage';
+import type { Habit, Sample, Stage } from '../stage';
 
 interface SampleMeetup extends Pick<
   CallableInput<'saveMeetup'>,
@@ -27,7 +29,7 @@ const MEETUPS: readonly SampleMeetup[] = [
     inDays: 1,
     hour: 11,
     going: ['amara_o', 'bea', 'hana_k'],
-    route: 'Easy laps of the Loop',
+    route: 'South by the side streets',
   },
   {
     title: 'Brake and tyre clinic',
@@ -52,6 +54,16 @@ const MEETUPS: readonly SampleMeetup[] = [
   },
 ];
 
+async function saveRoute(as: Stage['as'], by: Handle, name: string): Promise<string> {
+  // Past rides go up in the background, and this one may not be there yet.
+  const ride = pastRide(
+    CAST.find(({ handle }) => handle === by)!,
+    0,
+  );
+  await as(by).call('submitRide', ride);
+  return (await as(by).call('saveRoute', { from: { kind: 'ride', id: ride.id }, name })).route.id;
+}
+
 // Meetups pass, so each week has its own.
 const week = dayjs().startOf('week').format('YYYY-MM-DD');
 
@@ -61,14 +73,13 @@ export const samples: readonly Sample[] = MEETUPS.map(
     return {
       id,
       async make({ as }) {
-        const from = { kind: 'ride', id: 'past-0' } as const;
-        const saved = route ? await as(by).call('saveRoute', { from, name: route }) : null;
+        const savedRouteId = route ? await saveRoute(as, by, route) : null;
         const startsAt = dayjs().add(inDays, 'day').hour(hour).startOf('hour').valueOf();
         await as(by).call('saveMeetup', {
           ...plan,
           id,
           startsAt,
-          savedRouteId: saved?.route.id ?? null,
+          savedRouteId,
         });
         for (const handle of going) await as(handle).call('joinMeetup', { id });
       },
