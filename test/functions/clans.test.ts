@@ -36,7 +36,7 @@ async function placesOf({ uid }: Onboarded, { id }: Clan) {
 test('a rider is in once both sides agree, whichever asks first', async () => {
   const [ann, ben, cal] = await three();
   const clan = await foundClan('Owls', ann);
-  for (const _ of ['once', 'again']) {
+  for (let round = 0; round < 2; round++) {
     expect(await propose(ben, clan)).toEqual({ status: 'requested' });
     expect(await propose(ann, clan, cal)).toEqual({ status: 'invited' });
   }
