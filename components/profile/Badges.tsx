@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.hair,
     minHeight: SIZE.touch,
     marginVertical: -SPACE.xs,
   },

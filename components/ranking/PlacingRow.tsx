@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Row } from '@/components/ui/Row';
+import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { type Placing, RANKING_LIMITS } from '@/domain/ranking/ranking';
@@ -30,33 +30,47 @@ export function PlacingRow({ placing, pinned }: Props): ReactElement {
   const hasMedal = place !== null && place <= LAST_MEDAL;
   const unplaced =
     km > 0 ? t('beyond', { place: format.count(RANKING_LIMITS.lastCountedPlace) }) : t('unplaced');
+  const name = pinned ? t('you') : displayName;
+  const standing = place === null ? unplaced : format.count(place);
+  const distance = format.roughDistance(km).text;
 
   return (
-    <View style={isOwn && styles.own}>
-      <Row
-        picture={
-          <>
-            {place !== null && (
-              <View style={[styles.place, hasMedal && styles.medal]}>
-                <Text type="smallLabel" color={hasMedal ? 'onBright' : 'text'} centred>
-                  {format.count(place)}
-                </Text>
-              </View>
-            )}
-            <Avatar riderId={id} name={displayName} size={SIZE.marker} picture={avatar} />
-          </>
-        }
-        title={pinned ? t('you') : displayName}
-        detail={place === null ? unplaced : undefined}
-        onPress={() => navigate('Rider', { id })}
-      >
-        <Text type="smallLabel">{format.roughDistance(km).text}</Text>
-      </Row>
-    </View>
+    <Press
+      label={[standing, name, distance].join(', ')}
+      style={[styles.row, isOwn && styles.own]}
+      onPress={() => navigate('Rider', { id })}
+    >
+      {place !== null && (
+        <View style={[styles.place, hasMedal && styles.medal]}>
+          <Text type="smallLabel" color={hasMedal ? 'onBright' : 'text'} centred>
+            {standing}
+          </Text>
+        </View>
+      )}
+      <Avatar riderId={id} name={displayName} size={SIZE.marker} picture={avatar} />
+      <View style={styles.words}>
+        <Text numberOfLines={2}>{name}</Text>
+        {place === null && (
+          <Text type="small" color="secondText">
+            {standing}
+          </Text>
+        )}
+      </View>
+      <Text type="smallLabel">{distance}</Text>
+    </Press>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.field,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  words: { flex: 1 },
   own: { backgroundColor: colors.tintWash },
   place: {
     justifyContent: 'center',

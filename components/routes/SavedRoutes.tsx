@@ -18,7 +18,8 @@ interface Props {
 
 export function SavedRoutes({ header, toShare, onChoose }: Props): ReactElement {
   const { t } = useTranslation('routes');
-  const saved = useSavedRoutes();
+  // The Map has read them at launch, and another phone may have saved more since.
+  const saved = useSavedRoutes({ staleTime: 0 });
   return (
     <PagedList
       paged={{ ...saved, rows: saved.rows.filter((route) => route.shareable || !toShare) }}

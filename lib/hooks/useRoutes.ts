@@ -35,8 +35,11 @@ export function settleRoute(client: QueryClient, id: string, route: Route | null
 }
 
 /** Newest first, with the outbox's additions and removals already made. */
-export function useSavedRoutes({ enabled = true }: { enabled?: boolean } = {}): Paged<Route> {
-  const stored = usePages(routeKeys.saved(), useSession().api.routes.saved, { own: true, enabled });
+export function useSavedRoutes(options?: { enabled?: boolean; staleTime?: number }): Paged<Route> {
+  const stored = usePages(routeKeys.saved(), useSession().api.routes.saved, {
+    own: true,
+    ...options,
+  });
   const unsent = useUnsent('route', ({ failure }) => !failure).map(({ content }) => content.route);
   const removed = useUnsent('routeRemoval');
   const byId = new Map([...unsent, ...stored.rows].map((route) => [route.id, route]));
