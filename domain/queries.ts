@@ -97,7 +97,7 @@ export const QUERIES = {
   inbox: { collection: 'notifications', where: { userId: '==' }, orderBy: NEWEST_FIRST },
   unreadNotifications: {
     collection: 'notifications',
-    where: { userId: '==', unread: '==' },
+    where: { userId: '==', unread: '==', createdAt: '>' },
     orderBy: NEWEST_FIRST,
   },
   notificationsLinkingTo: { collection: 'notifications', where: { link: '==' }, orderBy: {} },

@@ -10,7 +10,7 @@ import { readPage, type Unwatch, type Watcher, watchRows } from './reading';
 
 export interface InboxApi extends Calls<keyof typeof INBOX_INPUTS> {
   page(after: Cursor | null): Promise<Page<Notification>>;
-  watchUnread(watcher: Watcher<Notification[]>): Unwatch;
+  watchUnread(watcher: Watcher<Notification[]>, since: number): Unwatch;
   markRead(id: string): Promise<void>;
 }
 
@@ -19,8 +19,14 @@ export function createInboxApi(connection: Connection): InboxApi {
   return {
     ...callsTo(connection, INBOX_INPUTS),
     page: (after) => readPage(connection, 'inbox', { userId }, after),
-    watchUnread: (watcher) =>
-      watchRows(connection, 'unreadNotifications', { userId, unread: true }, MOST_UNREAD, watcher),
+    watchUnread: (watcher, createdAt) =>
+      watchRows(
+        connection,
+        'unreadNotifications',
+        { userId, unread: true, createdAt },
+        MOST_UNREAD,
+        watcher,
+      ),
     markRead: (id) =>
       request(() => updateDoc(document('notifications', ownedId(userId, id)), { unread: false })),
   };

@@ -91,7 +91,7 @@ export function useInbox(): Paged<Notification> {
   if (unnoted.length > 0) setFresh([...fresh, ...unnoted]);
 
   useEffect(() => {
-    if (onScreen) inbox.markRead(unread.map(({ id }) => id));
+    if (onScreen && unread.length > 0) inbox.markAllRead();
   }, [inbox, onScreen, unread]);
 
   const shown = paged.rows.filter(

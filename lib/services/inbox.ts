@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Notification } from '@/domain/inbox/notification';
 import type { InboxApi } from '@/lib/api/inbox';
+import type { Watcher } from '@/lib/api/reading';
 import { i18n } from '@/lib/i18n';
 import { wordNotification } from '@/lib/i18n/wordNotification';
 import { keepWatching } from '@/lib/utils/keepWatching';
@@ -17,6 +18,8 @@ export interface Inbox {
   listen(onNews: (news: Notification) => boolean): () => void;
   /** Holds at once, offline too. The server is told once of each. */
   markRead(ids: readonly string[]): void;
+  /** Also covers what is older than the counted ones, at no further read. */
+  markAllRead(): void;
   /** Tells the server where to push. Call it again when the connection returns. */
   register(): void;
   close(): Promise<void>;
@@ -26,6 +29,7 @@ export function openInbox(
   riderId: string,
   api: InboxApi,
   { alerts, push }: Pick<Device, 'alerts' | 'push'>,
+  cleared: StoreApi<{ readonly upTo: number }>,
 ): Inbox {
   const unread = createStore<readonly Notification[]>(() => []);
   const known = new Map<string, Notification['createdAt']>();
@@ -44,7 +48,8 @@ export function openInbox(
     return true;
   }
 
-  const isRead = ({ id, createdAt }: Notification): boolean => read.get(id) === createdAt;
+  const isRead = ({ id, createdAt }: Notification): boolean =>
+    read.get(id) === createdAt || createdAt <= cleared.getState().upTo;
   const tellRead = ({ id }: Notification): void =>
     void api.markRead(id).catch(() => untold.add(id));
 
@@ -81,13 +86,25 @@ export function openInbox(
     token = issued;
   }
 
+  function markRead(ids: readonly string[]): void {
+    const seen = unread.getState().filter(({ id }) => ids.includes(id));
+    for (const news of seen) {
+      read.set(news.id, news.createdAt);
+      tellRead(news);
+      alerts.dismiss(news.id).catch(reportError);
+    }
+    if (seen.length > 0) unread.setState((rows) => rows.filter((row) => !isRead(row)), true);
+  }
+
   return {
     unread,
     inView: new Set(),
     listen(onNews) {
       tellOnScreen = onNews;
       let newestAt: number | null = null;
-      const unwatch = keepWatching(api.watchUnread, (rows) => {
+      const watch = (hear: Watcher<Notification[]>) =>
+        api.watchUnread(hear, cleared.getState().upTo);
+      const unwatch = keepWatching(watch, (rows) => {
         if (!rows) return;
         unread.setState(
           rows.filter((row) => row.kind !== 'call' && !isRead(row)),
@@ -105,14 +122,11 @@ export function openInbox(
         unwatch();
       };
     },
-    markRead(ids) {
-      const seen = unread.getState().filter(({ id }) => ids.includes(id));
-      for (const news of seen) {
-        read.set(news.id, news.createdAt);
-        tellRead(news);
-        alerts.dismiss(news.id).catch(reportError);
-      }
-      if (seen.length > 0) unread.setState((rows) => rows.filter((row) => !isRead(row)), true);
+    markRead,
+    markAllRead() {
+      const rows = unread.getState();
+      if (rows[0]) cleared.setState({ upTo: rows[0].createdAt });
+      markRead(rows.map(({ id }) => id));
     },
     register: () => void register().catch(() => undefined),
     async close() {

@@ -111,7 +111,8 @@ export async function openRiderSession(
       line: [],
     }),
   ]);
-  const inbox = openInbox(riderId, api.inbox, device);
+  const cleared = await openKeptStore(storage, 'inboxCleared', { upTo: 0 });
+  const inbox = openInbox(riderId, api.inbox, device, cleared);
   const basics = { riderId, api, storage, outbox, preferences, areas, ties, guide, recorder };
   const parts = { ...basics, device, online };
   const serverClock = createServerClock(api.presence.serverTime);

@@ -69,7 +69,9 @@ test.each([
   const [db, userId] = [clientOf(uid), 'ann'];
   expect(await mayList(db, 'likesAmong', { userId, liked: true, postId: ['a'] })).toBe(allowed);
   expect(await mayList(db, 'inbox', { userId })).toBe(allowed);
-  expect(await mayList(db, 'unreadNotifications', { userId, unread: true })).toBe(allowed);
+  expect(await mayList(db, 'unreadNotifications', { userId, unread: true, createdAt: 0 })).toBe(
+    allowed,
+  );
   expect(await mayList(db, 'savedRoutes', { userId })).toBe(allowed);
 });
 

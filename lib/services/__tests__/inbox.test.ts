@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Notification } from '@/domain/inbox/notification';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { ApiError } from '@/lib/api/errors';
@@ -31,7 +33,12 @@ function listenToInbox({ inFront = true } = {}) {
   };
   const onReceive = jest.fn((_: (news: Notification) => void) => () => undefined);
   const push = { register: async () => 'token', onReceive };
-  const inbox = openInbox('ann', api, { alerts: phone.device.alerts, push });
+  const inbox = openInbox(
+    'ann',
+    api,
+    { alerts: phone.device.alerts, push },
+    createStore(() => ({ upTo: 0 })),
+  );
   const told: string[] = [];
   const stop = inbox.listen(({ id }) => inFront && told.push(id) > 0);
   return {
@@ -137,4 +144,13 @@ test("a call's alert goes once it is answered, or gives way to the missed call",
   hear([like('b', 20, { kind: 'call' })]);
   hear([like('b', 30, { kind: 'missedCall' })]);
   expect([noticeTitles(), unread()]).toEqual([['Missed call from Bo'], ['b']]);
+});
+
+test('reading the inbox clears older news too, without a write for each', () => {
+  const { api, inbox, hear, unread } = listenToInbox();
+  hear([like('c', 30)]);
+  inbox.markAllRead();
+  hear([like('d', 40), like('b', 20), like('a', 10)]);
+  expect(unread()).toEqual(['d']);
+  expect(api.markRead.mock.calls).toEqual([['c']]);
 });
