@@ -40,7 +40,12 @@ async function launch() {
   NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('token');
   NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
   await open();
-  const services = { ...phone.device, MapSurface: createMapboxSurface('token') } as Services;
+  const storeReview = { ask: async () => false };
+  const services = {
+    ...phone.device,
+    storeReview,
+    MapSurface: createMapboxSurface('token'),
+  } as Services;
   render(<Root services={services} runtime={phone.runtime} />);
   await act(() => wait(1000));
 
@@ -58,6 +63,17 @@ test("a ride is recorded and saved through React Native's own components", async
 
   expect(screen.getByText('Ride history')).toBeOnTheScreen();
   expect(phone.server().totals().totalKm).toBe(0.5);
+});
+
+// The browser always has a stand-in store.
+test('without a store, the paywall offers nothing to buy', async () => {
+  await launch();
+  await press('You', 'tab');
+  await press('Settings');
+  await press(/^Voltflock Plus/);
+
+  expect(screen.getByText('Not on sale yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Subscribe|Restore)/ })).toBeNull();
 });
 
 // A browser cannot record video.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { plainText } from '../market/price';
 import type { Units } from '../rider/preferences';
 import { inKm, inUnits } from '../rider/units';
 import { isBlank } from '../text';
@@ -15,7 +16,7 @@ const WHOLE_NUMBER = /^(\d+|\d{1,3}([\s.,']\d{3})+)$/;
 
 /** Null for nothing. "1,200" and "1.200" are the same, and "12.5" is no whole number. */
 function wholeNumberIn(typed: string): number | null {
-  const digits = typed.normalize('NFKC').trim();
+  const digits = plainText(typed);
   if (digits === '') return null;
   return WHOLE_NUMBER.test(digits) ? Number(digits.replace(/\D/g, '')) : NaN;
 }

@@ -27,7 +27,7 @@ function plainDigit(digit: string): string {
   return String(before % 10);
 }
 
-const plainText = (typed: string): string =>
+export const plainText = (typed: string): string =>
   typed
     .replace(DIRECTION_MARKS, '')
     .replace(/\p{Nd}/gu, plainDigit)

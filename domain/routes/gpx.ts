@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 import { decodePath } from '../geo/polyline';
 import type { RideFigures } from '../ride/ride';

@@ -9,6 +9,7 @@ const TYPED = scooterFormOf({ make: 'NIU', model: 'KQi3' }, 'km');
 test.each([
   [{}, { year: null, startKm: 0, mods: [] }],
   [{ year: ' ２０２４ ' }, { year: 2024 }],
+  [{ year: '٢٠٢٤' }, { year: 2024 }],
   [{ startKm: '1,200' }, { startKm: 1200 }],
   [{ startKm: '1.200' }, { startKm: 1200 }],
   [{ startKm: '1\u202f200' }, { startKm: 1200 }],
