@@ -46,21 +46,21 @@ export function hasSingleFieldIndex(
   file: IndexFile,
   collection: string,
   [field, kind]: Column,
+  scope = 'COLLECTION',
 ): boolean {
   const overrideFor = (name: string) =>
     file.fieldOverrides.find((one) => one.collectionGroup === collection && one.fieldPath === name);
   // A field in a map inherits the map's exemption.
   const override = overrideFor(field) ?? overrideFor(field.replace(/\..*/, '')) ?? overrideFor('*');
-  if (!override) return true;
-  return override.indexes.some(
-    (one) => kindOf(one) === kind && one.queryScope !== 'COLLECTION_GROUP',
-  );
+  if (!override) return scope === 'COLLECTION';
+  return override.indexes.some((one) => kindOf(one) === kind && one.queryScope === scope);
 }
 
 /** Whether Firestore could run the query. Errs toward no: it never merges composite indexes. */
 export function isIndexed(shape: QueryShape, file: IndexFile): boolean {
   const { pinned, walked } = needsOf(shape);
-  const hasSingle = (column: Column) => hasSingleFieldIndex(file, shape.collection, column);
+  const scope = shape.scope === 'everywhere' ? 'COLLECTION_GROUP' : 'COLLECTION';
+  const hasSingle = (column: Column) => hasSingleFieldIndex(file, shape.collection, column, scope);
 
   function fits(index: readonly Column[]): boolean {
     const columns = endedByName(index);
@@ -77,7 +77,7 @@ export function isIndexed(shape: QueryShape, file: IndexFile): boolean {
     .filter((column) => column[0] !== '__name__' && hasSingle(column))
     .map((column) => [column]);
   const composites = file.indexes
-    .filter((one) => one.collectionGroup === shape.collection && one.queryScope === 'COLLECTION')
+    .filter((one) => one.collectionGroup === shape.collection && one.queryScope === scope)
     .map(({ fields }) => fields.map((field): Column => [field.fieldPath, kindOf(field)]));
   const isUnordered = String(walked) === String(endedByName([]));
 
