@@ -63,6 +63,8 @@ test.each<[string, (group: Gathered) => Promise<unknown>]>([
   const { ann, ben, cy, seenBy } = group;
   expect(await seenBy(ben)).toEqual([ann.uid, ben.uid, cy.uid]);
   await change(group);
+  // A block takes the blocker off the map until their next position.
+  await group.appear(ben, 0);
   expect(await seenBy(ben)).toEqual([ann.uid, ben.uid]);
 });
 
