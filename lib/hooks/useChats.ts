@@ -81,7 +81,9 @@ export function useChats(options?: { reading?: boolean }): Paged<ListedChat> {
   const { riderId } = useSession();
   const paged = useChatPages(options);
   const unreadOf = useUnreadIn();
-  const isShutOut = useShutOutAmong(paged.rows.map(({ id }) => partnerIn(id, riderId)));
+  // The badge alone needs no profile but of those who have written something new.
+  const counted = paged.rows.filter((chat) => options?.reading || unreadOf(chat) > 0);
+  const isShutOut = useShutOutAmong(counted.map(({ id }) => partnerIn(id, riderId)));
   const quoting = paged.rows.filter(({ kind }) => options?.reading && kind !== 'direct');
   const isSilenced = useShutOutAmong(
     quoting.map(({ last }) => last?.senderId),

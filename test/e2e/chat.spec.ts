@@ -111,6 +111,7 @@ test.describe('chat', { tag: '@chat' }, () => {
     ]);
     const id = directId(ann.account.uid, ben.uid);
     await save(ann.account, await rideOf(ann.account));
+    await ann.open();
     await ann.marker(/^Ben/).click();
     await ann.button('Message').click();
     await expect(ann.heading('No messages yet')).toBeVisible();
@@ -145,7 +146,8 @@ test.describe('chat', { tag: '@chat' }, () => {
     for (const text of ['Lovely', 'Sunday?']) await say(ben, id, { text });
     await expect(ann.tab('Chats, 2 unread')).toBeVisible();
     await expect(ann.button(/^Ben, 2 unread, Sunday\?/)).toBeVisible();
-    await ann.text('View').click();
+    await expect(ann.text('View')).toBeHidden();
+    await Promise.all([say(ben, id, { text: 'At ten' }), ann.text('View').click()]);
     await fromMenu(ann, card(ann, 'Sunday?'), 'Report');
     await ann.page.getByRole('radio', { name: 'Spam' }).click();
     await ann.button('Send report').click();
@@ -153,7 +155,7 @@ test.describe('chat', { tag: '@chat' }, () => {
       .poll(() => storedWhere('reports', 'reporterId', ann.account.uid))
       .toMatchObject([{ targetType: 'message' }]);
     const marks = adminDb.doc(`readMarks/${ann.account.uid}`);
-    await expect.poll(async () => (await marks.get()).data()).toEqual({ [id]: 6 });
+    await expect.poll(async () => (await marks.get()).data()).toEqual({ [id]: 7 });
   });
 
   test('messages written offline outlast a kill, and arrive once and in order', async ({

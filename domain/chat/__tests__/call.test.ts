@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { afterChange, afterExpiry, type Call, CALL_CHANGES, CALL_LIMITS } from '../call';
 

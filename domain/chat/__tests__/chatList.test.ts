@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { unreadIn, withLatest, withMark } from '../chatList';
 import { directId, groupId, groupOf, partnerIn } from '../conversation';
