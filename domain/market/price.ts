@@ -8,11 +8,11 @@ export type Readings = readonly [number, ...number[]];
 
 const DIGIT = /\p{Nd}/u;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const ARABIC_DECIMAL_MARK = '\u066b';
 /** As in "249,-" and "249:-". */
 const DASH_FOR_NO_CENTS = /(\d)[.,:][-–—]{1,2}(?!\d)/;
 /** A dot straight after a letter belongs to the sign, as in "Rs.500". */
 const SIGN_AMOUNT_SIGN = /^((?:[\p{L}\p{M}]\.|[^\d.,\u066b])*)([\d.,\u066b' ]*)(\D*)$/u;
+/** U+066B is the Arabic decimal mark, which never groups. */
 const WHOLE_MARK_FRACTION = /^(.*)([.,\u066b])(\d*)$/;
 const UNGROUPED = /^\d*$/;
 const IN_THOUSANDS = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
