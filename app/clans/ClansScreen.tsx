@@ -12,6 +12,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
+import { SEARCH_LIMITS } from '@/domain/search';
 import { PagedList } from '@/components/ui/PagedList';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
@@ -23,15 +24,13 @@ import { useTies } from '@/lib/hooks/useTies';
 import type { ScreenProps } from '../navigation/Stack';
 
 const LISTS = ['find', 'week'] as const;
-/** Each search is billed, so it waits for a pause in typing. */
-const PAUSE_MS = 300;
 
 export function ClansScreen({ navigation }: ScreenProps<'Clans'>): ReactElement {
   const { t } = useTranslation('clans');
   const { clanId } = useTies();
   const [list, setList] = useState<(typeof LISTS)[number]>('find');
   const [typed, setTyped] = useState('');
-  const [sought] = useDebounce(typed, PAUSE_MS);
+  const [sought] = useDebounce(typed, SEARCH_LIMITS.pauseMs);
   const lists = { find: useClanSearch(sought), week: useWeeklyTable(list === 'week') };
 
   const header = (

@@ -7,16 +7,14 @@ import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
 import { SearchResults } from '@/components/social/SearchResults';
 import { Field } from '@/components/ui/Field';
+import { SEARCH_LIMITS } from '@/domain/search';
 import { handlePrefixSchema, NAME_LIMITS } from '@/domain/rider/names';
-
-/** Each search is billed, so it waits for a pause in typing. */
-const PAUSE_MS = 300;
 
 export function FindRidersScreen(): ReactElement {
   const { t } = useTranslation('social');
   const [typed, setTyped] = useState('');
   const parsed = handlePrefixSchema.safeParse(typed);
-  const [prefix] = useDebounce(parsed.data ?? '', PAUSE_MS);
+  const [prefix] = useDebounce(parsed.data ?? '', SEARCH_LIMITS.pauseMs);
   const impossible = parsed.error?.issues.some((issue) => issue.code !== 'too_small');
 
   return (

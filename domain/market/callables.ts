@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../id';
 import { cursorSchema, type Page } from '../page';
-import { NEWEST_FIRST, type QueryShapes } from '../queryShape';
+import { NEWEST_FIRST, type QueryShape, type QueryShapes } from '../queryShape';
 import { type Listing, offerSchema } from './listing';
 import { marketFilterSchema } from './search';
 
@@ -20,12 +20,20 @@ export interface MarketOutputs {
   deleteListing: null;
 }
 
-export const MARKET_QUERIES = {
-  listingsByKey: {
+const search = <const Narrower extends QueryShape['where']>(narrower: Narrower) =>
+  ({
     collection: 'listings',
-    where: { keys: 'array-contains-any', hidden: '==' },
+    where: { prefixes: 'array-contains', hidden: '==', ...narrower },
     orderBy: { rankAt: 'desc', __name__: 'desc' },
-  },
+  }) as const;
+
+export const MARKET_QUERIES = {
+  listingsAnywhere: search({}),
+  listingsInDistricts: search({ district: 'in' }),
+  listingsInRegions: search({ region: 'in' }),
+  categoryAnywhere: search({ category: '==' }),
+  categoryInDistricts: search({ category: '==', district: 'in' }),
+  categoryInRegions: search({ category: '==', region: 'in' }),
   listingsOfSeller: { collection: 'listings', where: { sellerId: '==' }, orderBy: NEWEST_FIRST },
   expiredListings: {
     collection: 'listings',

@@ -63,10 +63,13 @@ export interface Listing extends Offer {
 
 /** With what searches find it by, which only the database needs. */
 export interface StoredListing extends Listing {
-  readonly keys: readonly string[];
+  readonly prefixes: readonly string[];
+  readonly district: string;
+  readonly region: string;
 }
 
-export const withoutKeys = ({ keys, ...listing }: StoredListing): Listing => listing;
+export const withoutKeys = ({ prefixes, district, region, ...listing }: StoredListing): Listing =>
+  listing;
 
 /** A listing is over when its time is up, whether or not the job has marked it yet. */
 export const statusAt = ({ status, expiresAt }: Listing, now: number): Listing['status'] =>

@@ -4,7 +4,7 @@ import { cellsToQuery, DISTRICT, placeSchema, REGION } from '../geo/district';
 import { geohashOf } from '../geo/geohash';
 import { metresBetween } from '../geo/point';
 import { matches, prefixesOf, prefixToSeek, soughtSchema } from '../search';
-import { BLUR_RADIUS_M, CATEGORIES, type Listing } from './listing';
+import { BLUR_RADIUS_M, CATEGORIES, type Listing, type StoredListing } from './listing';
 
 export const DISTANCES_KM = [10, 25, 100] as const;
 const DISTRICTS_UP_TO_KM = 25;
@@ -21,33 +21,35 @@ export type MarketFilter = z.output<typeof marketFilterSchema>;
 /** Both places are blurred, which must not hide a listing that is truly within the distance. */
 const reachOf = (km: number): number => km * 1000 + 2 * BLUR_RADIUS_M;
 
-const keyOf = (cell: string, category: string | null, prefix: string): string =>
-  `${cell}|${category ?? ''}|${prefix}`;
-
-/** A query can look in one list only, so the list has every mix of place, category and word. */
-export function keysOf({
-  title,
-  category,
-  place,
-}: Pick<Listing, 'title' | 'category' | 'place'>): string[] {
-  const cells = ['', geohashOf(place, REGION), geohashOf(place, DISTRICT)];
-  return prefixesOf(title).flatMap((prefix) =>
-    cells.flatMap((cell) => [keyOf(cell, null, prefix), keyOf(cell, category, prefix)]),
-  );
+/** Only an active listing has prefixes, so no other is found. */
+export function withKeys<Found extends Pick<Listing, 'status' | 'title' | 'place'>>(
+  listing: Found,
+): Found & Omit<StoredListing, keyof Listing> {
+  const { status, title, place } = listing;
+  const prefixes = status === 'active' ? prefixesOf(title) : [];
+  return {
+    ...listing,
+    prefixes,
+    district: geohashOf(place, DISTRICT),
+    region: geohashOf(place, REGION),
+  };
 }
 
-export function keysToSeek({ sought, category, within }: MarketFilter): string[] {
-  const cells = within
-    ? cellsToQuery(
-        within.of,
-        reachOf(within.km),
-        within.km <= DISTRICTS_UP_TO_KM ? DISTRICT : REGION,
-      )
-    : [''];
-  return cells.map((cell) => keyOf(cell, category, prefixToSeek(sought)));
+interface Search {
+  readonly query: `${'listings' | 'category'}${'Anywhere' | 'InDistricts' | 'InRegions'}`;
+  readonly prefix: string;
+  readonly cells: readonly string[];
 }
 
-/** What the keys cannot say: the other words, and the exact distance. */
+export function searchFor({ sought, category, within }: MarketFilter): Search {
+  const [what, prefix] = [category ? 'category' : 'listings', prefixToSeek(sought)] as const;
+  if (!within) return { query: `${what}Anywhere`, prefix, cells: [] };
+  const isNear = within.km <= DISTRICTS_UP_TO_KM;
+  const cells = cellsToQuery(within.of, reachOf(within.km), isNear ? DISTRICT : REGION);
+  return { query: `${what}In${isNear ? 'Districts' : 'Regions'}`, prefix, cells };
+}
+
+/** What the query cannot say: the other words, and the exact distance. */
 export function passes(
   { title, place }: Pick<Listing, 'title' | 'place'>,
   { sought, within }: MarketFilter,

@@ -143,7 +143,7 @@ describe('listings', () => {
       await expireListings(server);
       return db.doc(`listings/${late.id}`).get();
     });
-    expect(once?.data()).toMatchObject({ status: 'expired', keys: [] });
+    expect(once?.data()).toMatchObject({ status: 'expired', prefixes: [] });
     expect(twice?.updateTime).toEqual(once?.updateTime);
 
     pass(1);

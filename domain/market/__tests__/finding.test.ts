@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { metresBetween, travel } from '../../geo/point';
 import { BLUR_RADIUS_M, blurPlace, CATEGORIES, MARKET_LIMITS } from '../listing';
-import { DISTANCES_KM, keysOf, keysToSeek, passes } from '../search';
+import { DISTANCES_KM, passes, searchFor, withKeys } from '../search';
 
 const RUNS = { seed: 6, numRuns: 500 };
 const between = (min: number, max: number) =>
@@ -45,17 +45,19 @@ test('a listing within the distance is found, though both places are blurred', (
       const place = blurPlace(travel(buyer, bearing, share * km * 1000));
       const listing = { title: 'Trottinette électrique', category, place };
       const filter = { sought, category, within: { km, of: blurPlace(buyer) } };
-      const keys = keysOf(listing);
-      expect(keysToSeek(filter).filter((key) => keys.includes(key))).toHaveLength(1);
+      const { prefixes, district, region } = withKeys({ ...listing, status: 'active' });
+      const { query, prefix, cells } = searchFor(filter);
+      expect(prefixes).toContain(prefix);
+      expect(cells).toContain(query === 'categoryInDistricts' ? district : region);
       expect(passes(listing, filter)).toBe(true);
     }),
     RUNS,
   );
 });
 
-test('the title with the most words has under 500 keys', () => {
+test('the title with the most words has under 100 prefixes', () => {
   const title = String.fromCodePoint(
     ...Array.from({ length: MARKET_LIMITS.longestTitle }, (_, index) => 0x4e00 + index),
   );
-  expect(keysOf({ title, category: 'part', place: LOOP }).length).toBeLessThan(500);
+  expect(withKeys({ title, status: 'active', place: LOOP }).prefixes.length).toBeLessThan(100);
 });

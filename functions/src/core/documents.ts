@@ -11,7 +11,7 @@ import type { Call } from '@/domain/chat/call';
 import type { Conversation, Message, ReadMarks } from '@/domain/chat/conversation';
 import type { Clan, ClanRequest } from '@/domain/clans/clan';
 import type { Scooter } from '@/domain/garage/scooter';
-import type { Listing } from '@/domain/market/listing';
+import type { StoredListing } from '@/domain/market/listing';
 import type { Meetup } from '@/domain/meetups/meetup';
 import type { Standing } from '@/domain/ranking/ranking';
 import type { CollectionName } from '@/domain/collections';
@@ -110,7 +110,7 @@ export interface Documents
   meetups: Meetup;
   clans: Clan;
   clanRequests: ClanRequest;
-  listings: Listing & { keys: readonly string[] };
+  listings: StoredListing;
   beacons: { geohash: string; updatedAt: Timestamp };
   livePositions: Omit<LivePosition, 'fixAt'> & { fixAt: Timestamp; updatedAt: Timestamp };
   signInCodes: { codeHash: string; triesLeft: number; expiresAt: Timestamp };

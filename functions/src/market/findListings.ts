@@ -1,5 +1,5 @@
 import { isForSale, type Listing, withoutKeys } from '@/domain/market/listing';
-import { keysToSeek, passes } from '@/domain/market/search';
+import { passes, searchFor } from '@/domain/market/search';
 import { PAGE_SIZE } from '@/domain/page';
 
 import type { Handler } from '../core/callable';
@@ -14,7 +14,9 @@ export const findListings: Handler<'findListings'> = async (
   caller,
 ) => {
   const viewer = await viewerOf(db, caller);
-  const read = readerOf(db, 'listingsByKey', { keys: keysToSeek(filter), hidden: false });
+  const { query, prefix, cells } = searchFor(filter);
+  const narrower = { category: filter.category, district: cells, region: cells };
+  const read = readerOf(db, query, { prefixes: prefix, hidden: false, ...narrower });
   // Map cells reach beyond the distance, so much of what they hold is left out.
   const page = await read(after, filter.within ? 2 * PAGE_SIZE : PAGE_SIZE);
   const rows: Listing[] = [];

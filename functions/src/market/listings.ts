@@ -10,7 +10,7 @@ import {
   statusAt,
   withoutKeys,
 } from '@/domain/market/listing';
-import { keysOf } from '@/domain/market/search';
+import { withKeys } from '@/domain/market/search';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
@@ -29,8 +29,7 @@ async function readOwn(db: Firestore, transaction: Transaction, { uid }: Viewer,
 }
 
 function store(db: Firestore, transaction: Transaction, listing: Listing): { listing: Listing } {
-  const keys = listing.status === 'active' ? keysOf(listing) : [];
-  transaction.set(collection(db, 'listings').doc(listing.id), { ...listing, keys });
+  transaction.set(collection(db, 'listings').doc(listing.id), withKeys(listing));
   return { listing };
 }
 
@@ -120,7 +119,7 @@ export function expireListings({ db, clock }: Server): Promise<void> {
     ({ ref, updateTime }) =>
       unlessChanged(
         ref.update(
-          { status: 'expired', expiresAt: null, keys: [] },
+          { status: 'expired', expiresAt: null, prefixes: [] },
           { lastUpdateTime: updateTime },
         ),
       ),
