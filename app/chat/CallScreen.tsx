@@ -17,10 +17,7 @@ import { useColors } from '@/lib/hooks/useTheme';
 
 import type { ScreenProps } from '../navigation/Stack';
 
-export const CALL_OPTIONS = {
-  presentation: 'fullScreenModal',
-  animation: 'slide_from_bottom',
-} as const;
+export const CALL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 /** Leaving it ends no call: a bar above the tabs leads back. */
 export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactElement {

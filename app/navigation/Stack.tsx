@@ -17,6 +17,9 @@ export type ScreenProps<Name extends keyof Screens> = NativeStackScreenProps<Scr
 const { Navigator, Screen } = createNativeStackNavigator<Screens>();
 export { Screen };
 
+// From iOS 26 a swipe anywhere goes back, which would take the drags of maps and carousels.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** One of the app's three journeys: signing in, onboarding and riding. The first screen opens. */
 export function Stack({ children }: { readonly children: ReactNode }): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -25,7 +28,7 @@ export function Stack({ children }: { readonly children: ReactNode }): ReactElem
   return (
     <NavigationContainer direction={direction} theme={theme} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
-        <Navigator screenOptions={{ headerShown: false }}>{children}</Navigator>
+        <Navigator screenOptions={OPTIONS}>{children}</Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -12,13 +12,13 @@ function scrollToEnd<Row>(list: List<Row>): void {
 }
 
 /**
- * Keeps a thread at its end while rows grow, as a route does when it loads; the list itself follows
+ * Keeps a thread at its end while rows grow or the keyboard takes room; the list itself follows
  * only new rows. Scrolling back lets go, and `justWritten` takes hold again.
  */
 export function useFollowingEnd<Row>(
   list: List<Row>,
   justWritten: string | undefined,
-): Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> {
+): Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange' | 'onLayout'> {
   const following = useRef(true);
   const lastOffset = useRef(0);
 
@@ -28,8 +28,10 @@ export function useFollowingEnd<Row>(
     scrollToEnd(list);
   }, [justWritten, list]);
 
+  const follow = (): void => void (following.current && scrollToEnd(list));
   return {
-    onContentSizeChange: () => following.current && scrollToEnd(list),
+    onContentSizeChange: follow,
+    onLayout: follow,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
       if (below < SIZE.touch) following.current = true;

@@ -1,15 +1,20 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
 
 import { gutterOf, PageFrame, type PageProps } from './PageFrame';
+import { useFieldInView } from './useFieldInView';
 
 /** A scrolling screen. */
 export function Page({ children, ...frame }: PageProps): ReactElement {
+  const page = useRef<ScrollView>(null);
+  const fieldInView = useFieldInView(page);
   return (
     <PageFrame {...frame}>
       <ScrollView
+        ref={page}
+        {...fieldInView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutterOf(frame.grouped) }]}
       >

@@ -9,12 +9,15 @@ export interface Span {
 }
 
 const WEB = /^https?:\/\//i;
+/** Many endings of files and words are domains too, as in "clip.mov". A scheme has a slash. */
+const MEANT_AS_LINK = /^www\.|\//i;
 /** What follows this is the rest of an e-mail address, however much it looks like a site. */
 const IN_ADDRESS = /\w@[\w.-]*$/;
 
 /** Splits a rider's text into plain words, web links, and the handles that the server has found. */
 export function spansOf(text: string, mentions: readonly Mention[]): Span[] {
   const links = find(text, 'url', { defaultProtocol: 'https' })
+    .filter(({ value }) => MEANT_AS_LINK.test(value))
     .filter(({ href, start }) => WEB.test(href) && !IN_ADDRESS.test(text.slice(0, start)))
     .map(({ start, end, href }) => ({
       start,

@@ -35,6 +35,8 @@ function MapboxSurface(props: MapSurfaceProps): ReactElement {
       projection="mercator"
       // Android's default surface ignores rounded corners and screen transitions.
       surfaceView={false}
+      // Or else, on Android, a scrolling page takes the map's vertical drags.
+      requestDisallowInterceptTouchEvent={interactive}
       scaleBarEnabled={false}
       pitchEnabled={false}
       scrollEnabled={interactive}

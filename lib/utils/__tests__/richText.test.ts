@@ -9,6 +9,11 @@ const targetsIn = (text: string) =>
 test.each([
   ['Thanks @Ann_Lee!', ['ann']],
   ['@nobody here', []],
+  ['See clip.mov and photos.zip.It was fun', []],
+  [
+    'www.example.com or example.org/rides',
+    ['https://www.example.com', 'https://example.org/rides'],
+  ],
   ['write to me@ann_lee.com', []],
   [
     'See https://example.com/a?b=1, then HTTP://example.org.',
