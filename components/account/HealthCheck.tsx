@@ -27,7 +27,7 @@ export function HealthCheck({ name, state, remedy }: Check): ReactElement {
   const apply = useRemedy();
   const { title, fine, failing } = t(`health.checks.${name}`, { returnObjects: true });
   const finding = state === 'fine' ? fine : failing;
-  const asks = remedy === 'askWhileUsing' || remedy === 'askAlways';
+  const asks = remedy === 'askWhileUsing' || remedy === 'askAlways' || remedy === 'askAlerts';
 
   return (
     <View role="group" aria-label={title} style={styles.check}>

@@ -15,6 +15,8 @@ import { useGroupMeetupId, useGroupRidePhase } from '@/lib/hooks/useGroupRide';
 import { useStartRide } from '@/lib/hooks/useStartRide';
 import { useSession } from '@/providers/contexts';
 
+import { AlertsOff } from './AlertsOff';
+
 export function JoinGroupRide({ meetup }: { readonly meetup: Meetup }): ReactElement | null {
   const { t } = useTranslation('groupRide');
   const navigation = useNavigation();
@@ -31,6 +33,7 @@ export function JoinGroupRide({ meetup }: { readonly meetup: Meetup }): ReactEle
   return (
     <Card>
       <Point icon={UserGroupIcon} title={t('title')} body={t(`join.${phase}`, { minutes })} />
+      <AlertsOff />
       {phase === 'open' && (
         <Button
           label={t(hasJoined ? 'join.again' : 'join.action')}

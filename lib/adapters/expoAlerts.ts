@@ -1,6 +1,18 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 
-import type { DeviceAlerts } from '@/lib/ports/DeviceAlerts';
+import type { Alert, DeviceAlerts } from '@/lib/ports/DeviceAlerts';
+
+async function raise(identifier: string, alert: Alert, at?: number): Promise<void> {
+  const { title, body, link, channel: channelId = 'rides' } = alert;
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, sound: true, data: link ? { link } : {} },
+    trigger: at
+      ? { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: at }
+      : { channelId },
+  });
+}
 
 export function createExpoAlerts(): DeviceAlerts {
   Notifications.setNotificationHandler({
@@ -13,6 +25,15 @@ export function createExpoAlerts(): DeviceAlerts {
   });
 
   return {
+    async readAccess() {
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'allowed';
+      return canAskAgain ? 'unasked' : 'denied';
+    },
+    onAccessStale(listener) {
+      const changes = AppState.addEventListener('change', (now) => now === 'active' && listener());
+      return () => changes.remove();
+    },
     async ask(channelNames) {
       // Android 13 shows no prompt until the app has a channel.
       for (const [id, name] of Object.entries(channelNames)) {
@@ -21,13 +42,9 @@ export function createExpoAlerts(): DeviceAlerts {
       }
       await Notifications.requestPermissionsAsync();
     },
-    async show(identifier, { title, body, link, channel = 'rides' }) {
-      await Notifications.scheduleNotificationAsync({
-        identifier,
-        content: { title, body, sound: true, data: link ? { link } : {} },
-        trigger: { channelId: channel },
-      });
-    },
+    show: raise,
+    schedule: raise,
+    cancel: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
     dismiss: (identifier) => Notifications.dismissNotificationAsync(identifier),
     onOpen(listener) {
       function open(tap: Notifications.NotificationResponse | null): void {

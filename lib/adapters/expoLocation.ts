@@ -89,6 +89,15 @@ export const expoLocation: LocationSource = {
     return Linking.openSettings();
   },
 
+  findRoughly: () =>
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }).then(
+      ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude }),
+      () => null,
+    ),
+
   watch(listener) {
     const watching = Location.watchPositionAsync(
       {

@@ -29,6 +29,10 @@ export const isRiding = ({ ride }: Recorder): boolean => ride.getState()?.status
 /** A missed call leads to a chat, which says nothing of it. */
 const isShownAtLink = ({ kind }: Notification): boolean => kind !== 'missedCall';
 
+/** A rider may be on the way there. The phone's own alert is heard from a pocket. */
+const changesPlans = ({ kind }: Notification): boolean =>
+  kind === 'meetupChanged' || kind === 'meetupCancelled';
+
 export function useUnread(): readonly Notification[] {
   const { blocking } = useTies();
   return useStore(useSession().inbox.unread).filter(
@@ -36,9 +40,9 @@ export function useUnread(): readonly Notification[] {
   );
 }
 
-/** Tells the rider of news as it comes, unless they are riding or already looking at it. */
+/** Tells the rider of news as it comes, unless they are looking at it, or it can wait out a ride. */
 export function useNews(Toast: ComponentType<NewsProps>): void {
-  const { inbox, recorder } = useSession();
+  const { inbox, recorder, reminders } = useSession();
   const client = useQueryClient();
   const inFront = useIsInFront();
   const open = useOpenLink();
@@ -50,7 +54,8 @@ export function useNews(Toast: ComponentType<NewsProps>): void {
     const inView = inbox.inView.has(news.link);
     // An open post hears of its comments by itself.
     if (about?.section === 'posts' && (news.kind === 'like' || !inView)) reread(about.id);
-    if (isRiding(recorder) || (isShownAtLink(news) && inView)) return true;
+    if (reminders.covers(news) || (isShownAtLink(news) && inView)) return true;
+    if (isRiding(recorder)) return !changesPlans(news);
     if (!inFront) return false;
     // The ringing screen tells of it.
     if (news.kind === 'call') return true;
@@ -63,6 +68,7 @@ export function useNews(Toast: ComponentType<NewsProps>): void {
     return true;
   });
   useEffect(() => inbox.listen((news) => tell(news)), [inbox]);
+  useEffect(() => reminders.follow(), [reminders]);
 }
 
 /** For a screen that shows what a link leads to: news of it is read by being there. */

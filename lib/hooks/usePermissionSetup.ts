@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { reportError } from '@/lib/utils/reportError';
 import { useRuntime, useServices, useSession } from '@/providers/contexts';
+
+import { useAskForAlerts } from './useAlertAccess';
 
 const DONE_NAME = 'permissionsExplained';
 
@@ -29,15 +30,15 @@ export function usePermissionsExplained(): [boolean | null, () => void] {
 
 /** Runs the system's prompts in turn. "Always" can be asked for only after "while using". */
 export function usePermissionPrompts(): UseMutationResult<void, Error, { always: boolean }> {
-  const { t } = useTranslation('ride');
-  const { location, alerts } = useServices();
+  const { location } = useServices();
+  const askForAlerts = useAskForAlerts();
   const { permissions } = useRuntime();
   return useMutation({
     async mutationFn({ always }) {
       await location.askWhileUsing();
       const { access } = await permissions.reread();
       if (always && access === 'precise') await location.askAlways().then(permissions.reread);
-      await alerts.ask(t('notices.channels', { returnObjects: true }));
+      await askForAlerts();
     },
     onError: (error) => reportError(error),
   });

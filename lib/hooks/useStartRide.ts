@@ -6,6 +6,8 @@ import type { LocationAccess } from '@/lib/ports/LocationSource';
 import { reportError } from '@/lib/utils/reportError';
 import { useRuntime, useServices, useSession } from '@/providers/contexts';
 
+import { useAskForAlerts } from './useAlertAccess';
+
 export type LackingAccess = Exclude<LocationAccess, 'precise'>;
 
 /** Starts a ride, or answers with what location access there is instead of precise. */
@@ -13,7 +15,8 @@ export function useStartRide(
   onStarted: () => void,
 ): UseMutationResult<LackingAccess | null, Error, void> {
   const { t } = useTranslation('ride');
-  const { alerts, location } = useServices();
+  const { location } = useServices();
+  const askForAlerts = useAskForAlerts();
   const { permissions } = useRuntime();
   const session = useSession();
   return useMutation({
@@ -23,8 +26,8 @@ export function useStartRide(
       if (access !== 'precise') return access;
       await session.startRide();
       onStarted();
-      // For a rider who put this off. The system shows no prompt to one who has answered for good.
-      alerts.ask(t('notices.channels', { returnObjects: true })).catch(reportError);
+      // For a rider who put this off.
+      askForAlerts().catch(reportError);
       return null;
     },
     onError(error) {

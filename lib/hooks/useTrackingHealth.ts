@@ -14,6 +14,7 @@ import {
 import { reportError } from '@/lib/utils/reportError';
 import { useRuntime, useServices, useSession } from '@/providers/contexts';
 
+import { useAlertAccess, useAskForAlerts } from './useAlertAccess';
 import { useIsOnScreen } from './useIsOnScreen';
 
 function useSignal(watching: boolean): Signal {
@@ -43,6 +44,7 @@ export function useTrackingHealth(): TrackingHealth | null {
   const { storage } = useSession();
   const permissions = useStore(useRuntime().permissions);
   const signal = useSignal(useIsOnScreen() && permissions?.access === 'precise');
+  const alerts = useAlertAccess();
   const [rest, setRest] = useState<(PowerLimits & { hasRoom: boolean }) | null>(null);
 
   useEffect(() => {
@@ -54,12 +56,13 @@ export function useTrackingHealth(): TrackingHealth | null {
     return power.onStale(read);
   }, [power, storage]);
 
-  return permissions && rest && judgeTracking({ ...permissions, ...rest, signal });
+  return permissions && rest && judgeTracking({ ...permissions, ...rest, signal, alerts });
 }
 
 export function useRemedy(): (remedy: Remedy) => void {
   const { location, power } = useServices();
   const { permissions } = useRuntime();
+  const askAlerts = useAskForAlerts();
   const [askedAlways, setAskedAlways] = useState(false);
 
   const steps: Record<Remedy, () => Promise<void>> = {
@@ -70,6 +73,7 @@ export function useRemedy(): (remedy: Remedy) => void {
       setAskedAlways(true);
       return askedAlways ? location.openSystemSettings() : location.askAlways();
     },
+    askAlerts,
     openSettings: () => location.openSystemSettings(),
     saver: () => power.openSettings('saver'),
     optimised: () => power.openSettings('optimised'),

@@ -1,3 +1,4 @@
+import type { LatLng } from '@/domain/geo/point';
 import type { Fix } from '@/domain/ride/fix';
 
 /** Only `precise` can record a ride. */
@@ -24,6 +25,8 @@ export interface LocationSource {
   onPermissionsStale(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
 
+  /** One cheap fix, for which approximate access is enough. Null if the phone finds none. */
+  findRoughly(): Promise<LatLng | null>;
   /** The rider's place while a map is on screen. Returns the way to stop. */
   watch(listener: (fix: Fix) => void): () => void;
 

@@ -8,6 +8,7 @@ import { wordNotification } from '@/lib/i18n/wordNotification';
 import { keepWatching } from '@/lib/utils/keepWatching';
 import { reportError } from '@/lib/utils/reportError';
 
+import type { MeetupReminders } from './meetupReminders';
 import type { Device } from './Services';
 
 export interface Inbox {
@@ -30,6 +31,7 @@ export function openInbox(
   api: InboxApi,
   { alerts, push }: Pick<Device, 'alerts' | 'push'>,
   cleared: StoreApi<{ readonly upTo: number }>,
+  reminders: Pick<MeetupReminders, 'covers'>,
 ): Inbox {
   const unread = createStore<readonly Notification[]>(() => []);
   const known = new Map<string, Notification['createdAt']>();
@@ -54,7 +56,7 @@ export function openInbox(
     void api.markRead(id).catch(() => untold.add(id));
 
   function announce(news: Notification): void {
-    if (tellOnScreen?.(news)) return;
+    if (tellOnScreen?.(news) || reminders.covers(news)) return;
     // A missed call's alert takes the place of the one that rang.
     if (news.kind === 'call') ringing.add(news.id);
     else ringing.delete(news.id);

@@ -20,6 +20,7 @@ import { AS_USUAL, type RideSharing } from './live/sharingChoice';
 import { openStartGuard, type StartGuard } from './live/startGuard';
 import { createIntake, type Intake } from './media/intake';
 import { type MediaShelf, openMediaShelf } from './media/shelf';
+import { type MeetupReminders, openMeetupReminders } from './meetupReminders';
 import { createNearbyRiders, type NearbyRiders } from './nearby/nearbyRiders';
 import { createCouriers } from './outbox/couriers';
 import { openOutbox, type Outbox } from './outbox/outbox';
@@ -51,6 +52,7 @@ export interface RiderSession {
   /** Comments and messages that are typed and not yet sent, by where they were typed. */
   readonly typed: StoreApi<Readonly<Record<string, string | undefined>>>;
   readonly inbox: Inbox;
+  readonly reminders: MeetupReminders;
   /** The line that the rider has chosen to follow on one ride. */
   readonly guide: StoreApi<{ readonly rideId: string | null; readonly line: readonly string[] }>;
   readonly mapLook: StoreApi<MapLook>;
@@ -112,7 +114,8 @@ export async function openRiderSession(
     }),
   ]);
   const cleared = await openKeptStore(storage, 'inboxCleared', { upTo: 0 });
-  const inbox = openInbox(riderId, api.inbox, device, cleared);
+  const reminders = await openMeetupReminders(storage, ties, api.meetups, device);
+  const inbox = openInbox(riderId, api.inbox, device, cleared, reminders);
   const basics = { riderId, api, storage, outbox, preferences, areas, ties, guide, recorder };
   const parts = { ...basics, device, online };
   const serverClock = createServerClock(api.presence.serverTime);
@@ -157,6 +160,7 @@ export async function openRiderSession(
     composer,
     typed,
     inbox,
+    reminders,
     mapLook,
     startGuard,
     rideSharing,
@@ -183,7 +187,7 @@ export async function openRiderSession(
       nearby.stop();
       groupRide.stop();
       await recorder.pause();
-      await Promise.all([sensors.stop(), publisher.stop(), inbox.close()]);
+      await Promise.all([sensors.stop(), publisher.stop(), inbox.close(), reminders.cancelAll()]);
     },
   };
 }

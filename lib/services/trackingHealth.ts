@@ -1,4 +1,5 @@
 import type { Signal } from '@/domain/recording/signal';
+import type { AlertAccess } from '@/lib/ports/DeviceAlerts';
 import type { LocationPermissions } from '@/lib/ports/LocationSource';
 import type { PowerLimits } from '@/lib/ports/PowerState';
 
@@ -7,16 +8,25 @@ import type { RiderStorage } from './storage/riderStorage';
 export interface PhoneFacts extends LocationPermissions, PowerLimits {
   readonly signal: Signal;
   readonly hasRoom: boolean;
+  readonly alerts: AlertAccess | null;
 }
 
 const TROUBLES = ['risky', 'blocked'] as const;
 
 export type Verdict = 'fine' | (typeof TROUBLES)[number];
-export type Remedy = 'askWhileUsing' | 'askAlways' | 'openSettings' | keyof PowerLimits;
+export type Remedy =
+  'askWhileUsing' | 'askAlways' | 'askAlerts' | 'openSettings' | keyof PowerLimits;
 
 export interface Check {
   readonly name:
-    'services' | 'permission' | 'precision' | 'signal' | 'always' | 'room' | keyof PowerLimits;
+    | 'services'
+    | 'permission'
+    | 'precision'
+    | 'signal'
+    | 'always'
+    | 'alerts'
+    | 'room'
+    | keyof PowerLimits;
   /** `waiting` while an earlier check stands in its way. */
   readonly state: Verdict | 'optional' | 'waiting' | 'searching';
   /** What a button can do about it. */
@@ -39,8 +49,11 @@ function check(
   return { name, state: passes ? 'fine' : 'waiting', remedy: null };
 }
 
+export const remedyForAlerts = (access: AlertAccess): Remedy =>
+  access === 'unasked' ? 'askAlerts' : 'openSettings';
+
 export function judgeTracking(facts: PhoneFacts): TrackingHealth {
-  const { access, always, signal, saver, optimised, hasRoom } = facts;
+  const { access, always, signal, saver, optimised, hasRoom, alerts } = facts;
   const isOn = access !== 'switched_off';
   const isPrecise = access === 'precise';
   const isAllowed = isPrecise || access === 'approximate';
@@ -58,6 +71,7 @@ export function judgeTracking(facts: PhoneFacts): TrackingHealth {
     check('always', isPrecise ? always : null, 'optional', 'askAlways'),
     check('saver', !saver, 'risky', 'saver'),
     ...(optimised === null ? [] : [check('optimised', !optimised, 'risky', 'optimised')]),
+    ...(alerts ? [check('alerts', alerts === 'allowed', 'optional', remedyForAlerts(alerts))] : []),
     check('room', hasRoom, 'blocked'),
   ];
   const gravityOf = ({ state }: Check): number => TROUBLES.findIndex((one) => one === state);

@@ -36,6 +36,8 @@ export class MemoryPhone {
   readonly storage = new PhoneStorage();
   readonly files = new PhoneFiles();
   readonly notices = new Map<string, Notice>();
+  /** When each alert that the system holds for later is due. */
+  readonly scheduled = new Map<string, number>();
   /** The name of each request that left the phone. */
   readonly requests: string[] = [];
   line = clearLine;
@@ -148,6 +150,7 @@ export class MemoryPhone {
         askAlways: never,
         openSystemSettings: never,
         onPermissionsStale: silent,
+        findRoughly: never,
         watch: silent,
         deliverTo: (receiver) => void (run.onFixes = receiver),
         startRecording: () => locate(true),
@@ -191,6 +194,10 @@ export class MemoryPhone {
         },
       },
       alerts: {
+        readAccess: async () => 'allowed',
+        onAccessStale: silent,
+        schedule: (id, _, at) => run.act(() => void this.scheduled.set(id, at)),
+        cancel: (id) => run.act(() => void this.scheduled.delete(id)),
         ask: async () => undefined,
         show: (id, notice) => run.act(() => void this.notices.set(id, notice)),
         onOpen: silent,

@@ -29,6 +29,7 @@ export function simulatedLocation(
     async openSystemSettings() {
       phone.setState({ settingsOpened: phone.getState().settingsOpened + 1, isInSettings: true });
     },
+    findRoughly: async () => phone.getState().place,
     watch(listener) {
       receiver.watchers.add(listener);
       const [first] = receiver.received([standingFix(phone.getState().place, clock.now())]);

@@ -1,8 +1,8 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { type Conversation, groupId } from '@/domain/chat/conversation';
-import { pathTo } from '@/domain/links';
 import { isOver, type Meetup, statusAt } from '@/domain/meetups/meetup';
+import { meetupNews, type MeetupNewsKind } from '@/domain/meetups/news';
 
 import { conversationRef, storeGroupChat } from '../chat/conversations';
 import { collection, readAll } from '../core/documents';
@@ -53,16 +53,12 @@ export function storeGathering(
 export function tellAttendees(
   server: Server,
   transaction: Transaction,
-  { id, title, organiserId, attendeeIds }: Meetup,
-  kind: 'meetupSoon' | 'meetupChanged' | 'meetupCancelled',
+  meetup: Meetup,
+  kind: MeetupNewsKind,
 ): void {
+  const { organiserId, attendeeIds } = meetup;
   for (const uid of attendeeIds.filter((one) => kind === 'meetupSoon' || one !== organiserId)) {
-    notify(server, transaction, uid, {
-      id: `${kind}-${id}`,
-      kind,
-      link: pathTo('meetups', id),
-      detail: title,
-    });
+    notify(server, transaction, uid, meetupNews(kind, meetup));
   }
 }
 

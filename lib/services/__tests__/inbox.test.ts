@@ -38,6 +38,7 @@ function listenToInbox({ inFront = true } = {}) {
     api,
     { alerts: phone.device.alerts, push },
     createStore(() => ({ upTo: 0 })),
+    { covers: ({ id }) => id === 'reminded' },
   );
   const told: string[] = [];
   const stop = inbox.listen(({ id }) => inFront && told.push(id) > 0);
@@ -153,4 +154,11 @@ test('reading the inbox clears older news too, without a write for each', () => 
   hear([like('d', 40), like('b', 20), like('a', 10)]);
   expect(unread()).toEqual(['d']);
   expect(api.markRead.mock.calls).toEqual([['c']]);
+});
+
+test("the server's reminder raises no alert beside the phone's own", () => {
+  const { hear, unread } = listenToInbox({ inFront: false });
+  hear([]);
+  hear([like('other', 20, { kind: 'meetupSoon' }), like('reminded', 10, { kind: 'meetupSoon' })]);
+  expect([[...phone.notices.keys()], unread()]).toEqual([['other'], ['other', 'reminded']]);
 });

@@ -12,6 +12,7 @@ const HEALTHY: PhoneFacts = {
   saver: false,
   optimised: false,
   hasRoom: true,
+  alerts: 'allowed',
 };
 
 test.each<[Partial<PhoneFacts>, string, string, string | null]>([
@@ -26,6 +27,8 @@ test.each<[Partial<PhoneFacts>, string, string, string | null]>([
   [{ optimised: true }, 'risky', 'optimised', 'optimised'],
   [{ signal: 'searching' }, 'fine', 'signal', null],
   [{ always: false }, 'fine', 'always', 'askAlways'],
+  [{ alerts: 'unasked' }, 'fine', 'alerts', 'askAlerts'],
+  [{ alerts: 'denied' }, 'fine', 'alerts', 'openSettings'],
 ])('%j is %s, and only %s is marked', (change, verdict, name, remedy) => {
   const health = judgeTracking({ ...HEALTHY, ...change });
   const marked = health.checks.filter(({ state }) => state !== 'fine' && state !== 'waiting');
@@ -40,6 +43,7 @@ test('it says blocked just when no ride could start, and offers only what the sy
     saver: fc.boolean(),
     optimised: fc.option(fc.boolean()),
     hasRoom: fc.boolean(),
+    alerts: fc.constantFrom('allowed', 'unasked', 'denied', null),
   });
   const holds = fc.property(anyPhone, (facts) => {
     const { verdict, checks } = judgeTracking(facts);
