@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ScooterFields } from '@/components/garage/ScooterFields';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { type ScooterForm, scooterFormOf, scooterFormSchema } from '@/domain/garage/scooterForm';
 import { failureOf } from '@/lib/api/errors';
 import { useGarage, useSaveScooter } from '@/lib/hooks/useGarage';
+import { useKeptForm } from '@/lib/hooks/useKeptForm';
 import { useIsPreparingMedia } from '@/lib/hooks/useMedia';
 import { usePreference } from '@/lib/hooks/usePreferences';
 import { useServices, useSession } from '@/providers/contexts';
@@ -26,15 +27,18 @@ export function EditScooterScreen({
   const { t } = useTranslation(['garage', 'common']);
   const { random } = useServices();
   // Made once, so that saving again after a lost reply adds no second scooter.
-  const [id] = useState(() => params?.id ?? random.id());
+  const [id, setId] = useState(() => params?.id ?? random.id());
   const before = useGarage(useSession().riderId).data?.find((scooter) => scooter.id === id);
   const [units] = usePreference('units');
   const schema = scooterFormSchema(units);
-  const { control, handleSubmit, formState } = useForm<ScooterForm>({
+  const form = useForm<ScooterForm>({
     resolver: zodResolver(schema, undefined, { raw: true }),
     defaultValues: scooterFormOf(before ?? {}, units),
   });
-  const leave = useLeaveGuard(formState.isDirty);
+  const { control, handleSubmit, formState } = form;
+  const media = useWatch({ control, name: 'photos' });
+  const forget = useKeptForm(form, { media, rest: id, onRestore: (kept) => setId(kept) });
+  const leave = useLeaveGuard(formState.isDirty, forget);
   const preparing = useIsPreparingMedia();
   const { saving, uploaded } = useSaveScooter();
 

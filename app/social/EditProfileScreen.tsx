@@ -25,7 +25,8 @@ import { NAME_LIMITS } from '@/domain/rider/names';
 import { changesTo, profileOf, profileSchema, type Rider } from '@/domain/rider/rider';
 import { tidyProse } from '@/domain/text';
 import { useBackButton } from '@/lib/hooks/useBackButton';
-import { useHeldMedia, useIsPreparingMedia } from '@/lib/hooks/useMedia';
+import { useKeptForm } from '@/lib/hooks/useKeptForm';
+import { useIsPreparingMedia } from '@/lib/hooks/useMedia';
 import { useChangeProfile, useOwnRider } from '@/lib/hooks/useRiders';
 
 const EDITED = { shouldDirty: true } as const;
@@ -33,19 +34,23 @@ const EDITED = { shouldDirty: true } as const;
 function Editor({ rider }: { readonly rider: Rider }): ReactElement {
   const { t } = useTranslation(['profile', 'common', 'onboarding', 'media']);
   const [before] = useState(() => profileOf(rider));
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: before,
   });
+  const { control, handleSubmit, setValue, formState } = form;
   const [name, bio, avatar] = useWatch({ control, name: ['displayName', 'bio', 'avatar'] });
   const [city, setCity] = useState(rider.homeCity);
   const [searching, setSearching] = useState(false);
   const endSearch = (): void => setSearching(false);
-  const leave = useLeaveGuard(formState.isDirty);
+  const forget = useKeptForm(form, {
+    media: avatar,
+    rest: city,
+    onRestore: (kept) => setCity(kept),
+  });
+  const leave = useLeaveGuard(formState.isDirty, forget);
   const change = useChangeProfile();
   const preparing = useIsPreparingMedia();
-  // The picker lets go of the photo while the search is in its place.
-  useHeldMedia(avatar);
   useBackButton(searching, endSearch);
 
   function move(chosen: City): void {

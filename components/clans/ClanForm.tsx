@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { SIZE } from '@/constants/layout';
 import { type Clan, CLAN_LIMITS, clanFormSchema } from '@/domain/clans/clan';
 import { useSaveClan } from '@/lib/hooks/useClans';
+import { useKeptForm } from '@/lib/hooks/useKeptForm';
 import { useIsPreparingMedia } from '@/lib/hooks/useMedia';
 import { useServices } from '@/providers/contexts';
 
@@ -26,7 +27,7 @@ export function ClanForm({ before }: { readonly before?: Clan }): ReactElement {
   const { random } = useServices();
   const save = useSaveClan();
   const preparing = useIsPreparingMedia();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(clanFormSchema),
     defaultValues: {
       id: before?.id ?? random.id(),
@@ -35,14 +36,16 @@ export function ClanForm({ before }: { readonly before?: Clan }): ReactElement {
       emblem: before?.emblem ?? null,
     },
   });
+  const { control, formState, handleSubmit, setValue } = form;
   const [id, tag, emblem] = useWatch({ control, name: ['id', 'tag', 'emblem'] });
-  const leave = useLeaveGuard(formState.isDirty);
+  const forget = useKeptForm(form, { media: emblem });
+  const leave = useLeaveGuard(formState.isDirty, forget);
 
   function onSuccess(): void {
     leave();
     if (!before) navigation.navigate('Clan', { id });
   }
-  const send = handleSubmit((form) => save.mutate(form, { onSuccess }));
+  const send = handleSubmit((clan) => save.mutate(clan, { onSuccess }));
 
   return (
     <Page

@@ -17,6 +17,7 @@ import type { LatLng } from '@/domain/geo/point';
 import { type ListingEntries, listingFormSchema } from '@/domain/market/form';
 import { type Listing, MARKET_LIMITS } from '@/domain/market/listing';
 import { typePrice } from '@/domain/market/price';
+import { useKeptForm } from '@/lib/hooks/useKeptForm';
 import { useSaveListing } from '@/lib/hooks/useMarket';
 import { useIsPreparingMedia } from '@/lib/hooks/useMedia';
 import { deviceCurrency, deviceDecimalMark } from '@/lib/i18n/device';
@@ -55,7 +56,7 @@ export function ListingForm({ listing, near }: Props): ReactElement {
   const { t } = useTranslation(['market', 'common']);
   const { random } = useServices();
   // Made once, so that sending again after a lost reply makes no second listing.
-  const [id] = useState(() => listing?.id ?? random.id());
+  const [id, setId] = useState(() => listing?.id ?? random.id());
   const [picked, setPicked] = useState<LatLng | null>(null);
   const form = useForm({
     resolver: zodResolver(listingFormSchema),
@@ -63,7 +64,15 @@ export function ListingForm({ listing, near }: Props): ReactElement {
   });
   const { control } = form;
   const photos = useController({ control, name: 'photos' }).field;
-  const leave = useLeaveGuard(useFormState({ control }).isDirty || picked !== null);
+  const forget = useKeptForm(form, {
+    media: photos.value,
+    rest: { id, picked },
+    onRestore(kept) {
+      setId(kept.id);
+      setPicked(kept.picked);
+    },
+  });
+  const leave = useLeaveGuard(useFormState({ control }).isDirty || picked !== null, forget);
   const { saving, uploaded } = useSaveListing();
   const isPreparing = useIsPreparingMedia();
   const lacksPhoto = photos.value.length === 0;

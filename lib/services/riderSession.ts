@@ -11,6 +11,7 @@ import { type GroupRide, openGroupRide } from './groupRide/groupRide';
 import { type Explorer, openExplorer } from './world/explorer';
 import { type Composer, openComposer } from './feed/postDraft';
 import { type Inbox, openInbox } from './inbox';
+import { type KeptForm, NO_FORM } from './keptForm';
 import { restoreAppearance } from './live/appearance';
 import { startAskingAlert } from './live/askingAlert';
 import { startOneRideSharing } from './live/oneRideSharing';
@@ -49,6 +50,7 @@ export interface RiderSession {
   readonly intake: Intake;
   readonly playback: StoreApi<Playback>;
   readonly composer: Composer;
+  readonly keptForm: StoreApi<KeptForm>;
   /** Comments and messages that are typed and not yet sent, by where they were typed. */
   readonly typed: StoreApi<Readonly<Record<string, string | undefined>>>;
   readonly inbox: Inbox;
@@ -113,6 +115,7 @@ export async function openRiderSession(
       line: [],
     }),
   ]);
+  const keptForm = await openKeptStore(storage, 'form', NO_FORM);
   const cleared = await openKeptStore(storage, 'inboxCleared', { upTo: 0 });
   const reminders = await openMeetupReminders(storage, ties, api.meetups, device);
   const inbox = openInbox(riderId, api.inbox, device, cleared, reminders);
@@ -137,7 +140,7 @@ export async function openRiderSession(
   }
   refresh();
   const running = [
-    shelf.start(outbox, composer.draft, online),
+    shelf.start(outbox, [composer.draft, keptForm], online),
     outbox.start(),
     startOneRideSharing(preferences, ride),
     startRideAlerts(ride, device.alerts),
@@ -158,6 +161,7 @@ export async function openRiderSession(
     intake: createIntake(storage, device.picker),
     playback,
     composer,
+    keptForm,
     typed,
     inbox,
     reminders,

@@ -38,7 +38,7 @@ interface Draft {
 export interface MediaShelf {
   /** How many files are being prepared. */
   readonly preparing: StoreApi<number>;
-  /** Never rejects. What it gives must soon be held, or be in the draft or in a parcel. */
+  /** Never rejects. What it gives must soon be held, or be in a draft or in a parcel. */
   add(picked: readonly PickedFile[], shape: Shape): Promise<Prepared>;
   /** Keeps the files of an open form, and returns the way to let go. */
   hold(media: readonly Media[]): () => void;
@@ -47,7 +47,7 @@ export interface MediaShelf {
   /** Gives the media with their addresses in the store. No file is sent twice. */
   upload(media: readonly Media[], sending: Sending): Promise<Media[]>;
   /** Begins deleting what nothing holds, and returns the way to stop. */
-  start(outbox: Outbox, draft: Draft, online: OnlineStore): () => void;
+  start(outbox: Outbox, drafts: readonly Draft[], online: OnlineStore): () => void;
 }
 
 export async function openMediaShelf(
@@ -62,14 +62,16 @@ export async function openMediaShelf(
   const preparing = createStore<number>(() => 0);
   const forms = createStore<readonly { media: readonly Media[] }[]>(() => []);
 
-  function start(outbox: Outbox, draft: Draft, online: OnlineStore): () => void {
+  function start(outbox: Outbox, drafts: readonly Draft[], online: OnlineStore): () => void {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function loose(names: readonly string[]): string[] {
       if (names.length === 0 || preparing.getState() > 0) return [];
       const held = filesOf([
         ...outbox.parcels.getState().flatMap((parcel) => outbox.mediaOf(parcel)),
-        ...[draft.getState(), ...forms.getState()].flatMap(({ media }) => media),
+        ...[...drafts.map((draft) => draft.getState()), ...forms.getState()].flatMap(
+          ({ media }) => media,
+        ),
       ]);
       return names.filter((name) => !held.includes(name));
     }
@@ -98,7 +100,9 @@ export async function openMediaShelf(
     tidySoon();
     const stops = [
       outbox.parcels.subscribe(noteRefusals),
-      ...[outbox.parcels, draft, forms, preparing, online].map((one) => one.subscribe(tidySoon)),
+      ...[outbox.parcels, ...drafts, forms, preparing, online].map((one) =>
+        one.subscribe(tidySoon),
+      ),
       () => clearTimeout(timer),
     ];
     return () => stops.forEach((stop) => stop());
