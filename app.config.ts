@@ -35,13 +35,25 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
-    ...(PASSKEY_DOMAIN && { associatedDomains: [`webcredentials:${PASSKEY_DOMAIN}`] }),
+    ...(PASSKEY_DOMAIN && {
+      associatedDomains: [`webcredentials:${PASSKEY_DOMAIN}`, `applinks:${PASSKEY_DOMAIN}`],
+    }),
     ...(APP_STORE_ID && { appStoreUrl: `https://apps.apple.com/app/id${APP_STORE_ID}` }),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
+    ...(PASSKEY_DOMAIN && {
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: PASSKEY_DOMAIN, pathPrefix: '/open/' }],
+        },
+      ],
+    }),
     adaptiveIcon: {
       backgroundColor: TEAL,
       foregroundImage: asset('adaptive-icon.png'),

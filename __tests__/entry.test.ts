@@ -35,7 +35,13 @@ test.each(SETTINGS)('names only %s when that one is blank', (name) => {
 
 test('starts with all of them, and hands each on', () => {
   startWith(ALL);
-  const [{ connect, mapboxToken }] = mockStartApp.mock.lastCall;
+  const [{ connect, mapboxToken, operator }] = mockStartApp.mock.lastCall;
+  expect(operator).toEqual({
+    linkBase: `https://${ALL.EXPO_PUBLIC_PASSKEY_DOMAIN}/open/`,
+    privacyUrl: ALL.EXPO_PUBLIC_PRIVACY_URL,
+    childSafetyUrl: ALL.EXPO_PUBLIC_CHILD_SAFETY_URL,
+    email: ALL.EXPO_PUBLIC_CONTACT_EMAIL,
+  });
   expect({ ...connect(), mapboxToken }).toEqual({
     apiKey: ALL.EXPO_PUBLIC_FIREBASE_API_KEY,
     appId: ALL.EXPO_PUBLIC_FIREBASE_APP_ID,

@@ -9,6 +9,9 @@ export interface Destination {
   readonly id: string;
 }
 
+/** Where shared links live on the app's domain. app.config.ts and firebase.json name it too. */
+export const LINKS_FOLDER = '/open/';
+
 const PATH = new RegExp(`(?:^|/)(${SECTIONS.join('|')})/([^/?#]+)`);
 
 export const pathTo = (section: Section, id: string): string => `${section}/${id}`;

@@ -14,4 +14,7 @@ const firebase = {
   projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 };
 
-startSite((persistence) => connectBackend(firebase, persistence));
+startSite((persistence) => connectBackend(firebase, persistence), {
+  'the App Store': process.env.APP_STORE_URL,
+  'Google Play': process.env.PLAY_STORE_URL,
+});

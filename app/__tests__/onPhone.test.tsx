@@ -3,8 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { type Ref, useEffect, useImperativeHandle } from 'react';
-import { NativeModules } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 
+import { SAMPLE_OPERATOR } from '@/dev/sampleOperator';
 import { sampleMovie } from '@/domain/media/__tests__/sampleMovie';
 import { createMapboxSurface } from '@/lib/adapters/mapbox/MapboxSurface';
 import { open, phone, ride, wait } from '@/lib/services/__tests__/story';
@@ -45,6 +46,7 @@ async function show() {
   const services = {
     ...phone.device,
     storeReview,
+    operator: SAMPLE_OPERATOR,
     MapSurface: createMapboxSurface('token'),
   } as Services;
   render(<Root services={services} runtime={phone.runtime} />);
@@ -78,6 +80,17 @@ test('without a store, the paywall offers nothing to buy', async () => {
 
   expect(screen.getByText('Not on sale yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Subscribe|Restore)/ })).toBeNull();
+});
+
+test("Settings leads to the operator's policy, child safety page and mailbox", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launch();
+  await press('You', 'tab');
+  await press('Settings');
+  for (const row of [/^Privacy policy/, /^Child safety/, /^Email the team/]) await press(row);
+
+  const { privacyUrl, childSafetyUrl, email } = SAMPLE_OPERATOR;
+  expect(openURL.mock.calls.flat()).toEqual([privacyUrl, childSafetyUrl, `mailto:${email}`]);
 });
 
 // A browser cannot record video.

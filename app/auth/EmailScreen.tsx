@@ -10,12 +10,14 @@ import { Button } from '@/components/ui/Button';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { CALLABLE_INPUTS } from '@/domain/callables';
+import { useOperatorLinks } from '@/lib/hooks/useOperatorLinks';
 import { useRequestCode } from '@/lib/hooks/useSignIn';
 
 import type { ScreenProps } from '../navigation/Stack';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'settings']);
+  const open = useOperatorLinks();
   const request = useRequestCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(CALLABLE_INPUTS.requestSignInCode),
@@ -45,6 +47,12 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement 
         onSubmitEditing={send}
       />
       {request.error && <FailureCallout error={request.error} onRetry={send} />}
+      <Button
+        label={t('settings:operator.privacy')}
+        look="plain"
+        size="small"
+        onPress={open.privacy}
+      />
     </Page>
   );
 }

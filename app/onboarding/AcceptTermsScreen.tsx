@@ -6,6 +6,7 @@ import { Intro } from '@/components/layout/Intro';
 import { Page } from '@/components/layout/Page';
 import { CommunityTerms } from '@/components/onboarding/CommunityTerms';
 import { StepBar } from '@/components/onboarding/StepBar';
+import { OperatorRows } from '@/components/settings/OperatorRows';
 import { Button } from '@/components/ui/Button';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { failureOf } from '@/lib/api/errors';
@@ -53,6 +54,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
     >
       <Intro title={t('terms.title')} body={t('terms.body')} />
       <CommunityTerms />
+      <OperatorRows />
     </Page>
   );
 }

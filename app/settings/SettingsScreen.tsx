@@ -7,6 +7,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { AutoplayRow } from '@/components/settings/AutoplayRow';
 import { HelpRows } from '@/components/settings/HelpRows';
+import { OperatorRows } from '@/components/settings/OperatorRows';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { PrivacyRows } from '@/components/settings/PrivacyRows';
 import { SignOutButton } from '@/components/settings/SignOutButton';
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </RowGroup>
       <PrivacyRows />
       <HelpRows />
+      <OperatorRows />
       <RowGroup>
         <SignOutButton />
         <Button

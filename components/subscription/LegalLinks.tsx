@@ -6,6 +6,7 @@ import EyeIcon from 'react-native-heroicons/outline/EyeIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
+import { OperatorRows } from '@/components/settings/OperatorRows';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Point } from '@/components/ui/Point';
@@ -38,6 +39,7 @@ export function LegalLinks(): ReactElement {
           {PRIVACY.map(([point, icon]) => (
             <Point key={point} icon={icon} {...t(`privacy.${point}`, { returnObjects: true })} />
           ))}
+          <OperatorRows />
         </Sheet>
       )}
     </>

@@ -12,6 +12,7 @@ import { expoPicker } from '@/lib/adapters/media/expoPicker';
 import { standInBilling } from '../billing/standInBilling';
 import { connectEmulatedBackend } from '../emulatedBackend';
 import { relayedPush } from '../push/relayedPush';
+import { SAMPLE_OPERATOR } from '../sampleOperator';
 import { simulatedVoice } from '../voice/simulatedVoice';
 import { HOST, PORTS, TOOLS_URL } from './addresses';
 import { BrowserMap } from './map/BrowserMap';
@@ -44,6 +45,7 @@ mountPanel({ phone, simulator });
 
 startApp({
   backend,
+  operator: { ...SAMPLE_OPERATOR, linkBase: `${window.location.origin}/` },
   MapSurface: BrowserMap,
   // Desktop browsers have no share sheet, so the message is offered for copying.
   shareSheet: { share: async ({ message }) => window.prompt('Share', message) },

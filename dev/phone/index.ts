@@ -9,6 +9,7 @@ import { standInBilling } from '../billing/standInBilling';
 import { connectEmulatedBackend } from '../emulatedBackend';
 import { portsFrom } from '../ports';
 import { relayedPush } from '../push/relayedPush';
+import { SAMPLE_OPERATOR } from '../sampleOperator';
 import { simulatedVoice } from '../voice/simulatedVoice';
 import { documentFolder } from './documentFolder';
 import { createFolderStore } from './folderStore';
@@ -26,6 +27,7 @@ const ports = portsFrom(Number(port));
 const services = createPhoneServices({
   connect: (persistence) => connectEmulatedBackend(hostname, ports, persistence),
   mapboxToken: settings.EXPO_PUBLIC_MAPBOX_TOKEN,
+  operator: SAMPLE_OPERATOR,
 });
 
 startApp({

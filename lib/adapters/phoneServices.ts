@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import type { Backend } from '@/lib/api/backend';
 import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
-import type { Services } from '@/lib/services/Services';
+import type { Operator, Services } from '@/lib/services/Services';
 
 import { expoPower } from './expoPower';
 import { expoStoreReview } from './expoStoreReview';
@@ -25,11 +25,13 @@ import { createNetInfoMonitor } from './netInfo';
 interface PhoneSettings {
   connect(persistence: Persistence): Backend;
   readonly mapboxToken: string;
+  readonly operator: Operator;
 }
 
-export function createPhoneServices({ connect, mapboxToken }: PhoneSettings): Services {
+export function createPhoneServices({ connect, mapboxToken, operator }: PhoneSettings): Services {
   return {
     backend: connect(persistSignInTo(AsyncStorage)),
+    operator,
     MapSurface: createMapboxSurface(mapboxToken),
     shareSheet: Share,
     storage: AsyncStorage,

@@ -1,5 +1,5 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -56,9 +56,9 @@ export function useShareLink(): (
   word?: (link: string) => string,
 ) => void {
   const { t } = useTranslation('social');
-  const { shareSheet } = useServices();
+  const { operator, shareSheet } = useServices();
   return (section, id, word = String) => {
-    const message = word(createURL(pathTo(section, id)));
+    const message = word(operator.linkBase + pathTo(section, id));
     shareSheet.share({ message }).catch(() => toast.error(t('invite.failed')));
   };
 }

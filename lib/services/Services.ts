@@ -42,9 +42,19 @@ export interface Device {
   mediaStore(api: RiderApi['media'], riderId: string): MediaStore;
 }
 
+/** The addresses of whoever runs the service. */
+export interface Operator {
+  /** What a shared link begins with. */
+  readonly linkBase: string;
+  readonly privacyUrl: string;
+  readonly childSafetyUrl: string;
+  readonly email: string;
+}
+
 /** All that an entry hands to `startApp`. */
 export interface Services extends Device {
   readonly backend: Backend;
+  readonly operator: Operator;
   readonly MapSurface: MapSurface;
   readonly DateField: DateField;
   readonly shareSheet: ShareSheet;

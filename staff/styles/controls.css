@@ -1,4 +1,5 @@
 button,
+.button,
 input {
   min-height: 2.75rem;
   padding: 0 1rem;
@@ -6,7 +7,14 @@ input {
   font: inherit;
 }
 
-button {
+.button {
+  display: grid;
+  place-items: center;
+  text-decoration: none;
+}
+
+button,
+.button {
   flex-shrink: 0;
   border: 0;
   background: var(--tintWash);
