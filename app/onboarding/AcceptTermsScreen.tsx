@@ -12,6 +12,7 @@ import { FailureCallout } from '@/components/ui/FailureCallout';
 import { failureOf } from '@/lib/api/errors';
 import { useAttempt } from '@/lib/hooks/useAttempt';
 import { useCreateRider } from '@/lib/hooks/useRiders';
+import { NO_FORM } from '@/lib/services/keptForm';
 import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
@@ -21,7 +22,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
   const { t } = useTranslation('onboarding');
   const form = useFormContext<Answers>();
   const creation = useCreateRider();
-  const { outbox } = useSession();
+  const { keptForm, outbox } = useSession();
   const attempt = useAttempt();
 
   function returnToHandle(error: Error): void {
@@ -33,12 +34,10 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
   function create(): void {
     const { avatar, ...profile } = form.getValues();
     // Success takes this screen away, and with it any `onSuccess`.
-    void creation
-      .mutateAsync({ ...profile, acceptsTerms: true })
-      .then(
-        () => avatar && attempt(outbox.post('profile/avatar', 'profile', { avatar })),
-        returnToHandle,
-      );
+    void creation.mutateAsync({ ...profile, acceptsTerms: true }).then(async () => {
+      if (avatar) await attempt(outbox.post('profile/avatar', 'profile', { avatar }));
+      keptForm.setState(NO_FORM);
+    }, returnToHandle);
   }
 
   return (

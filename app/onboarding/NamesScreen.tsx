@@ -21,6 +21,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SIZE, SPACE } from '@/constants/layout';
 import { NAME_LIMITS } from '@/domain/rider/names';
+import { useKeptForm } from '@/lib/hooks/useKeptForm';
 import { useHandleCheck } from '@/lib/hooks/useRiders';
 import { speak } from '@/lib/i18n/languages';
 import { useSession } from '@/providers/contexts';
@@ -39,6 +40,7 @@ export function NamesScreen({ navigation }: ScreenProps<'Names'>): ReactElement 
     control,
     name: ['displayName', 'lang', 'units', 'avatar'],
   });
+  useKeptForm(form, { media: avatar, rest: lang, onRestore: (kept) => void speak(kept) });
 
   async function next(): Promise<void> {
     if (!(await form.trigger(['displayName', 'handle'], { shouldFocus: true }))) return;
@@ -76,7 +78,7 @@ export function NamesScreen({ navigation }: ScreenProps<'Names'>): ReactElement 
           label={t('media:profilePhoto')}
           selfie
           value={avatar}
-          onChange={(chosen) => form.setValue('avatar', chosen)}
+          onChange={(chosen) => form.setValue('avatar', chosen, { shouldDirty: true })}
         >
           <Avatar riderId={riderId} name={name} size={SIZE.badge} picture={avatar} />
         </PicturePicker>

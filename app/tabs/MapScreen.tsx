@@ -10,9 +10,12 @@ import { useTrail } from '@/lib/hooks/useCurrentRide';
 import { useLiveMap } from '@/lib/hooks/useLiveMap';
 import { useOwnPlace } from '@/lib/hooks/useLocation';
 import { useMapLook } from '@/lib/hooks/useMapLook';
+import { useMovingVicinity } from '@/lib/hooks/useVicinity';
 
 export function MapScreen(): ReactElement {
-  const live = useLiveMap(useOwnPlace(), false);
+  const place = useOwnPlace();
+  useMovingVicinity(place);
+  const live = useLiveMap(place, false);
   const lift = useBottomTabBarHeight() + SPACE.sm;
   const [peek, setPeek] = useState(SIZE.field + 2 * SPACE.md);
   const [look] = useMapLook();

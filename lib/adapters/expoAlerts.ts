@@ -26,9 +26,10 @@ export function createExpoAlerts(): DeviceAlerts {
 
   return {
     async readAccess() {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return 'allowed';
-      return canAskAgain ? 'unasked' : 'denied';
+      const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // On Android, `granted` stays true for an app whose notifications are switched off.
+      if (status === 'granted') return 'allowed';
+      return canAskAgain && !granted ? 'unasked' : 'denied';
     },
     onAccessStale(listener) {
       const changes = AppState.addEventListener('change', (now) => now === 'active' && listener());

@@ -15,12 +15,32 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+test('an alert for later is handed to the system with its time and channel', async () => {
+  await createExpoAlerts().schedule('soon', { title: 'Soon', body: '', channel: 'activity' }, 5000);
+  expect(jest.mocked(Notifications).scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
+    identifier: 'soon',
+    trigger: { type: 'date', date: 5000, channelId: 'activity' },
+  });
+});
+
+test.each([
+  ['allowed', { status: 'granted', granted: true, canAskAgain: true }],
+  ['unasked', { status: 'denied', granted: false, canAskAgain: true }],
+  ['denied', { status: 'denied', granted: false, canAskAgain: false }],
+  ['denied', { status: 'denied', granted: true, canAskAgain: true }],
+])('alerts are %s when the system says %j', async (access, answer) => {
+  jest.mocked(Notifications).getPermissionsAsync.mockResolvedValue(answer as never);
+  expect(await createExpoAlerts().readAccess()).toBe(access);
+});
 
 test('alerts make their channel before asking, and are shown in it under their id', async () => {
   const system = jest.mocked(Notifications);

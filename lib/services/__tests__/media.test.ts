@@ -162,6 +162,17 @@ describe('uploading', () => {
     expect(phone.server().files.get(posts()[0]!.media[0]!.url)!.includes(PLACE)).toBe(false);
   });
 
+  test('a file that vanishes during its upload fails the post for good', async () => {
+    phone.uplink = async () => {
+      phone.files.documents.clear();
+      throw new Error('The file is gone');
+    };
+    await post(photos(100));
+    await wait(TIDY_AFTER_MS);
+    expect(parcels()).toMatchObject([{ failure: 'unreadable' }]);
+    expect(takeReportedErrors()).toEqual([expect.stringContaining('No file at')]);
+  });
+
   test('an upload whose bytes stop moving is begun again', async () => {
     stallUpload(1);
     await post(photos(100));

@@ -97,7 +97,9 @@ export async function openGroupRide(parts: GroupParts): Promise<GroupRide> {
     joined.setState({ told: news.told });
     heard.setState({ summary, failed: false });
     nearby.adopt(riders.flatMap(({ sighting }) => sighting ?? []));
-    await Promise.all([alerts.raise(news), follow(summary.routeId)]);
+    // Not awaited: reading a route may take longer than a background job has left.
+    void follow(summary.routeId);
+    await alerts.raise(news);
   }
 
   async function miss(error: unknown): Promise<void> {
