@@ -6,11 +6,13 @@ import { Intro } from '@/components/layout/Intro';
 import { Page } from '@/components/layout/Page';
 import { CommunityTerms } from '@/components/onboarding/CommunityTerms';
 import { StepBar } from '@/components/onboarding/StepBar';
+import { OperatorRows } from '@/components/settings/OperatorRows';
 import { Button } from '@/components/ui/Button';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { failureOf } from '@/lib/api/errors';
 import { useAttempt } from '@/lib/hooks/useAttempt';
 import { useCreateRider } from '@/lib/hooks/useRiders';
+import { NO_FORM } from '@/lib/services/keptForm';
 import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
@@ -20,7 +22,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
   const { t } = useTranslation('onboarding');
   const form = useFormContext<Answers>();
   const creation = useCreateRider();
-  const { outbox } = useSession();
+  const { keptForm, outbox } = useSession();
   const attempt = useAttempt();
 
   function returnToHandle(error: Error): void {
@@ -32,12 +34,10 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
   function create(): void {
     const { avatar, ...profile } = form.getValues();
     // Success takes this screen away, and with it any `onSuccess`.
-    void creation
-      .mutateAsync({ ...profile, acceptsTerms: true })
-      .then(
-        () => avatar && attempt(outbox.post('profile/avatar', 'profile', { avatar })),
-        returnToHandle,
-      );
+    void creation.mutateAsync({ ...profile, acceptsTerms: true }).then(async () => {
+      if (avatar) await attempt(outbox.post('profile/avatar', 'profile', { avatar }));
+      keptForm.setState(NO_FORM);
+    }, returnToHandle);
   }
 
   return (
@@ -53,6 +53,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
     >
       <Intro title={t('terms.title')} body={t('terms.body')} />
       <CommunityTerms />
+      <OperatorRows />
     </Page>
   );
 }

@@ -11,6 +11,7 @@ import { type GroupRide, openGroupRide } from './groupRide/groupRide';
 import { type Explorer, openExplorer } from './world/explorer';
 import { type Composer, openComposer } from './feed/postDraft';
 import { type Inbox, openInbox } from './inbox';
+import { type KeptForm, NO_FORM } from './keptForm';
 import { restoreAppearance } from './live/appearance';
 import { startAskingAlert } from './live/askingAlert';
 import { startOneRideSharing } from './live/oneRideSharing';
@@ -20,6 +21,7 @@ import { AS_USUAL, type RideSharing } from './live/sharingChoice';
 import { openStartGuard, type StartGuard } from './live/startGuard';
 import { createIntake, type Intake } from './media/intake';
 import { type MediaShelf, openMediaShelf } from './media/shelf';
+import { type MeetupReminders, openMeetupReminders } from './meetupReminders';
 import { createNearbyRiders, type NearbyRiders } from './nearby/nearbyRiders';
 import { createCouriers } from './outbox/couriers';
 import { openOutbox, type Outbox } from './outbox/outbox';
@@ -48,9 +50,11 @@ export interface RiderSession {
   readonly intake: Intake;
   readonly playback: StoreApi<Playback>;
   readonly composer: Composer;
+  readonly keptForm: StoreApi<KeptForm>;
   /** Comments and messages that are typed and not yet sent, by where they were typed. */
   readonly typed: StoreApi<Readonly<Record<string, string | undefined>>>;
   readonly inbox: Inbox;
+  readonly reminders: MeetupReminders;
   /** The line that the rider has chosen to follow on one ride. */
   readonly guide: StoreApi<{ readonly rideId: string | null; readonly line: readonly string[] }>;
   readonly mapLook: StoreApi<MapLook>;
@@ -111,8 +115,10 @@ export async function openRiderSession(
       line: [],
     }),
   ]);
+  const keptForm = await openKeptStore(storage, 'form', NO_FORM);
   const cleared = await openKeptStore(storage, 'inboxCleared', { upTo: 0 });
-  const inbox = openInbox(riderId, api.inbox, device, cleared);
+  const reminders = await openMeetupReminders(storage, ties, api.meetups, device);
+  const inbox = openInbox(riderId, api.inbox, device, cleared, reminders);
   const basics = { riderId, api, storage, outbox, preferences, areas, ties, guide, recorder };
   const parts = { ...basics, device, online };
   const serverClock = createServerClock(api.presence.serverTime);
@@ -134,7 +140,7 @@ export async function openRiderSession(
   }
   refresh();
   const running = [
-    shelf.start(outbox, composer.draft, online),
+    shelf.start(outbox, [composer.draft, keptForm], online),
     outbox.start(),
     startOneRideSharing(preferences, ride),
     startRideAlerts(ride, device.alerts),
@@ -155,8 +161,10 @@ export async function openRiderSession(
     intake: createIntake(storage, device.picker),
     playback,
     composer,
+    keptForm,
     typed,
     inbox,
+    reminders,
     mapLook,
     startGuard,
     rideSharing,
@@ -183,7 +191,7 @@ export async function openRiderSession(
       nearby.stop();
       groupRide.stop();
       await recorder.pause();
-      await Promise.all([sensors.stop(), publisher.stop(), inbox.close()]);
+      await Promise.all([sensors.stop(), publisher.stop(), inbox.close(), reminders.cancelAll()]);
     },
   };
 }
