@@ -45,8 +45,8 @@ const WEIGHTS: Record<string, TextStyle['fontWeight']> = {
 
 /** From Hebrew to the scripts of India and South-East Asia, then Chinese, Japanese and Korean. */
 const BEYOND_MANROPE = /[\u0590-\u11ff\u3000-\u9fff\uac00-\ud7af]/;
-/** From Arabic to Thai, letters and their marks reach far above and below the line. */
-const TALL = /[\u0600-\u0e7f]/;
+/** From Arabic to Thai, letters and their marks reach far above and below the line. Digits do not. */
+const TALL = /[\u0620-\u065f\u066e-\u0e7f]/;
 const TALL_LINE = 1.55;
 
 /**
