@@ -49,13 +49,16 @@ describe.each(LANGUAGES)('the texts in %s', (language) => {
     );
     const differing = texts.flatMap(([key, text]) => {
       const tellsCount = formsOfOneNumber.some((form) => key.endsWith(`_${form}`));
-      const [has, needs] = [text, english.get(key.replace(PLURAL_FORM, '_other'))].map((one) =>
+      const general = english.get(key.replace(PLURAL_FORM, '_other'));
+      // Russian's `_one` serves 21 too, so only a true singular may follow the English one.
+      const singular = (tellsCount && english.get(key)) || general;
+      const [has, needs, mayHave] = [text, general, singular].map((one) =>
         [...new Set(one?.match(/{{.*?}}|\$t\(.+?\)|[{}]/g))]
           .filter((placeholder) => !(tellsCount && placeholder === '{{count}}'))
           .sort()
           .join(' '),
       );
-      return has === needs ? [] : { key, has, needs };
+      return has === needs || has === mayHave ? [] : { key, has, needs };
     });
     expect(differing).toEqual([]);
   });
