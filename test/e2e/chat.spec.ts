@@ -146,8 +146,8 @@ test.describe('chat', { tag: '@chat' }, () => {
     for (const text of ['Lovely', 'Sunday?']) await say(ben, id, { text });
     await expect(ann.tab('Chats, 2 unread')).toBeVisible();
     await expect(ann.button(/^Ben, 2 unread, Sunday\?/)).toBeVisible();
-    await expect(ann.text('View')).toBeHidden();
-    await Promise.all([say(ben, id, { text: 'At ten' }), ann.text('View').click()]);
+    await expect(ann.text('Message from Ben')).toBeHidden();
+    await Promise.all([say(ben, id, { text: 'At ten' }), ann.text('Message from Ben').click()]);
     await fromMenu(ann, card(ann, 'Sunday?'), 'Report');
     await ann.page.getByRole('radio', { name: 'Spam' }).click();
     await ann.button('Send report').click();
