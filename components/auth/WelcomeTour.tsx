@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { WELCOME_SCENES, WelcomePicture } from '@/components/brand/WelcomePicture';
 import { Intro } from '@/components/layout/Intro';
+import { useSwipedPage } from '@/components/layout/useSwipedPage';
 import { Dashes } from '@/components/ui/Dashes';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useScheme } from '@/lib/hooks/useTheme';
@@ -14,7 +15,7 @@ export function WelcomeTour(): ReactElement {
   const { t } = useTranslation('auth');
   const scheme = useScheme();
   const [width, setWidth] = useState(0);
-  const [page, setPage] = useState(0);
+  const [page, followScroll] = useSwipedPage(WELCOME_SCENES.length, width);
   return (
     <View
       style={styles.tour}
@@ -26,9 +27,7 @@ export function WelcomeTour(): ReactElement {
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) =>
-          setPage(Math.round(Math.abs(nativeEvent.contentOffset.x) / width))
-        }
+        onScroll={followScroll}
       >
         {width > 0 &&
           WELCOME_SCENES.map((scene) => (

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Directed } from '@/components/layout/Directed';
 import type { LatLng } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
 import { SIZE } from '@/constants/layout';
@@ -71,12 +73,15 @@ export function MapCanvas({
 
   return (
     <>
-      <MapSurface
-        creditInset={0}
-        markers={NONE}
-        {...map}
-        {...{ scheme, interactive, fills, lines }}
-      />
+      {/* Markers are placed from the left edge in every language. */}
+      <Directed dir="ltr" style={StyleSheet.absoluteFill}>
+        <MapSurface
+          creditInset={0}
+          markers={NONE}
+          {...map}
+          {...{ scheme, interactive, fills, lines }}
+        />
+      </Directed>
       {interactive && onTop && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
     </>
   );

@@ -81,7 +81,7 @@ test(
     await ann.button('Send').click();
     await expect(ann.text('Fill this in.')).toBeVisible();
     await ann.field('Message').fill('x'.repeat(2001));
-    await expect(ann.text('Keep it to 2000 characters.')).toBeVisible();
+    await expect(ann.text('Keep it to 2,000 characters.')).toBeVisible();
 
     await ann.field('Message').fill(message);
     await ann.world('setOffline', true);
