@@ -14,7 +14,9 @@ export function useRiderMarkers(
   { riders, place, focus, camera: { view } }: LiveMapState,
   onRider: (riderId: string) => void,
   onCrowd: (riders: readonly NearbyRider[]) => void,
-): Pick<MapSurfaceProps, 'markers' | 'onPress'> {
+): Pick<MapSurfaceProps, 'markers' | 'onPress'> & {
+  readonly ownMarker: MapSurfaceProps['markers'];
+} {
   const { zoom, bearing } = view;
   const members = useGroupSummary()?.riders ?? [];
   const memberIds = new Set(members.map(({ riderId }) => riderId));
@@ -35,7 +37,9 @@ export function useRiderMarkers(
   const own = <OwnMarker degrees={heading === null ? null : heading - bearing} />;
 
   return {
-    markers: place ? [{ id: 'own', at: place, view: own }, ...others] : others,
+    // Apart, since its halo would take the taps of any pin under it.
+    ownMarker: place ? [{ id: 'own', at: place, view: own }] : [],
+    markers: others,
     // On a phone, a gliding avatar is drawn outside the view that takes its taps.
     onPress(at) {
       const near = clusterNear(clusters, { centre: at, zoom });
