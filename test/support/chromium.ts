@@ -1,7 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
 import { sync as which } from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page for half the processor time.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const given = process.env.CHROMIUM_PATH;
