@@ -6,14 +6,14 @@ import { connectBackend } from '@/lib/api/backend';
 
 // Expo fills these in while bundling, and only where each is spelled out in full.
 const settings = requireSettings({
+  EXPO_PUBLIC_CHILD_SAFETY_URL: process.env.EXPO_PUBLIC_CHILD_SAFETY_URL,
+  EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   EXPO_PUBLIC_PASSKEY_DOMAIN: process.env.EXPO_PUBLIC_PASSKEY_DOMAIN,
   EXPO_PUBLIC_PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
-  EXPO_PUBLIC_CHILD_SAFETY_URL: process.env.EXPO_PUBLIC_CHILD_SAFETY_URL,
-  EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
 });
 
 const firebase = {
