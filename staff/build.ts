@@ -1,5 +1,4 @@
 import { build } from 'esbuild';
-import { getConfig } from 'expo/config';
 import { existsSync } from 'node:fs';
 import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -14,7 +13,8 @@ const SETTINGS = ['EXPO_PUBLIC_FIREBASE_API_KEY', 'EXPO_PUBLIC_FIREBASE_PROJECT_
 async function buildForDeploy(): Promise<void> {
   if (existsSync(SETTINGS_FILE)) process.loadEnvFile(SETTINGS_FILE);
   const { env } = process;
-  const { ios, android } = getConfig(path.join(__dirname, '..'), { skipPlugins: true }).exp;
+  // Only now, since it reads the settings as it loads.
+  const { ios, android } = (await import('../app.config')).default;
   const values = {
     ...Object.fromEntries(SETTINGS.map((name) => [name, env[name]])),
     APP_STORE_URL: ios?.appStoreUrl,
