@@ -72,7 +72,10 @@ test(
     await ben.world('setSpeed', 100);
     await group.welcome(ben);
     await expect(ben.button('Hide me around here')).toBeEnabled();
+    // The sheet has just changed its height, and may stay open if answered before it settles.
+    await ben.world('wait', 2);
     await ben.button('Show me here').click();
+    await expect(ben.page.getByRole('dialog')).toBeHidden();
     await expect(ben.text('Visible to your meetup')).toBeVisible();
     await expect(ben.text(/^Group: .+, about 5 min$/)).toBeVisible();
     await ben.button('Keep the group in view').click();
