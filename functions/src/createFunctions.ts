@@ -13,7 +13,6 @@ import { expireCalls } from './chat/calls';
 import { migrate } from './jobs/migrate';
 import { expireListings } from './market/listings';
 import { advanceMeetups } from './meetups/advanceMeetups';
-import { queue } from './errands/errand';
 import { publish } from './core/callable';
 import { collection, type Documents } from './core/documents';
 import type { Server, Services } from './core/services';
@@ -21,6 +20,7 @@ import { retryErrands, runWhenDue } from './errands/runErrand';
 import { HANDLERS } from './handlers';
 import { sweepExpired } from './jobs/sweepExpired';
 import { recutLines } from './privacy/recutLines';
+import { queueRebuild } from './trust/queueRebuild';
 
 export const JOB_NAMES = ['sweepExpired', 'retryErrands', 'meetDeadlines'] as const;
 
@@ -62,10 +62,7 @@ export function createFunctions(services: Services): Functions {
         const [wasOff, isOff] = [data?.before, data?.after].map(
           (one) => one?.get('worldSharing') === 'off',
         );
-        if (wasOff === isOff) return;
-        const batch = db.batch();
-        queue(server, batch, 'rebuildWorld', { userId: params.userId, after: null });
-        await batch.commit();
+        if (wasOff !== isOff) await queueRebuild(server, params.userId);
       },
     ),
 

@@ -70,7 +70,7 @@ async function purgeWithInterruptions() {
 }
 
 /** These hold a rider only as a hash or a random id, or not at all. */
-const NAMELESS = ['beacons', 'signInCodes', 'rateLimits', 'boundaries', 'formats'];
+const NAMELESS = ['beacons', 'groupRides', 'signInCodes', 'rateLimits', 'boundaries', 'formats'];
 
 test('the purge says what it does with every collection', () => {
   expect(Object.keys(PURGES).sort()).toEqual([...COLLECTIONS].sort());
@@ -111,7 +111,7 @@ test('a rider who is in every collection and the media store leaves no trace in 
   const last = await collection(db, 'errands').where('kind', '==', 'purgeRider').get();
   await Promise.all(last.docs.map(({ ref }) => ref.delete()));
   await runErrands();
-  expect(await search(personal)).toEqual([]);
+  expect(await search([...personal, 'groupRides/'])).toEqual([]);
   expect((await search([ann.uid])).map(({ name }) => name)).toEqual(['users', 'access']);
   expect(await storedFiles()).toEqual([]);
 

@@ -92,7 +92,7 @@ async function gather({ db, ann, others: { bob, cat, dan }, uploadBy }: Life, ro
     await say(ann, groupId('meetup', id), { text: 'Her message' });
   }
   await cat.call('removeAttendee', { id: barred.id, riderId: ann.uid });
-  await db.doc(`groupRides/${attended.id}`).set({ riderIds: [ann.uid] });
+  await db.doc(`groupRides/${attended.id}`).set({});
   return { clanId: clan.clanId, organised, attended };
 }
 

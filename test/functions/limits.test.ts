@@ -1,12 +1,13 @@
 import { MEDIA_LIMITS } from '@/domain/media/limits';
 import { MINUTE_MS } from '@/domain/time';
 import { MOST_PRIVATE_AREAS } from '@/domain/trust/limits';
-import { MOST_CALLS_A_MINUTE } from '@/functions/src/core/paces';
+import { MOST_CALLS_A_MINUTE, PACES } from '@/functions/src/core/paces';
 import { UPLOAD_QUOTA } from '@/functions/src/media/uploads';
+import { queueRebuild } from '@/functions/src/trust/queueRebuild';
 
 import { answerTo, inTurn, setUpServer } from './harness';
 
-const { db, onboard, pass, read } = setUpServer();
+const { server, db, onboard, pass, read, find } = setUpServer();
 
 test('uploads have a daily quota of bytes, toward which a retried video counts once', async () => {
   const [ann, bob] = [await onboard(), await onboard()];
@@ -54,4 +55,12 @@ test('a callable without a pace is still held to a number of calls a minute', as
   expect([await ask(), await ask(bob)]).toEqual(['rate_limited', 'ok']);
   pass(MINUTE_MS);
   expect(await ask()).toBe('ok');
+});
+
+test('switches of world sharing beyond the pace share one later rebuild', async () => {
+  const { most } = PACES.seldom;
+  await inTurn(most + 5, () => queueRebuild(server, 'ann'));
+  const errands = await find('errands', 'kind', 'rebuildWorld');
+  expect(errands).toHaveLength(most + 1);
+  expect(errands.filter(({ dueAt }) => dueAt > server.clock.now())).toHaveLength(1);
 });

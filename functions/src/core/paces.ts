@@ -19,6 +19,9 @@ export type Pace = keyof typeof PACES;
 /** For one rider and one callable that has no pace, on one instance. */
 export const MOST_CALLS_A_MINUTE = 600;
 
+export const endOfWindow = ({ clock }: Server, windowMs: number): number =>
+  (Math.floor(clock.now() / windowMs) + 1) * windowMs;
+
 interface Use {
   readonly amount?: number;
   /** Uses with the same receipt count once in a window. */
@@ -35,7 +38,7 @@ export async function isWithinQuota(
   holder: string,
   { amount = 1, receipt }: Use = {},
 ): Promise<boolean> {
-  const endsAt = (Math.floor(server.clock.now() / windowMs) + 1) * windowMs;
+  const endsAt = endOfWindow(server, windowMs);
   const refOf = (...more: string[]) =>
     collection(server.db, 'rateLimits').doc(keyedHash(server, holder, String(endsAt), ...more));
   if (receipt && (await refOf(receipt).get()).exists) return true;

@@ -59,14 +59,23 @@ export type Runner<Kind extends ErrandKind> = (
   task: Tasks[Kind],
 ) => Promise<Tasks[Kind] | void>;
 
-export function queue<Kind extends ErrandKind>(
-  { db, clock }: Server,
-  writer: Writer,
+export function errandOf<Kind extends ErrandKind>(
+  { clock }: Server,
   kind: Kind,
   task: Tasks[Kind],
   dueAt: number | null = clock.now(),
+): Errand {
+  return { kind, task, dueAt, retryAt: (dueAt ?? clock.now()) + MINUTE_MS, tries: 0 };
+}
+
+export function queue<Kind extends ErrandKind>(
+  server: Server,
+  writer: Writer,
+  kind: Kind,
+  task: Tasks[Kind],
+  dueAt?: number | null,
 ): DocumentReference<Errand> {
-  const ref = collection(db, 'errands').doc();
-  writer.set(ref, { kind, task, dueAt, retryAt: (dueAt ?? clock.now()) + MINUTE_MS, tries: 0 });
+  const ref = collection(server.db, 'errands').doc();
+  writer.set(ref, errandOf(server, kind, task, dueAt));
   return ref;
 }
