@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { directId } from '@/domain/chat/conversation';
 import type { Comment } from '@/domain/feed/comment';

@@ -34,6 +34,11 @@ const dropOwn = (name: CollectionName): Step[] => [
   async ({ db }, { riderId }) => void (await collection(db, name).doc(riderId).delete()),
 ];
 
+const deleteSignIn: Step = async ({ auth }, { riderId }) =>
+  void (await unlessUnknown(auth.deleteUser(riderId)));
+const hangUp: Step = (server, { riderId }) => endCall(server, riderId);
+const removeUploads: Step = ({ vault }, { riderId }) => vault.removeFolder(riderId);
+
 /**
  * For every collection, its steps or the reason that it needs none. They run in this order: what
  * others can see goes first, and groups go before the ties and notifications that leaving changes.
@@ -42,10 +47,7 @@ export const PURGES: Record<CollectionName, readonly Step[] | string> = {
   preferences: 'Deleted at once.',
   beacons: 'Deleted at once.',
   livePositions: 'Deleted at once.',
-  calls: [
-    (server, { riderId }) => endCall(server, riderId),
-    ...drop('callsFromRider', 'callsToRider'),
-  ],
+  calls: [hangUp, ...drop('callsFromRider', 'callsToRider')],
   standings: drop('standingsOfRider'),
   listings: drop('listingsOfRider'),
   scooters: drop('scootersOfRider'),
@@ -105,10 +107,10 @@ export const PURGES: Record<CollectionName, readonly Step[] | string> = {
   formats: 'Names no rider.',
 };
 
-export const STEPS: readonly Step[] = [
-  async ({ auth }, { riderId }) => void (await unlessUnknown(auth.deleteUser(riderId))),
+const STEPS: readonly Step[] = [
+  deleteSignIn,
   ...Object.values(PURGES).flatMap((steps) => (typeof steps === 'string' ? [] : steps)),
-  ({ vault }, { riderId }) => vault.removeFolder(riderId),
+  removeUploads,
 ];
 
 /** Runs twice: now, and again for what calls, errands and uploads under way have added since. */
