@@ -340,6 +340,7 @@ service cloud.firestore {
     match /access/{uid} { allow read, write: if false; }
     match /errands/{errandId} { allow read, write: if false; }
     match /pushTokens/{tokenHash} { allow read, write: if false; }
+    match /standings/{documentId} { allow read, write: if false; }
     match /formats/{store} { allow read, write: if false; }
     match /groupRides/{meetupId} { allow read, write: if false; }
     match /feedback/{feedbackId} { allow read, write: if false; }
