@@ -18,7 +18,7 @@ type Rider = Pick<TestAccount, 'uid' | 'call'>;
 /** For a caller who has no Auth user yet. */
 export async function appoint<Given extends Rider>(rider: Given) {
   const email = uniqueEmail();
-  await adminAuth.createUser({ uid: rider.uid, email });
+  await adminAuth.createUser({ uid: rider.uid, email, emailVerified: true });
   await setModerator(adminAuth, email, true);
   return { ...rider, email };
 }

@@ -4,6 +4,7 @@ import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 import { keyedHash } from '@/functions/src/core/keyedHash';
 import { requestSignInCode } from '@/functions/src/signIn/requestSignInCode';
 import { verifySignInCode } from '@/functions/src/signIn/verifySignInCode';
+import { setModerator } from '@/functions/src/trust/moderation/role';
 
 import { adminAuth, signInWithToken, uniqueEmail } from '../support/backend';
 import { answerTo, atOnce, inTurn, newCaller, setUpServer, type SignedIn, times } from './harness';
@@ -178,4 +179,15 @@ test('no code goes to a mail server without TLS, and Retry outlasts the outage',
   expect(answers).toEqual(times(retries, 'mail_failed'));
   expect(mailsTo(email)).toEqual([]);
   expect(await enter(await newCode())).toBe('ok');
+});
+
+test.each([
+  ['its owner signs in', async () => enter(await newCode())],
+  ['its owner is made a moderator', () => setModerator(adminAuth, email, true)],
+])('whoever claimed an address unverified gets nothing when %s', async (_, act) => {
+  const { uid } = await adminAuth.createUser({ email, password: 'first to come' });
+  await act();
+  const owner = await adminAuth.getUserByEmail(email);
+  expect([owner.uid === uid, owner.emailVerified]).toEqual([false, true]);
+  expect((await adminAuth.getUser(uid)).customClaims).toBeUndefined();
 });

@@ -4,6 +4,7 @@ import { type Caller, requireSignedIn } from '../../core/caller';
 import { collection } from '../../core/documents';
 import { refusal } from '../../core/refusal';
 import type { Server } from '../../core/services';
+import { accountFor } from '../../signIn/accountFor';
 import { unlessUnknown } from '../signIns';
 
 /** Asks Auth each time, since the claim in a token outlives its revoking by up to an hour. */
@@ -23,11 +24,12 @@ export async function requireModerator({ auth, db }: Server, caller: Caller): Pr
 
 /** Granting makes the Auth user if there is none. False if nothing had to change. */
 export async function setModerator(auth: Auth, email: string, wanted: boolean): Promise<boolean> {
-  const found = await unlessUnknown(auth.getUserByEmail(email));
+  const found = await (wanted
+    ? accountFor(auth, email)
+    : unlessUnknown(auth.getUserByEmail(email)));
   const { moderator = false, ...claims } = found?.customClaims ?? {};
-  if (moderator === wanted) return false;
+  if (!found || moderator === wanted) return false;
 
-  const { uid } = found ?? (await auth.createUser({ email, emailVerified: true }));
-  await auth.setCustomUserClaims(uid, wanted ? { ...claims, moderator: true } : claims);
+  await auth.setCustomUserClaims(found.uid, wanted ? { ...claims, moderator: true } : claims);
   return true;
 }
