@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import { groupId } from '@/domain/chat/conversation';
@@ -9,11 +10,20 @@ import { conversationRef, newConversation } from '../chat/conversations';
 import type { Handler } from '../core/callable';
 import { PATIENT, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
+import type { Server } from '../core/services';
 import { viewerOf } from '../core/viewer';
 import { callingMember } from '../groups/member';
 import { notify } from '../inbox/notify';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
-import { admit, clanNews, readProposals, readRoster, storeRoster } from './roster';
+import {
+  admit,
+  clanNews,
+  firstActive,
+  readProposals,
+  readRoster,
+  type Roster,
+  storeRoster,
+} from './roster';
 
 export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
   const { db, clock } = server;
@@ -54,6 +64,23 @@ export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
   }, PATIENT);
 };
 
+function appoint(server: Server, transaction: Transaction, roster: Roster, leaderId: string): void {
+  const clan = storeRoster(server.db, transaction, roster, { leaderId });
+  notify(server, transaction, leaderId, clanNews('clanLead', clan, leaderId));
+}
+
+/** For when a member has been hidden or restored. */
+export function keepLeaderActive(server: Server, clanId: string): Promise<void> {
+  const { db } = server;
+  return db.runTransaction(async (transaction) => {
+    const roster = await readRoster(db, transaction, clanId);
+    if (!roster) return;
+    const { leaderId, memberIds } = roster.clan;
+    const activeId = await firstActive(db, transaction, [leaderId, ...memberIds]);
+    if (activeId && activeId !== leaderId) appoint(server, transaction, roster, activeId);
+  }, PATIENT);
+}
+
 export const handOverClan: Handler<'handOverClan'> = async (
   server,
   { clanId, riderId },
@@ -65,9 +92,12 @@ export const handOverClan: Handler<'handOverClan'> = async (
     const roster = await readRoster(db, transaction, clanId);
     if (roster?.clan.leaderId === riderId) return null;
     if (roster?.clan.leaderId !== uid) throw refusal('not_allowed');
-    if (!roster.clan.memberIds.includes(riderId)) throw refusal('rider_unavailable');
-    const clan = storeRoster(db, transaction, roster, { leaderId: riderId });
-    notify(server, transaction, riderId, clanNews('clanLead', clan, riderId));
+    if (
+      !roster.clan.memberIds.includes(riderId) ||
+      !(await firstActive(db, transaction, [riderId]))
+    )
+      throw refusal('rider_unavailable');
+    appoint(server, transaction, roster, riderId);
     return null;
   }, PATIENT);
 };

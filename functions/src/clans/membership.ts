@@ -66,6 +66,8 @@ export const dropMember: Handler<'dropMember'> = async (server, { clanId, riderI
     const roster = await readRoster(db, transaction, clanId);
     if (uid !== riderId && roster?.clan.leaderId !== uid) throw refusal('not_allowed');
 
+    if (member && roster?.clan.memberIds.includes(riderId))
+      await release(server, transaction, roster, member);
     transaction.delete(ownedRef(db, 'clanRequests', clanId, riderId));
     if (!roster) return null;
     const { clan } = roster;
@@ -74,7 +76,6 @@ export const dropMember: Handler<'dropMember'> = async (server, { clanId, riderI
         ownedRef(db, 'notifications', clan.leaderId, clanNews('clanRequest', clan, riderId).id),
       )
       .delete(ownedRef(db, 'notifications', riderId, clanNews('clanInvite', clan, riderId).id));
-    if (member && clan.memberIds.includes(riderId)) release(server, transaction, roster, member);
     return null;
   }, PATIENT);
 };

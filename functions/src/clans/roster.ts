@@ -101,17 +101,36 @@ export function admit(
   return storeRoster(db, transaction, roster, { memberIds: [...clan.memberIds, member.uid] });
 }
 
-/** A leader is followed by the longest-standing member, and the last to go takes the clan along. */
-export function release(
+/** Only an active rider can lead: a hidden one could neither admit nor remove anybody. */
+export async function firstActive(
+  db: Firestore,
+  transaction: Transaction,
+  riderIds: readonly string[],
+): Promise<string | undefined> {
+  for (const id of riderIds) {
+    const [access] = await readAll(transaction, collection(db, 'access').doc(id));
+    if (access?.status === 'active') return id;
+  }
+  return undefined;
+}
+
+/**
+ * A leader is followed by the longest-standing active member, and the last to go takes the clan
+ * along. It reads before it writes.
+ */
+export async function release(
   server: Server,
   transaction: Transaction,
   roster: Roster,
   member: Member,
-): void {
+): Promise<void> {
   const { db } = server;
   const { clan, chat } = roster;
   const memberIds = clan.memberIds.filter((id) => id !== member.uid);
-  const leaderId = clan.leaderId === member.uid ? memberIds[0] : clan.leaderId;
+  const leaderId =
+    clan.leaderId === member.uid
+      ? ((await firstActive(db, transaction, memberIds)) ?? memberIds[0])
+      : clan.leaderId;
   regroup(db, transaction, member, { clanId: null, clanmates: [] });
   storeRoster(db, transaction, roster, { memberIds, leaderId: leaderId ?? clan.leaderId });
 

@@ -3,6 +3,7 @@ import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/
 import { messageTarget, type ReportTarget } from '@/domain/social/report';
 
 import { sumClanWeek } from '../../clans/errands';
+import { keepLeaderActive } from '../../clans/leading';
 import { buildQuery } from '../../core/buildQuery';
 import { collection, PATIENT, readAll } from '../../core/documents';
 import { deleteAll } from '../../core/pages';
@@ -86,6 +87,7 @@ export const veilRider: Runner<'veilRider'> = async (server, { riderId, step, af
   if (!status || status === 'deleted') return undefined;
   if (!take) return void (clanId && (await sumClanWeek(server, { clanId })));
 
+  if (step === 0 && clanId) await keepLeaderActive(server, clanId);
   if (step === 0 && status === 'hidden') {
     await endCall(server, riderId);
     await deleteAll(buildQuery(db, 'notificationsFromRider', { actorId: riderId }));
