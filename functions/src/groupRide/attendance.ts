@@ -30,6 +30,17 @@ export async function requireAttending(
   return { viewer, meetup };
 }
 
+export function withoutRider(
+  { group, signals = {}, ...rest }: GroupRideDocument,
+  key: string,
+): GroupRideDocument {
+  return {
+    ...rest,
+    ...(group && { group: { ...group, members: group.members.filter((one) => one.key !== key) } }),
+    signals: Object.fromEntries(Object.entries(signals).filter(([sender]) => sender !== key)),
+  };
+}
+
 /** Only the first caller needs a transaction, so that nothing is left of a meetup that closes meanwhile. */
 export async function openStored(
   server: Server,

@@ -8,6 +8,7 @@ import { readRoster, release } from '../../clans/roster';
 import { buildQuery } from '../../core/buildQuery';
 import { collection, readAll } from '../../core/documents';
 import { queue } from '../../errands/errand';
+import { keyOf, withoutRider } from '../../groupRide/attendance';
 import { readMember } from '../../groups/member';
 import { folderUrlOf } from '../../media/ownMedia';
 import { unseat } from '../../meetups/attending';
@@ -45,12 +46,15 @@ export const cancelMeetups = changeEach(
 
 export const leaveMeetups = changeEach(
   traces('meetupsAttendedBy'),
-  async ({ server: { db }, leaver: { riderId }, transaction, ref }) => {
+  async ({ server, leaver: { riderId }, transaction, ref, stored }) => {
+    const { db } = server;
+    const rideRef = collection(db, 'groupRides').doc(ref.id);
+    const [ride] = await readAll(transaction, rideRef);
     const member = await readMember(db, transaction, riderId);
     const gathering = await readGathering(db, transaction, ref.id);
     if (member && gathering) unseat(db, transaction, gathering, member);
     else transaction.update(ref, { attendeeIds: FieldValue.arrayRemove(riderId) });
-    transaction.delete(collection(db, 'groupRides').doc(ref.id));
+    if (ride) transaction.set(rideRef, withoutRider(ride, keyOf(server, stored, riderId)));
   },
   ONE_BY_ONE,
 );
@@ -61,7 +65,7 @@ export const leaveClan = changeEach(
     const member = await readMember(server.db, transaction, riderId);
     const roster = await readRoster(server.db, transaction, ref.id);
     if (member && roster?.clan.memberIds.includes(riderId))
-      release(server, transaction, roster, member);
+      await release(server, transaction, roster, member);
   },
 );
 
