@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import type { LatLng } from '@/domain/geo/point';
+import { useMayHideAround } from '@/lib/hooks/usePrivateAreas';
 
 interface Props {
   readonly here: LatLng | null;
@@ -20,6 +21,7 @@ interface Props {
 export function HidingChoices({ here, onHide, onPick, onShow }: Props): ReactElement {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
+  const mayHide = useMayHideAround(here);
 
   function pickHome(): void {
     onPick?.();
@@ -28,12 +30,18 @@ export function HidingChoices({ here, onHide, onPick, onShow }: Props): ReactEle
 
   return (
     <View style={styles.choices}>
-      {!here && (
+      {mayHide && !here && (
         <Text type="small" color="secondText" centred>
           {t('choices.unlocated')}
         </Text>
       )}
-      <Button label={t('choices.hideHere')} disabled={!here} onPress={() => here && onHide(here)} />
+      {mayHide && (
+        <Button
+          label={t('choices.hideHere')}
+          disabled={!here}
+          onPress={() => here && onHide(here)}
+        />
+      )}
       <Button label={t('choices.pickHome')} look="tonal" onPress={pickHome} />
       <Button label={t('choices.showHere')} look="plain" size="small" onPress={onShow} />
     </View>

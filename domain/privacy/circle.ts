@@ -34,6 +34,9 @@ export function centreToHide(place: LatLng, shift: Shift, earlier?: LatLng): Lat
   return travel(place, shift.bearing, shift.metres);
 }
 
+/** However its centre falls, a circle ends within this of the place that it hides. */
+export const furthestReachM = (radiusM: number): number => OFF_CENTRE_M.most + radiusM + GROWTH_M;
+
 export function cornersOf({ centre, radiusM }: Circle): LatLng[] {
   return Array.from({ length: CORNERS }, (_, corner) =>
     travel(centre, (corner * 360) / CORNERS, radiusM + GROWTH_M),

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { LatLng } from '@/domain/geo/point';
+import { type LatLng, metresBetween } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
-import { centreToHide, cornersOf, drawShift } from '@/domain/privacy/circle';
+import { centreToHide, cornersOf, drawShift, furthestReachM } from '@/domain/privacy/circle';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { useServices, useSession } from '@/providers/contexts';
 
 import { useAttempt } from './useAttempt';
+import { useGroupMeetupId, useGroupSummary } from './useGroupRide';
+
+const [QUICK_RADIUS_M] = AREA_LIMITS.radiiM;
 
 export function usePrivateAreas(): readonly PrivateArea[] {
   return useStore(useSession().areas.state, (areas) => areas.value);
@@ -41,8 +44,17 @@ export function useAreaChanges(): AreaChanges {
     save,
     hideAround(place) {
       const centre = centreToHide(place, drawShift(random.fraction));
-      return save(freeName, cornersOf({ centre, radiusM: AREA_LIMITS.radiiM[0] }));
+      return save(freeName, cornersOf({ centre, radiusM: QUICK_RADIUS_M }));
     },
     remove: (id) => attempt(areas.remove(id)),
   };
+}
+
+/** On a group ride, not where the area could cover the meeting point and hide the rider from the group. */
+export function useMayHideAround(place: LatLng | null): boolean {
+  const inGroup = useGroupMeetupId() !== null;
+  const meetingPoint = useGroupSummary()?.place;
+  if (!inGroup) return true;
+  if (!place || !meetingPoint) return false;
+  return metresBetween(place, meetingPoint) > furthestReachM(QUICK_RADIUS_M);
 }

@@ -71,8 +71,9 @@ test(
     await passerby('Zed', travel(town, 10, 1000));
     await ben.world('setSpeed', 100);
     await group.welcome(ben);
-    await expect(ben.button('Hide me around here')).toBeEnabled();
-    // The sheet has just changed its height, and may stay open if answered before it settles.
+    await expect(ben.button('Pick my home on the map')).toBeVisible();
+    await expect(ben.button('Hide me around here')).toBeHidden();
+    // The sheet may stay open if answered before it settles.
     await ben.world('wait', 2);
     await ben.button('Show me here').click();
     await expect(ben.page.getByRole('dialog')).toBeHidden();
