@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HeldLine } from '@/components/outbox/HeldLine';
 import { Refused } from '@/components/outbox/Refused';
 import { useSendingStatus } from '@/components/outbox/useSendingStatus';
 import { Byline } from '@/components/social/Byline';
@@ -77,6 +78,7 @@ export function MessageRow({ message, previous }: Props): ReactElement {
         </Text>
       )}
       {unsent && <Refused parcel={unsent} />}
+      {unsent && message.routeId !== null && <HeldLine />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
+import { HeldLine } from '@/components/outbox/HeldLine';
 import { Refused } from '@/components/outbox/Refused';
 import { useSendingStatus } from '@/components/outbox/useSendingStatus';
 import { Byline } from '@/components/social/Byline';
@@ -58,6 +59,7 @@ export function PendingPost({ parcel }: { readonly parcel: Parcel<'post'> }): Re
           <Refused parcel={parcel}>
             <Button label={t('common:edit')} look="plain" size="small" onPress={edit} />
           </Refused>
+          {attached && <HeldLine />}
           {media.length > 0 && !parcel.failure && (
             <ProgressBar share={status?.share ?? 0} color="tint" />
           )}

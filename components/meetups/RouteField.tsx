@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import MapIcon from 'react-native-heroicons/outline/MapIcon';
 
 import { TrackPreview } from '@/components/feed/TrackPreview';
+import { HeldLine } from '@/components/outbox/HeldLine';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Row } from '@/components/ui/Row';
@@ -69,6 +70,7 @@ export function RouteField({ savedRouteId, place, onRemove }: Props): ReactEleme
   return (
     <Section caption={t('route.preview')}>
       <ChosenRoute id={savedRouteId} place={place} />
+      <HeldLine />
       <Button label={t('route.remove')} look="tonal" size="small" onPress={onRemove} />
     </Section>
   );

@@ -3,6 +3,7 @@ import type { PreferencesApi } from '@/lib/api/preferences';
 
 import { type Mirror, openMirror } from './outbox/mirror';
 import type { Outbox } from './outbox/outbox';
+import { SUBJECT } from './outbox/parcel';
 import type { RiderStorage } from './storage/riderStorage';
 
 /** The value is null until this phone knows that the rider has a profile. */
@@ -23,6 +24,6 @@ export async function openOwnPreferences(
   });
   return {
     ...mirror,
-    set: (name, value) => outbox.post(`preferences/${name}`, 'preferences', { [name]: value }),
+    set: (name, value) => outbox.post(SUBJECT.preference(name), 'preferences', { [name]: value }),
   };
 }

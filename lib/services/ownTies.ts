@@ -3,19 +3,12 @@ import type { SocialApi } from '@/lib/api/social';
 
 import { type Mirror, openMirror } from './outbox/mirror';
 import type { Outbox } from './outbox/outbox';
+import { ofKind, tieSubject } from './outbox/parcel';
 import type { RiderStorage } from './storage/riderStorage';
 
 export interface OwnTies extends Mirror<Ties> {
   change(change: TieChange): Promise<void>;
 }
-
-/** An unsent change gives way to its opposite, but a follow must not replace an unblock. */
-const SUBJECTS = {
-  follow: 'follow',
-  unfollow: 'follow',
-  block: 'block',
-  unblock: 'block',
-} as const;
 
 export async function openOwnTies(
   storage: RiderStorage,
@@ -31,6 +24,14 @@ export async function openOwnTies(
   });
   return {
     ...mirror,
-    change: (tie) => outbox.post(`${SUBJECTS[tie.change]}/${tie.riderId}`, 'tie', tie),
+    async change(tie) {
+      await outbox.post(tieSubject(tie), 'tie', tie);
+      if (tie.change !== 'block') return;
+      // The block overtakes an unsent follow, which would then be refused.
+      const follow = ofKind(outbox.parcels.getState(), 'tie').find(
+        ({ content }) => content.riderId === tie.riderId && content.change === 'follow',
+      );
+      if (follow) await outbox.discard(follow);
+    },
   };
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Media } from '@/domain/media/media';
 import type { TrackSource } from '@/domain/routes/route';
+import type { TieChange } from '@/domain/social/ties';
 import { SECOND_MS } from '@/domain/time';
 import { ApiError, type Failure } from '@/lib/api/errors';
 import { clearLine } from '@/test/support/phone';
@@ -10,7 +11,7 @@ import { apiOf } from '@/test/support/phoneServer';
 import type { MediaShelf } from '../media/shelf';
 import { createCouriers } from '../outbox/couriers';
 import { openOutbox, type Outbox } from '../outbox/outbox';
-import { type Sending, SUBJECT } from '../outbox/parcel';
+import { type Sending, SUBJECT, tieSubject } from '../outbox/parcel';
 import { createJournals } from '../recorder/journal';
 import { openRiderStorage } from '../storage/riderStorage';
 import { phone, wait } from './story';
@@ -76,6 +77,7 @@ test('two uploads go at a time, and hold up no comment, like, block or plain pos
   await Promise.all([post('words'), comment('hi', 'p'), like(true)]);
   await outbox.post('tie/bo', 'tie', { riderId: 'bo', change: 'block' });
   expect(underWay()).toEqual(['post/a', 'post/b', 'post/words', 'comment/hi', 'like/p', 'tie/bo']);
+  await answer('tie/bo');
   await answer('post/b');
   expect(underWay()).toContain('post/c');
 });
@@ -146,4 +148,57 @@ test('signing out aborts an upload and keeps its post', async () => {
   await answer('post/a', 'denied');
   expect(outbox.parcels.getState()).toMatchObject([{ kind: 'post', failure: null }]);
   expect(underWay()).toEqual([]);
+});
+
+const tie = (change: TieChange['change'], riderId = 'bo') =>
+  outbox.post(tieSubject({ change, riderId }), 'tie', { change, riderId });
+
+function say(id: string, routeId: string | null = null) {
+  const message = { id, conversationId: 'clan_c', text: id, photo: null, listingId: null, routeId };
+  return outbox.post(`message/${id}`, 'message', message);
+}
+
+test('a refused private area holds back every line, and nothing else', async () => {
+  await outbox.post('area/a', 'area', { id: 'a', area: { id: 'a', name: 'Home', outline: '??' } });
+  await answer('area/a', 'too_many_areas');
+  await post('line', [], { kind: 'ride', id: 'r' });
+  await Promise.all([say('route', 'r'), say('words'), post('words')]);
+  expect(underWay()).toEqual(['message/words', 'post/words']);
+
+  for (const subject of underWay()) await answer(subject);
+  await outbox.retry(outbox.parcels.getState()[0]!);
+  await answer('area/a');
+  expect(underWay()).toEqual(['post/line', 'message/route']);
+});
+
+test.each([
+  ['block', 'block/bo'],
+  ['unfollow', 'follow/bo'],
+] as const)('nothing that others read overtakes an unsent %s', async (change, subject) => {
+  await tie(change);
+  await answer(subject, 'unreachable');
+  await Promise.all([post('a'), comment('b', 'p'), say('c')]);
+  await wait(SECOND_MS);
+  expect(underWay()).toEqual([subject]);
+  await answer(subject);
+  expect(underWay()).toEqual(['post/a', 'comment/b', 'message/c']);
+});
+
+test('a block and a preference wait for neither a ride nor a follow', async () => {
+  await outbox.post(SUBJECT.ride('r'), 'rideRemoval', { id: 'r' });
+  await tie('follow');
+  await answer('follow/bo', 'rate_limited');
+  await tie('block');
+  await outbox.post(SUBJECT.preference('worldSharing'), 'preferences', { worldSharing: 'off' });
+  expect(underWay()).toEqual(['ride/r', 'block/bo', 'preferences/worldSharing']);
+});
+
+test('a follow waits for the unblock of that rider', async () => {
+  await tie('unblock');
+  await answer('block/bo', 'unreachable');
+  await tie('follow');
+  await wait(SECOND_MS);
+  expect(underWay()).toEqual(['block/bo']);
+  await answer('block/bo');
+  expect(underWay()).toEqual(['follow/bo']);
 });

@@ -18,6 +18,8 @@ export function chatCouriers(
   return {
     message: {
       thread: ({ conversationId }) => `chat/${conversationId}`,
+      hasAudience: true,
+      sharesLine: ({ routeId }) => Boolean(routeId),
       // A mark that came after the message would leave it out, and so count it as unread.
       needs: ({ conversationId, routeId }) => [
         readSubject(conversationId),

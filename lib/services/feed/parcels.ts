@@ -36,6 +36,8 @@ export function feedCouriers(
   return {
     post: {
       thread: alone,
+      hasAudience: true,
+      sharesLine: ({ attached }) => Boolean(attached),
       needs: ({ attached }) => subjectsBehind(attached?.source),
       media: ({ media }) => media,
       async send({ id, text, audience, attached, media }, sending) {
@@ -49,7 +51,7 @@ export function feedCouriers(
         });
       },
     },
-    postEdit: { thread: alone, send: (edit) => feed.editPost(edit) },
+    postEdit: { thread: alone, hasAudience: true, send: (edit) => feed.editPost(edit) },
     postRemoval: { thread: alone, send: (post) => feed.deletePost(post) },
     like: {
       thread: () => 'likes',
@@ -58,7 +60,7 @@ export function feedCouriers(
           .setLike(like)
           .catch((error: unknown) => (failureOf(error) === 'gone' ? null : Promise.reject(error))),
     },
-    comment: { thread: underPost, send: (comment) => feed.addComment(comment) },
+    comment: { thread: underPost, hasAudience: true, send: (comment) => feed.addComment(comment) },
     commentRemoval: { thread: underPost, send: (comment) => feed.deleteComment(comment) },
     route: {
       thread: () => 'routes',

@@ -1,11 +1,11 @@
 import type { RiderApi } from '@/lib/api';
 
-import { worldCouriers } from '../world/parcels';
+import { worldCouriers, worldSharingFirst } from '../world/parcels';
 import { chatCouriers } from '../chat/parcels';
 import { feedCouriers } from '../feed/parcels';
 import type { MediaShelf } from '../media/shelf';
 import type { Journals } from '../recorder/journal';
-import type { Couriers } from './parcel';
+import { type Couriers, SUBJECT, tieSubject } from './parcel';
 
 export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaShelf): Couriers {
   return {
@@ -15,7 +15,11 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
       send: ({ id, area }) => (area ? api.privateAreas.save(area) : api.privateAreas.remove(id)),
     },
     hiddenEnds: { first: true, send: ({ circles }) => api.privateAreas.hideEnds(circles) },
-    preferences: { urgent: true, send: (change) => api.preferences.update(change) },
+    preferences: {
+      urgent: true,
+      thread: () => 'preferences',
+      send: (change) => api.preferences.update(change),
+    },
     profile: {
       thread: () => 'profile',
       media: ({ avatar }) => (avatar ? [avatar] : []),
@@ -25,6 +29,7 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
       },
     },
     ride: {
+      needs: worldSharingFirst,
       send: async ({ ride: { id }, legs, ...scooter }) =>
         api.rides.submit({
           id,
@@ -35,7 +40,12 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
       release: ({ ride }) => journals.erase((id) => id === ride.id),
     },
     rideRemoval: { send: ({ id }) => api.rides.remove(id) },
-    tie: { urgent: true, send: (change) => api.social.changeTie(change) },
+    tie: {
+      urgent: true,
+      thread: tieSubject,
+      needs: ({ change, riderId }) => (change === 'follow' ? [SUBJECT.block(riderId)] : []),
+      send: (change) => api.social.changeTie(change),
+    },
     ...chatCouriers(api, shelf),
     ...worldCouriers(api),
     ...feedCouriers(api, shelf),

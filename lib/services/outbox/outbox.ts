@@ -20,7 +20,7 @@ export type ArrivalListeners = {
   [Kind in ParcelKind]?: (content: Content<Kind>, reply: Reply<Kind>) => unknown;
 };
 
-/** Writes that must arrive. They outlast restarts and sign-outs; a refused one holds up no other. */
+/** Writes that must arrive. They outlast restarts and sign-outs. */
 export interface Outbox {
   readonly parcels: StoreApi<readonly Parcel[]>;
   /** By subject, how much of its media each parcel under way has uploaded, from 0 to 1. */

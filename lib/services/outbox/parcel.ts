@@ -56,6 +56,10 @@ export interface Courier<Kind extends ParcelKind> {
   readonly urgent?: boolean;
   /** Cuts lines, so the server must have it before anything else. */
   readonly first?: boolean;
+  /** Others will read it, so it waits for unsent blocks and unfollows. */
+  readonly hasAudience?: boolean;
+  /** It waits while a private area is refused, which cut its preview but would not cut the line. */
+  sharesLine?(content: Content<Kind>): boolean;
   /** The parcels of one thread arrive in the order of their posting, while other threads go on. */
   thread?(content: Content<Kind>): string;
   /** The subjects that must have left the outbox before this parcel goes. */
@@ -86,4 +90,15 @@ export const SUBJECT = {
   post: about('post'),
   like: about('like'),
   comment: about('comment'),
+  follow: about('follow'),
+  block: about('block'),
+  preference: about('preferences'),
 } as const;
+
+/** An unsent change gives way to its opposite, but a follow must not replace an unblock. */
+export const tieSubject = ({ change, riderId }: TieChange): string =>
+  SUBJECT[change === 'follow' || change === 'unfollow' ? 'follow' : 'block'](riderId);
+
+/** Why the server lacks a private area that this phone has, if it refused one. */
+export const areaFailureIn = (parcels: readonly Parcel[]): Parcel['failure'] =>
+  ofKind(parcels, 'area').find(({ content, failure }) => content.area && failure)?.failure ?? null;

@@ -1,4 +1,4 @@
-import type { Couriers, Parcel, ParcelKind } from './parcel';
+import { areaFailureIn, type Couriers, ofKind, type Parcel, type ParcelKind } from './parcel';
 
 /** Parcels without a thread go one at a time too, but one that keeps failing lets the others pass. */
 const LOOSE = 'loose';
@@ -17,13 +17,29 @@ function needsOf<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kin
   return couriers[parcel.kind].needs?.(parcel.content) ?? [];
 }
 
-/** For each thread, the parcel that may go now. A refused parcel holds up no other. */
+function sharesLine<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kind>): boolean {
+  return couriers[parcel.kind].sharesLine?.(parcel.content) ?? false;
+}
+
+/** Without those that wait for the rider, which hold up nothing behind them. */
+function sendable(parcels: readonly Parcel[], couriers: Couriers): Parcel[] {
+  const holdsLines = areaFailureIn(parcels) !== null;
+  return parcels.filter(
+    (parcel) => !parcel.failure && !(holdsLines && sharesLine(couriers, parcel)),
+  );
+}
+
+const shutsOut = ({ content: { change } }: Parcel<'tie'>): boolean =>
+  change === 'block' || change === 'unfollow';
+
+/** For each thread, the parcel that may go now. */
 export function dueByThread(
   parcels: readonly Parcel[],
   couriers: Couriers,
   setbacks: ReadonlyMap<Parcel, Setback>,
 ): Map<string, Parcel> {
-  const waiting = parcels.filter((parcel) => !parcel.failure);
+  const waiting = sendable(parcels, couriers);
+  const audienceShrinks = ofKind(waiting, 'tie').some(shutsOut);
   const subjects = new Set(waiting.map(({ subject }) => subject));
   const first = waiting.filter(({ kind }) => couriers[kind].first);
   const failedTries = (parcel: Parcel): number => setbacks.get(parcel)?.count ?? 0;
@@ -36,7 +52,9 @@ export function dueByThread(
     if (thread !== LOOSE) begun.add(thread);
 
     const isHeld =
-      setbacks.get(parcel)?.timer || needsOf(couriers, parcel).some((one) => subjects.has(one));
+      setbacks.get(parcel)?.timer ||
+      (audienceShrinks && couriers[parcel.kind].hasAudience) ||
+      needsOf(couriers, parcel).some((one) => subjects.has(one));
     const rival = due.get(thread);
     if (!isHeld && (!rival || failedTries(parcel) < failedTries(rival))) due.set(thread, parcel);
   }
