@@ -263,8 +263,8 @@ service cloud.firestore {
     }
 
     match /meetups/{meetupId} {
-      allow get: if isOnShow(resource.data, resource.data.organiserId)
-        || (callerIsActive() && request.auth.uid in resource.data.attendeeIds);
+      // It says who will be where and when. Others call `readMeetup`, which only counts the seats.
+      allow get: if callerIsActive() && request.auth.uid in resource.data.attendeeIds;
     }
 
     match /clans/{clanId} {

@@ -101,6 +101,11 @@ export const QUERIES = {
     orderBy: NEWEST_FIRST,
   },
   notificationsLinkingTo: { collection: 'notifications', where: { link: '==' }, orderBy: {} },
+  notificationsBetween: {
+    collection: 'notifications',
+    where: { actorId: '==', userId: '==' },
+    orderBy: {},
+  },
   notificationsQuoting: { collection: 'notifications', where: { sourceId: '==' }, orderBy: {} },
   pushTokensOfRider: { collection: 'pushTokens', where: { userId: '==' }, orderBy: {} },
 

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import PhoneIcon from 'react-native-heroicons/outline/PhoneIcon';
 
 import { TopBar } from '@/components/layout/TopBar';
+import { MeetupChatMenu } from '@/components/meetups/MeetupChatMenu';
 import { Byline } from '@/components/social/Byline';
 import { useSafetyItems } from '@/components/social/useSafetyItems';
 import { IconButton } from '@/components/ui/IconButton';
@@ -66,7 +67,7 @@ function GroupHeader({ kind, id, chat }: Group & Pick<ThreadProps, 'chat'>): Rea
   const title = chat?.title ?? t(`kinds.${kind}`);
   const detail = chat ? t(`members.${kind}`, { count: chat.memberIds.length }) : '';
   return (
-    <TopBar>
+    <TopBar trailing={kind === 'meetup' && <MeetupChatMenu id={id} />}>
       <Press
         label={`${title}, ${detail}`}
         style={styles.group}

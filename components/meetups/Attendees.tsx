@@ -5,7 +5,7 @@ import UserMinusIcon from 'react-native-heroicons/outline/UserMinusIcon';
 import { MemberList } from '@/components/groups/MemberList';
 import { useConfirm } from '@/components/ui/Dialog';
 import type { MenuItem } from '@/components/ui/Menu';
-import { isOver, type Meetup } from '@/domain/meetups/meetup';
+import { isOver, type Meetup, seatsTaken } from '@/domain/meetups/meetup';
 import { useMeetupChange, useMeetupStatus } from '@/lib/hooks/useMeetups';
 import { useSession } from '@/providers/contexts';
 
@@ -29,10 +29,14 @@ export function Attendees({ meetup }: { readonly meetup: Meetup }): ReactElement
 
   return (
     <MemberList
-      caption={over ? t('riders') : t('seats', { taken: attendeeIds.length, capacity })}
+      caption={over ? t('riders') : t('seats', { taken: seatsTaken(meetup), capacity })}
       riderIds={attendeeIds}
       head={{ id: organiserId, role: t('organiser') }}
-      powersOver={organiserId === session.riderId ? powersOver : undefined}
+      powersOver={
+        organiserId === session.riderId && attendeeIds.includes(organiserId)
+          ? powersOver
+          : undefined
+      }
     />
   );
 }

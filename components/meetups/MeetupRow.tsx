@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardRow } from '@/components/ui/CardRow';
-import type { Meetup } from '@/domain/meetups/meetup';
+import { type Meetup, seatsTaken } from '@/domain/meetups/meetup';
 import { useCalendar } from '@/lib/hooks/useCalendar';
 
 import { DateTile } from './DateTile';
 import { MeetupChips, useMeetupChips } from './MeetupChips';
 
 export function MeetupRow({ meetup }: { readonly meetup: Meetup }): ReactElement {
-  const { id, title, startsAt, attendeeIds, capacity } = meetup;
+  const { id, title, startsAt, capacity } = meetup;
   const { t } = useTranslation('meetups');
   const navigation = useNavigation();
   const calendar = useCalendar();
   const chips = useMeetupChips(meetup);
-  const seats = t('seats', { taken: attendeeIds.length, capacity });
+  const seats = t('seats', { taken: seatsTaken(meetup), capacity });
   return (
     <CardRow
       picture={<DateTile at={startsAt} />}

@@ -10,6 +10,7 @@ const one = z.strictObject({ id: idSchema });
 
 export const MEETUP_INPUTS = {
   findMeetups: z.strictObject({ near: placeSchema, after: cursorSchema }),
+  readMeetup: one,
   saveMeetup: meetupPlanSchema,
   cancelMeetup: one,
   joinMeetup: one,
@@ -19,6 +20,7 @@ export const MEETUP_INPUTS = {
 
 export interface MeetupOutputs {
   findMeetups: Page<Meetup>;
+  readMeetup: { meetup: Meetup | null };
   saveMeetup: { meetup: Meetup };
   cancelMeetup: { meetup: Meetup };
   joinMeetup: { meetup: Meetup };

@@ -38,6 +38,8 @@ export interface Meetup extends Readonly<z.output<typeof meetupPlanSchema>> {
   readonly routeId: string | null;
   /** In the order of joining, the organiser first. */
   readonly attendeeIds: readonly string[];
+  /** Only in a reply: how many attendees it leaves out. */
+  readonly unnamedSeats?: number;
   readonly status: MeetupStatus;
   /** What nearby riders find it by. Null once it is finished or cancelled. */
   readonly district: string | null;
@@ -58,8 +60,9 @@ export function statusAt(meetup: Pick<Meetup, 'status' | 'startsAt'>, now: numbe
 
 export const isOver = (status: MeetupStatus): boolean =>
   status === 'finished' || status === 'cancelled';
-export const isFull = ({ attendeeIds, capacity }: Meetup): boolean =>
-  attendeeIds.length >= capacity;
+export const seatsTaken = ({ attendeeIds, unnamedSeats = 0 }: Meetup): number =>
+  attendeeIds.length + unnamedSeats;
+export const isFull = (meetup: Meetup): boolean => seatsTaken(meetup) >= meetup.capacity;
 
 export function nextStepAfter(meetup: Pick<Meetup, 'startsAt'>, now: number): number | null {
   const steps = [meetup.startsAt - MEETUP_LIMITS.remindBeforeMs, meetup.startsAt, endOf(meetup)];

@@ -1,6 +1,6 @@
 import { type LatLng, METRES_PER_DEGREE, metresBetween } from '../geo/point';
 import { decodePath } from '../geo/polyline';
-import { centresOf, HIDDEN_END, type HiddenEnd } from './hiddenEnds';
+import { centresOf, endsOf, HIDDEN_END, type HiddenEnd } from './hiddenEnds';
 import { flatten } from './outline';
 import type { PrivateArea } from './privateArea';
 
@@ -66,10 +66,35 @@ export function zonesOf({ areas, circles }: Secrets): Zone[] {
   return [...areas.map(areaZone), ...centresOf(circles).map(circleZone)];
 }
 
-/** Without the circles that hold a place which the rider has made public, such as a meeting point. */
-export function openAround(secrets: Secrets, place: LatLng | null): Secrets {
+/** An end this close to a meeting point, which is public, gives nothing more away. */
+const AT_MEETING_POINT_M = 150;
+
+const holds = (circle: HiddenEnd, place: LatLng): boolean =>
+  centresOf([circle]).some((centre) => metresBetween(centre, place) <= HIDDEN_END.radiusM);
+
+/** For sharing a line: without the circles in which it ends at the meeting point, and nowhere else. */
+export function openAround(
+  secrets: Secrets,
+  place: LatLng | null,
+  line: readonly string[],
+): Secrets {
   if (!place) return secrets;
-  const isElsewhere = (circle: HiddenEnd): boolean =>
-    centresOf([circle]).every((centre) => metresBetween(centre, place) > HIDDEN_END.radiusM);
-  return { ...secrets, circles: secrets.circles.filter(isElsewhere) };
+  const ends = endsOf(line);
+  const opens = (circle: HiddenEnd): boolean => {
+    if (!holds(circle, place)) return false;
+    const hidden = ends.filter((end) => holds(circle, end));
+    return (
+      hidden.length > 0 && hidden.every((end) => metresBetween(end, place) <= AT_MEETING_POINT_M)
+    );
+  };
+  return { ...secrets, circles: secrets.circles.filter((circle) => !opens(circle)) };
+}
+
+/**
+ * For cutting again what `openAround` let through. Its true ends are no longer known, and a circle
+ * that stayed closed has had its part already.
+ */
+export function keptOpenAround(secrets: Secrets, place: LatLng | null = null): Secrets {
+  if (!place) return secrets;
+  return { ...secrets, circles: secrets.circles.filter((circle) => !holds(circle, place)) };
 }

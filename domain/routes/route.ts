@@ -32,6 +32,10 @@ export interface Route {
   readonly visibility: (typeof ROUTE_VISIBILITIES)[number];
   /** The shared route that others find, while this one is public. */
   readonly sharedId?: string | null;
+  /** The one that it last had, which a moderator may have hidden. */
+  readonly formerSharedId?: string;
+  /** A copy of a meetup's route keeps the end at the meeting point for as long as that does. */
+  readonly openAround?: LatLng | null;
   /** False for a line that its author showed only to some riders. */
   readonly shareable: boolean;
   readonly createdAt: number;
@@ -45,7 +49,7 @@ export interface SharedRoute extends Pick<
   readonly track: Track;
   /** The district of its visible start, if the route is public. */
   readonly geohash: string | null;
-  /** A meeting point, around which no end is hidden. */
+  /** A meeting point at which the line may end in sight, until its meetup is over. */
   readonly openAround: LatLng | null;
   readonly hidden: boolean;
 }

@@ -6,13 +6,16 @@ import { readOne, type Unwatch, type Watcher, watchOne } from './reading';
 
 export interface MeetupsApi extends Calls<keyof typeof MEETUP_INPUTS> {
   get(id: string): Promise<Meetup | null>;
+  /** For its attendees only. */
   watch(id: string, watcher: Watcher<Meetup>): Unwatch;
 }
 
 export function createMeetupsApi(connection: Connection): MeetupsApi {
+  const calls = callsTo(connection, MEETUP_INPUTS);
   return {
-    ...callsTo(connection, MEETUP_INPUTS),
-    get: (id) => readOne(connection, 'meetups', id),
+    ...calls,
+    get: async (id) =>
+      (await readOne(connection, 'meetups', id)) ?? (await calls.readMeetup({ id })).meetup,
     watch: (id, watcher) => watchOne(connection, 'meetups', id, watcher),
   };
 }

@@ -6,9 +6,9 @@ import type { LatLng } from '@/domain/geo/point';
 import type { Meetup } from '@/domain/meetups/meetup';
 import { openAround } from '@/domain/privacy/zones';
 import { sharedTrack, type Track } from '@/domain/routes/track';
-import { request } from '@/lib/api/errors';
+import { ApiError, request } from '@/lib/api/errors';
 import type { Outbox } from '@/lib/services/outbox/outbox';
-import type { ParcelKind } from '@/lib/services/outbox/parcel';
+import { areaFailureIn, type ParcelKind } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
 import { meetupKeys } from './useMeetups';
@@ -19,13 +19,15 @@ import { usePrivateAreas } from './usePrivateAreas';
 const SHAPES_THE_LINE: readonly ParcelKind[] = ['route', 'area', 'hiddenEnds'];
 
 function untilLineIsKnown({ parcels }: Outbox): Promise<void> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     const stop = parcels.subscribe(check);
     function check(): void {
       const unsent = parcels.getState().filter(({ failure }) => !failure);
       if (unsent.some(({ kind }) => SHAPES_THE_LINE.includes(kind))) return;
       stop();
-      resolve();
+      const failure = areaFailureIn(parcels.getState());
+      if (failure) reject(new ApiError(failure === 'unreadable' ? 'denied' : failure));
+      else resolve();
     }
     check();
   });
@@ -56,7 +58,7 @@ export function useMeetupTrack(
   const { riderId, hiddenEnds } = useSession();
   const circles = useStore(hiddenEnds.state, ({ value }) => value);
   const secrets = { areas: usePrivateAreas(), circles };
-  const shared = sharedTrack(track, riderId, openAround(secrets, place));
+  const shared = sharedTrack(track, riderId, openAround(secrets, place, track.line));
   return {
     shared,
     uncoversEnd: shared.distanceKm > sharedTrack(track, riderId, secrets).distanceKm,

@@ -19,11 +19,12 @@ export const meetupKeys = {
 type ListOptions = Parameters<typeof usePages>[2];
 
 export function useMeetup(id: string): UseQueryResult<Meetup | null> {
-  const { meetups } = useSession().api;
+  const { api, riderId } = useSession();
   return useListenedQuery(
     meetupKeys.one(id),
-    () => meetups.get(id),
-    (watcher) => meetups.watch(id, watcher),
+    () => api.meetups.get(id),
+    (watcher) => api.meetups.watch(id, watcher),
+    (meetup) => meetup?.attendeeIds.includes(riderId) ?? false,
   );
 }
 

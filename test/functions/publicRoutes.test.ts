@@ -3,6 +3,7 @@ import { PERKS } from '@/domain/rider/perks';
 import { type Route, startOf } from '@/domain/routes/route';
 
 import { answerTo, atOnce, type Onboarded, setUpServer } from './harness';
+import { appoint, decide, flag, targetOf } from './moderating';
 import { rideOf, save, tie } from './posting';
 import { START } from './uploads';
 
@@ -70,4 +71,17 @@ test('over the free limit, a route can only be taken out of sight', async () => 
 
   await ann.call('deleteRoute', { id: 'old-0' });
   expect(await answerTo(change('public', 'Renamed'))).toBe('ok');
+});
+
+test('a hidden route stays hidden through being private, until a moderator restores it', async () => {
+  const moderator = await appoint(await onboard());
+  const target = targetOf('route', { id: (await change('public')).sharedId! });
+  await flag(bob, target);
+  await decide(moderator, 'hide', target);
+  for (const visibility of ['private', 'private', 'public', 'private', 'public'] as const)
+    await change(visibility);
+  expect(await foundByBob()).toEqual([]);
+
+  await decide(moderator, 'restore', target);
+  expect(await foundByBob()).toHaveLength(1);
 });

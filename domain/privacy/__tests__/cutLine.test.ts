@@ -6,7 +6,7 @@ import { decodePath, encodePath } from '../../geo/polyline';
 import { cutLine } from '../cutLine';
 import { centresOf, HIDDEN_END } from '../hiddenEnds';
 import { isInAnyArea } from '../privateArea';
-import { openAround, type Secrets, zonesOf } from '../zones';
+import { keptOpenAround, openAround, type Secrets, zonesOf } from '../zones';
 import { closestApproachM } from './oneDoor';
 
 /** A star, which is concave where its reaches differ. */
@@ -104,10 +104,29 @@ describe.each(Object.entries(AWKWARD_PLACES))('one 3 km step across %s', (_, mid
   });
 });
 
-test('a meeting point opens the circles that hold it, and no area', () => {
+describe('a meeting point', () => {
   const place = { lat: 41.88, lng: -87.63 };
-  const circles = [400, 600].map((metres) => encodePath([travel(place, 0, metres)]));
-  const areas = [squareAround(place, 300)];
-  expect(openAround({ areas, circles }, place)).toEqual({ areas, circles: circles.slice(1) });
-  expect(openAround({ areas, circles }, null)).toEqual({ areas, circles });
+  const north = (metres: number) => travel(place, 0, metres);
+
+  test.each([
+    ['opens', [100, 3000]],
+    ['opens', [100, 3000, 0]],
+    ['keeps', [200, 3000]],
+    ['keeps', [700, 3000]],
+    ['keeps', [0, 3000, 600]],
+    ['keeps', [3000, 600, 4000]],
+  ])('%s its circle, and opens no area, for a line through %j m from it', (verdict, stops) => {
+    const secrets = { areas: [squareAround(place, 300)], circles: [encodePath([north(450)])] };
+    expect(openAround(secrets, place, [encodePath(stops.map(north))])).toEqual(
+      verdict === 'opens' ? { ...secrets, circles: [] } : secrets,
+    );
+  });
+
+  test('leaves the same line when it is cut again', () => {
+    const secrets = { areas: [], circles: [200, 900].map((metres) => encodePath([north(metres)])) };
+    const line = [encodePath([place, north(1000)])];
+    const shared = cutLine(line, zonesOf(openAround(secrets, place, line)));
+    expect(closestApproachM(place, shared)).toBeLessThan(2);
+    expect(cutLine(shared, zonesOf(keptOpenAround(secrets, place)))).toBe(shared);
+  });
 });

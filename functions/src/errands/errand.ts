@@ -15,6 +15,8 @@ export interface Tasks {
   unlistPost: { postId: string };
   clearComment: { postId: string; commentId: string };
   recutLines: { riderId: string };
+  closeMeetupRoute: { riderId: string; routeId: string };
+  partRiders: { blockerId: string; blockedId: string };
   removeFiles: { urls: readonly string[] };
   creditOldRides: { after: string | null };
   exploreRide: { userId: string; rideId: string };

@@ -8,7 +8,8 @@ import { fanOut, syncHome } from '../feed/timelines';
 import { retractNews } from '../inbox/notify';
 import { push } from '../inbox/push';
 import { removeFiles } from '../media/ownMedia';
-import { recutLines } from '../privacy/recutLines';
+import { closeMeetupRoute, recutLines } from '../privacy/recutLines';
+import { partRiders } from '../social/partRiders';
 import { purgeRider } from '../trust/deletion/purge';
 import { veilRider } from '../trust/moderation/veilRider';
 import { reportWords } from '../trust/moderation/wordList';
@@ -21,6 +22,8 @@ export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {
   unlistPost,
   clearComment,
   recutLines,
+  closeMeetupRoute,
+  partRiders,
   removeFiles,
   creditOldRides,
   exploreRide,

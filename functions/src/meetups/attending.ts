@@ -1,7 +1,8 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { isFull, type Meetup, MEETUP_LIMITS } from '@/domain/meetups/meetup';
+import { isFull, isOver, type Meetup, MEETUP_LIMITS, statusAt } from '@/domain/meetups/meetup';
 
+import { storeGroupChat } from '../chat/conversations';
 import type { Handler } from '../core/callable';
 import { PATIENT } from '../core/documents';
 import { refusal } from '../core/refusal';
@@ -17,6 +18,7 @@ import {
   requireOrganised,
   storeGathering,
 } from './gathering';
+import { shownTo } from './shownTo';
 
 export function seat(
   server: Server,
@@ -54,25 +56,35 @@ export const joinMeetup: Handler<'joinMeetup'> = (server, { id }, caller) => {
     const gathering = await readGathering(db, transaction, id);
     if (!gathering) throw refusal('gone');
     const { meetup, chat } = gathering;
-    if (meetup.attendeeIds.includes(member.uid)) return { meetup };
+    if (meetup.attendeeIds.includes(member.uid))
+      return { meetup: await shownTo(db, member, meetup) };
 
     if (meetup.hidden || !(await hasNoBlockWith(db, member, meetup.organiserId)))
       throw refusal('gone');
     if (chat.barredIds.includes(member.uid)) throw refusal('meetup_barred');
     requireOpen(server, meetup);
     if (isFull(meetup)) throw refusal('meetup_full');
-    return { meetup: seat(server, transaction, gathering, member) };
+    return { meetup: await shownTo(db, member, seat(server, transaction, gathering, member)) };
   }, PATIENT);
 };
 
-/** The organiser cannot leave, only cancel. */
-export const leaveMeetup: Handler<'leaveMeetup'> = ({ db }, { id }, caller) =>
+/** Until the meetup is over, its organiser cannot leave, only cancel. */
+export const leaveMeetup: Handler<'leaveMeetup'> = ({ db, clock }, { id }, caller) =>
   db.runTransaction(async (transaction) => {
     const member = await callingMember(db, transaction, caller);
     const gathering = await readGathering(db, transaction, id);
-    if (gathering?.meetup.organiserId === member.uid) throw refusal('not_allowed');
-    if (gathering?.meetup.attendeeIds.includes(member.uid))
+    if (!gathering?.chat.memberIds.includes(member.uid)) return null;
+    const { meetup, chat } = gathering;
+    if (meetup.organiserId === member.uid && !isOver(statusAt(meetup, clock.now())))
+      throw refusal('not_allowed');
+
+    if (meetup.attendeeIds.includes(member.uid)) {
       unseat(db, transaction, gathering, member);
+    } else {
+      // Only the chat outlasts the organiser's account.
+      const memberIds = chat.memberIds.filter((uid) => uid !== member.uid);
+      storeGroupChat(db, transaction, chat, { memberIds });
+    }
     return null;
   }, PATIENT);
 
@@ -87,6 +99,7 @@ export const removeAttendee: Handler<'removeAttendee'> = async (
     const member = await readMember(db, transaction, riderId);
     const gathering = requireOrganised(await readGathering(db, transaction, id), uid);
     const { meetup, chat } = gathering;
+    if (!meetup.attendeeIds.includes(uid)) throw refusal('not_allowed');
     if (!member || !meetup.attendeeIds.includes(riderId)) return { meetup };
     return { meetup: unseat(db, transaction, gathering, member, [...chat.barredIds, riderId]) };
   }, PATIENT);

@@ -8,6 +8,7 @@ import { conversationRef, storeGroupChat } from '../chat/conversations';
 import { collection, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
+import { queue } from '../errands/errand';
 import { notify } from '../inbox/notify';
 
 /** A meetup and its chat, which only ever change together. */
@@ -77,6 +78,8 @@ export function closeGathering(
       .update(collection(db, 'ties').doc(uid), without);
   }
   transaction.delete(collection(db, 'groupRides').doc(meetup.id));
+  const { organiserId: riderId, routeId } = meetup;
+  if (routeId) queue(server, transaction, 'closeMeetupRoute', { riderId, routeId });
   if (status === 'cancelled') tellAttendees(server, transaction, meetup, 'meetupCancelled');
   return storeGathering(db, transaction, {
     chat,

@@ -28,7 +28,7 @@ import {
 
 type Plan = CheckedInput<'saveMeetup'>;
 
-/** The shared line keeps the stretch around the meeting point, so it is made again when that moves. */
+/** The shared line keeps an end at the meeting point, so it is made again when that moves. */
 async function routeFor(
   server: Server,
   transaction: Transaction,
@@ -114,6 +114,9 @@ export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
     }
     const hasMoved = plan.startsAt !== before?.startsAt || !isSamePlace(plan.place, before.place);
     if (hasMoved) tellAttendees(server, transaction, meetup, 'meetupChanged');
+    // Who had arrived or was dropped says nothing about a ride that has yet to start.
+    if (hasMoved && plan.startsAt > clock.now())
+      transaction.delete(collection(db, 'groupRides').doc(plan.id));
     return { meetup: storeGathering(db, transaction, { ...gathering, meetup }) };
   }, PATIENT);
 };

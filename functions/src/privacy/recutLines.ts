@@ -1,7 +1,7 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { LatLng } from '@/domain/geo/point';
-import { openAround, type Secrets } from '@/domain/privacy/zones';
+import { keptOpenAround, type Secrets } from '@/domain/privacy/zones';
 import { startCellOf } from '@/domain/routes/route';
 import { sharedTrack, type Track } from '@/domain/routes/track';
 
@@ -15,37 +15,65 @@ const HOLDERS = ['postsCutFor', 'routesCutFor', 'sharedRoutesCutFor'] as const;
 const PAGE_SIZE = 100;
 
 interface Holder {
+  readonly id?: string;
   readonly track?: Track | null;
   readonly openAround?: LatLng | null;
   readonly geohash?: string | null;
 }
 
-function changesTo(holder: Holder | undefined, riderId: string, secrets: Secrets): Holder | null {
-  if (!holder?.track) return null;
-  const track = sharedTrack(holder.track, riderId, openAround(secrets, holder.openAround ?? null));
+function cutAgain(holder: Holder, riderId: string, secrets: Secrets): Holder | null {
+  if (!holder.track) return null;
+  const track = sharedTrack(holder.track, riderId, keptOpenAround(secrets, holder.openAround));
   if (track === holder.track) return null;
   return holder.geohash ? { track, geohash: startCellOf(track) } : { track };
 }
 
+async function changeAll(
+  query: Query<Holder>,
+  changesTo: (holder: Holder) => Holder | null,
+  after: string | null = null,
+): Promise<void> {
+  const { docs, next } = await pageOf(query, after, PAGE_SIZE);
+  for (const { ref } of docs.filter((found) => changesTo(found.data()))) {
+    // Read again, so that two cuts at once cannot undo each other.
+    await query.firestore.runTransaction(async (transaction) => {
+      const changes = changesTo((await transaction.get(ref)).data() ?? {});
+      if (changes) transaction.update(ref, { ...changes });
+    });
+  }
+  if (next) await changeAll(query, changesTo, next);
+}
+
+const secretsOf = (db: Firestore, riderId: string): Promise<Secrets> =>
+  db.runTransaction((transaction) => readSecrets(db, transaction, riderId));
+
+/** Hides the end that a meetup's route showed: first on the route, so that no new copy has it. */
+export const closeMeetupRoute: Runner<'closeMeetupRoute'> = async (
+  { db },
+  { riderId, routeId },
+) => {
+  const secrets = await secretsOf(db, riderId);
+  for (const name of ['sharedRoutesCutFor', 'routesCutFor'] as const) {
+    await changeAll(
+      buildQuery(db, name, { 'track.cutFor': riderId }),
+      ({ openAround, ...closed }) =>
+        openAround && closed.id === routeId
+          ? { ...cutAgain(closed, riderId, secrets), openAround: null }
+          : null,
+    );
+  }
+};
+
 /** Cuts all that a rider has shared by their secrets of today: lines, copies that others saved, and cells. */
 export const recutLines: Runner<'recutLines'> = async (server, { riderId }) => {
   const { db } = server;
-  const secrets = await db.runTransaction((transaction) => readSecrets(db, transaction, riderId));
-
-  async function recut(query: Query<Holder>, after: string | null): Promise<void> {
-    const { docs, next } = await pageOf(query, after, PAGE_SIZE);
-    for (const { ref } of docs.filter((found) => changesTo(found.data(), riderId, secrets))) {
-      // Read again, so that two cuts at once cannot undo each other.
-      await db.runTransaction(async (transaction) => {
-        const changes = changesTo((await transaction.get(ref)).data(), riderId, secrets);
-        if (changes) transaction.update(ref, { ...changes });
-      });
-    }
-    if (next) await recut(query, next);
-  }
-
+  const secrets = await secretsOf(db, riderId);
   await Promise.all(
-    HOLDERS.map((name) => recut(buildQuery(db, name, { 'track.cutFor': riderId }), null)),
+    HOLDERS.map((name) =>
+      changeAll(buildQuery(db, name, { 'track.cutFor': riderId }), (holder) =>
+        cutAgain(holder, riderId, secrets),
+      ),
+    ),
   );
 
   let tiles: Tasks['rebuildWorld'] | void = { userId: riderId, after: null };

@@ -1,3 +1,5 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
 import { cityNameAt } from '@/domain/cities/cityList';
 import { perksOf } from '@/domain/rider/perks';
 import { mayBePublic, type Route, routeIdFor, startOf } from '@/domain/routes/route';
@@ -9,6 +11,7 @@ import { collection, ownedRef, PATIENT, readAll } from '../core/documents';
 import { refusal } from '../core/refusal';
 import { viewerIn, viewerOf } from '../core/viewer';
 import { isAtLimit, requireWithinLimit, takeTurn } from '../riders/limits';
+import { caseRef } from '../social/targets';
 import { shareRoute } from './sharedRoutes';
 import { readSource } from './sources';
 
@@ -26,7 +29,7 @@ export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, ca
     const routes = buildQuery(db, 'savedRoutes', { userId: uid });
     if (await isAtLimit(routes, perksOf(viewer.access).mostRoutes)) throw refusal('route_limit');
 
-    const { track, authorId, shareable, city } = await readSource(
+    const { track, authorId, shareable, city, openAround } = await readSource(
       server,
       transaction,
       viewer,
@@ -42,6 +45,7 @@ export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, ca
       track,
       visibility: 'private',
       shareable,
+      ...(openAround && { openAround }),
       createdAt: clock.now(),
     };
     transaction.create(ref, route);
@@ -49,6 +53,17 @@ export const saveRoute: Handler<'saveRoute'> = async (server, { from, name }, ca
     return { route };
   }, PATIENT);
 };
+
+/** A spell of being private does not undo a moderator's decision. */
+async function hiddenIdOf(
+  db: Firestore,
+  transaction: Transaction,
+  { formerSharedId: targetId }: Route,
+) {
+  if (!targetId) return undefined;
+  const [decided] = await readAll(transaction, caseRef(db, { targetType: 'route', targetId }));
+  return decided?.isHidden ? targetId : undefined;
+}
 
 export const changeRoute: Handler<'changeRoute'> = async (
   server,
@@ -86,10 +101,11 @@ export const changeRoute: Handler<'changeRoute'> = async (
         transaction,
         viewer.uid,
         { ...found, name },
-        { listed: true },
+        { listed: true, hiddenAs: await hiddenIdOf(db, transaction, before) },
       );
     }
-    const route = { ...before, name, visibility, sharedId };
+    const former = before.sharedId && !sharedId ? { formerSharedId: before.sharedId } : {};
+    const route = { ...before, ...former, name, visibility, sharedId };
     transaction.set(ref, route);
     return { route };
   }, PATIENT);

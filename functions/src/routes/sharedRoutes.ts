@@ -18,6 +18,8 @@ interface Sharing {
   /** Anyone nearby can find it. Otherwise only those who are given its id. */
   readonly listed?: boolean;
   readonly meetingPoint?: LatLng;
+  /** The id under which a moderator has hidden this route. It stays so until they restore it. */
+  readonly hiddenAs?: string;
 }
 
 /** Returns the new shared route's id. It must be the transaction's last read. */
@@ -26,12 +28,11 @@ export async function shareRoute(
   transaction: Transaction,
   userId: string,
   found: Found,
-  { listed, meetingPoint }: Sharing = {},
+  { listed, meetingPoint, hiddenAs }: Sharing = {},
 ): Promise<SharedRoute['id']> {
-  const openAround = meetingPoint ?? null;
-  const track = await shareFound(server, transaction, userId, found, openAround);
+  const track = await shareFound(server, transaction, userId, found, meetingPoint);
   const start = startOf(track);
-  const id = randomUUID();
+  const id = hiddenAs ?? randomUUID();
   transaction.create(collection(server.db, 'sharedRoutes').doc(id), {
     id,
     userId,
@@ -41,8 +42,9 @@ export async function shareRoute(
     city: start ? cityNameAt(start) : '',
     track,
     geohash: listed ? startCellOf(track) : null,
-    openAround,
-    hidden: false,
+    // Nobody opens another rider's circles.
+    openAround: meetingPoint && track.cutFor === userId ? meetingPoint : null,
+    hidden: hiddenAs !== undefined,
     createdAt: server.clock.now(),
   });
   return id;

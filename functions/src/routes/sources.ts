@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { LatLng } from '@/domain/geo/point';
 import { circlesToAdd } from '@/domain/privacy/hiddenEnds';
-import { openAround } from '@/domain/privacy/zones';
+import { keptOpenAround, openAround } from '@/domain/privacy/zones';
 import type { Route, TrackSource } from '@/domain/routes/route';
 import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
 
@@ -15,7 +15,7 @@ import { randomFraction, readSecrets, storeCircles } from '../privacy/secrets';
 import { hasNoBlockWith } from '../social/blockers';
 
 export type Found = Pick<Route, 'track' | 'authorId' | 'shareable'> &
-  Partial<Pick<Route, 'name' | 'city'>>;
+  Partial<Pick<Route, 'name' | 'city' | 'openAround'>>;
 
 async function find(
   { db }: Server,
@@ -47,14 +47,16 @@ async function find(
 }
 
 /** A copy that is made while `recutLines` is on its way would be missed, so it is cut here. */
-async function upToDate({ db }: Server, transaction: Transaction, track: Track): Promise<Track> {
+async function upToDate({ db }: Server, transaction: Transaction, found: Found): Promise<Track> {
+  const { track } = found;
   if (track.cutFor === null) return track;
-  return sharedTrack(track, track.cutFor, await readSecrets(db, transaction, track.cutFor));
+  const secrets = await readSecrets(db, transaction, track.cutFor);
+  return sharedTrack(track, track.cutFor, keptOpenAround(secrets, found.openAround));
 }
 
 export const findSource: typeof find = async (server, transaction, viewer, source) => {
   const found = await find(server, transaction, viewer, source);
-  return found && { ...found, track: await upToDate(server, transaction, found.track) };
+  return found && { ...found, track: await upToDate(server, transaction, found) };
 };
 
 export async function readSource(...search: Parameters<typeof find>): Promise<Found> {
@@ -79,7 +81,7 @@ export async function shareFound(
   const { areas, circles: known } = await readSecrets(server.db, transaction, uid);
   const added = track.cutFor === null ? circlesToAdd(track.line, known, randomFraction) : [];
   const circles = storeCircles(server, transaction, uid, known, added);
-  const shared = sharedTrack(track, uid, openAround({ areas, circles }, meetingPoint));
+  const shared = sharedTrack(track, uid, openAround({ areas, circles }, meetingPoint, track.line));
   if (shared.line.length === 0) throw refusal('nothing_visible');
   return shared;
 }

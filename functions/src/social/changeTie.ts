@@ -143,6 +143,10 @@ export const changeTie: Handler<'changeTie'> = async (server, tie, caller) => {
     const errands = [homeToSync(own, ownAfter, riderId), homeToSync(other, otherAfter, uid)]
       .filter((task) => task !== null)
       .map((task) => queue(server, transaction, 'syncHome', task, null));
+    if (change === 'block') {
+      const task = { blockerId: uid, blockedId: riderId };
+      errands.push(queue(server, transaction, 'partRiders', task, null));
+    }
     return { errands, callId };
   }, PATIENT);
   if (change === 'block' && callId) await hangUpOn(server, callId, uid, riderId);

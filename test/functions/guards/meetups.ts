@@ -29,5 +29,6 @@ export const MEETUPS = {
   cancelMeetup: one,
   joinMeetup: one,
   leaveMeetup: one,
+  readMeetup: one,
   removeAttendee: { input: { id: 'meetup-1', riderId: 'ben' }, wrong: [{ riderId: '' }] },
 } satisfies Guards;

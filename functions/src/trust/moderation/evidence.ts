@@ -55,8 +55,8 @@ const FINDINGS: {
     track,
     named: [track.cutFor],
   }),
-  meetup: ({ organiserId, attendeeIds, title, description }) =>
-    attendeeIds.length > 0 && { ownerId: organiserId, title, text: description },
+  meetup: ({ organiserId, title, description }) =>
+    organiserId !== '' && { ownerId: organiserId, title, text: description },
   clan: ({ name, tag, emblem }) => ({
     ownerId: null,
     title: `${name} [${tag}]`,
