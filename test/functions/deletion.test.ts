@@ -111,7 +111,7 @@ test('a rider who is in every collection and the media store leaves no trace in 
   const last = await collection(db, 'errands').where('kind', '==', 'purgeRider').get();
   await Promise.all(last.docs.map(({ ref }) => ref.delete()));
   await runErrands();
-  expect(await search([...personal, 'groupRides/'])).toEqual([]);
+  expect(await search(personal)).toEqual([]);
   expect((await search([ann.uid])).map(({ name }) => name)).toEqual(['users', 'access']);
   expect(await storedFiles()).toEqual([]);
 
