@@ -13,8 +13,6 @@ service cloud.firestore {
     function worldSharings() { return ['off', 'friends', 'everyone']; }
     function audiences() { return ['everyone', 'friends', 'clan', 'meetup']; }
     function idPattern() { return '[A-Za-z0-9-]{1,64}'; }
-    function longestAreaName() { return 40; }
-    function longestOutline() { return 4000; }
     function beaconGeohashLength() { return 5; }
     function lastGridRow() { return 200151; }
     function lastGridCol() { return 400303; }
@@ -61,10 +59,6 @@ service cloud.firestore {
 
     function hasExactly(data, fields) {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
-    }
-
-    function isText(value, longest) {
-      return value is string && value.size() >= 1 && value.size() <= longest;
     }
 
     function isWhole(value, least, most) {
@@ -147,21 +141,8 @@ service cloud.firestore {
     }
 
     match /privateAreas/{documentId} {
-      function isOwnArea(data) {
-        return hasExactly(data, ['userId', 'id', 'name', 'outline'])
-          && isCaller(data.userId)
-          && data.id is string
-          && documentId == data.userId + '_' + data.id
-          && isText(data.name, longestAreaName())
-          && isText(data.outline, longestOutline())
-          && data.outline.matches('[?-~]+');
-      }
-
       allow get, delete: if isNamedAfterCaller(documentId);
       allow list: if isCaller(resource.data.userId);
-      allow create, update: if isNamedAfterCaller(documentId)
-        && isOwnArea(request.resource.data)
-        && callerIsActive();
     }
 
     match /hiddenEnds/{uid} {

@@ -1,4 +1,4 @@
-import { deleteDoc, type DocumentReference, getDocs, setDoc } from 'firebase/firestore/lite';
+import { deleteDoc, type DocumentReference, getDocs } from 'firebase/firestore/lite';
 
 import { ownedId } from '@/domain/id';
 import type { HiddenEnd } from '@/domain/privacy/hiddenEnds';
@@ -28,7 +28,7 @@ export function createPrivateAreasApi(connection: Connection): PrivateAreasApi {
           return { id, name, outline };
         });
       }),
-    save: (area) => request(() => setDoc(own(area.id), { ...area, userId })),
+    save: async (area) => void (await connection.call('saveArea', area)),
     remove: (id) => request(() => deleteDoc(own(id))),
     hiddenEnds: async () =>
       (await readOne<{ circles: HiddenEnd[] }>(connection, 'hiddenEnds', userId))?.circles ?? [],
