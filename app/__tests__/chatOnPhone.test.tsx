@@ -32,8 +32,9 @@ async function press(name: string) {
 }
 
 async function launchIntoChat(voice?: VoiceTransport) {
+  phone.voice = voice;
   await open();
-  const services = { ...phone.device, MapSurface, voice } as Services;
+  const services = { ...phone.device, MapSurface } as Services;
   render(<Root services={services} runtime={phone.runtime} />);
   await act(() => wait(1000));
   await press('Continue');

@@ -11,9 +11,10 @@ import { Banners } from '@/components/layout/Banners';
 import { Press } from '@/components/ui/Press';
 import { BRAND } from '@/constants/colors';
 import { SIZE, SPACE } from '@/constants/layout';
+import { useCurrentCall } from '@/lib/hooks/useCurrentCall';
 import { useEdges } from '@/lib/hooks/useEdges';
-import { useCurrentCall, useTelephone } from '@/lib/hooks/useTelephone';
 import { useColors } from '@/lib/hooks/useTheme';
+import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
 
@@ -25,7 +26,7 @@ export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactElement {
   const colors = useColors();
   const edges = useEdges();
   const focused = useIsFocused();
-  const telephone = useTelephone();
+  const { telephone } = useSession();
   const call = useCurrentCall();
   // The last call stays drawn while the screen slides away.
   const [shown, setShown] = useState(call);

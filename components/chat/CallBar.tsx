@@ -5,7 +5,7 @@ import PhoneIcon from 'react-native-heroicons/solid/PhoneIcon';
 
 import { Button } from '@/components/ui/Button';
 import { RADIUS } from '@/constants/layout';
-import { useCurrentCall } from '@/lib/hooks/useTelephone';
+import { useCurrentCall } from '@/lib/hooks/useCurrentCall';
 import { isUnderWay } from '@/lib/services/chat/currentCall';
 
 /** Leads back to a call that goes on behind other screens. */

@@ -15,8 +15,8 @@ import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { type Conversation, type Group, groupOf, partnerIn } from '@/domain/chat/conversation';
+import { useCurrentCall } from '@/lib/hooks/useCurrentCall';
 import { useRider } from '@/lib/hooks/useRiders';
-import { useCurrentCall, useTelephone } from '@/lib/hooks/useTelephone';
 import { isUnderWay } from '@/lib/services/chat/currentCall';
 import { useSession } from '@/providers/contexts';
 
@@ -30,7 +30,7 @@ export interface ThreadProps {
 function PartnerHeader({ partnerId }: { readonly partnerId: string }): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const telephone = useTelephone();
+  const { telephone } = useSession();
   const inCall = isUnderWay(useCurrentCall());
   const handle = useRider(partnerId).data?.handle;
   const safety = useSafetyItems(partnerId, { onBlocked: navigation.goBack });

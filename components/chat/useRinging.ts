@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, Vibration } from 'react-native';
 import { toast } from 'sonner-native';
 
-import { useCurrentCall, useTelephone } from '@/lib/hooks/useTelephone';
+import { useCurrentCall } from '@/lib/hooks/useCurrentCall';
+import { useSession } from '@/providers/contexts';
 
 const RING_PATTERN_MS = [0, 800, 1400];
 
@@ -12,7 +13,7 @@ const RING_PATTERN_MS = [0, 800, 1400];
 export function useRinging(): void {
   const navigation = useNavigation();
   const sheets = useBottomSheetModal();
-  const telephone = useTelephone();
+  const { telephone } = useSession();
   const call = useCurrentCall();
   const ringingId = call?.status === 'incoming' ? call.id : null;
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Notification } from '@/domain/inbox/notification';
 import { destinationOf } from '@/domain/links';
-import type { Recorder } from '@/lib/services/recorder/recorder';
+import { isRiding } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
 
 import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
@@ -22,9 +22,6 @@ export interface NewsProps {
   readonly news: Notification;
   onPress(): void;
 }
-
-/** Nothing may draw such a rider's eyes from the road. */
-export const isRiding = ({ ride }: Recorder): boolean => ride.getState()?.status === 'recording';
 
 /** A missed call leads to a chat, which says nothing of it. */
 const isShownAtLink = ({ kind }: Notification): boolean => kind !== 'missedCall';
@@ -55,7 +52,7 @@ export function useNews(Toast: ComponentType<NewsProps>): void {
     // An open post hears of its comments by itself.
     if (about?.section === 'posts' && (news.kind === 'like' || !inView)) reread(about.id);
     if (reminders.covers(news) || (isShownAtLink(news) && inView)) return true;
-    if (isRiding(recorder)) return !changesPlans(news);
+    if (isRiding(recorder.ride.getState())) return !changesPlans(news);
     if (!inFront) return false;
     // The ringing screen tells of it.
     if (news.kind === 'call') return true;

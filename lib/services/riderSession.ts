@@ -3,13 +3,14 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix } from '@/domain/ride/fix';
 import type { RiderApi } from '@/lib/api';
+import { isRiding } from '@/lib/stores/currentRide';
 import { type MapLook, USUAL_LOOK } from '@/lib/stores/mapLook';
 import type { OnlineStore } from '@/lib/stores/online';
 import { type Playback, USUAL_PLAYBACK } from '@/lib/stores/playback';
 
-import { type GroupRide, openGroupRide } from './groupRide/groupRide';
-import { type Explorer, openExplorer } from './world/explorer';
+import { createTelephone, type Telephone } from './chat/telephone';
 import { type Composer, openComposer } from './feed/postDraft';
+import { type GroupRide, openGroupRide } from './groupRide/groupRide';
 import { type Inbox, openInbox } from './inbox';
 import { type KeptForm, NO_FORM } from './keptForm';
 import { restoreAppearance } from './live/appearance';
@@ -35,6 +36,7 @@ import { startRideAlerts } from './recorder/rideAlerts';
 import type { Device } from './Services';
 import { openKeptStore } from './storage/keptStore';
 import { openRiderStorage, type RiderStorage } from './storage/riderStorage';
+import { type Explorer, openExplorer } from './world/explorer';
 
 /** Everything that runs for the signed-in rider, with or without a screen. */
 export interface RiderSession {
@@ -54,6 +56,8 @@ export interface RiderSession {
   /** Comments and messages that are typed and not yet sent, by where they were typed. */
   readonly typed: StoreApi<Readonly<Record<string, string | undefined>>>;
   readonly inbox: Inbox;
+  /** Null where the app was handed no `VoiceTransport`. */
+  readonly telephone: Telephone | null;
   readonly reminders: MeetupReminders;
   /** The line that the rider has chosen to follow on one ride. */
   readonly guide: StoreApi<{ readonly rideId: string | null; readonly line: readonly string[] }>;
@@ -90,7 +94,7 @@ export async function openRiderSession(
   device: Device,
   online: OnlineStore,
 ): Promise<RiderSession> {
-  const { clock, random } = device;
+  const { clock, random, voice } = device;
   const storage = openRiderStorage(device.storage, riderId);
   const journals = createJournals(storage);
   const shelf = await openMediaShelf(riderId, api.media, storage, device);
@@ -133,6 +137,7 @@ export async function openRiderSession(
   const choices = { preferences, rideSharing, ties, areas, outbox, startGuard };
   const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
   startAskingAlert(publisher.visibility, device.alerts);
+  const mayRing = (): boolean => !isRiding(ride.getState());
 
   function refresh(): void {
     [preferences, areas, hiddenEnds].forEach((mirror) => void mirror.refresh());
@@ -164,6 +169,7 @@ export async function openRiderSession(
     keptForm,
     typed,
     inbox,
+    telephone: voice ? createTelephone({ api: api.chat, voice, random, mayRing }) : null,
     reminders,
     mapLook,
     startGuard,

@@ -34,3 +34,6 @@ export function createCurrentRideStore(): CurrentRideStore {
 export function idUnderWay(ride: CurrentRide | null): string | null {
   return ride && ride.status !== 'finished' ? ride.id : null;
 }
+
+/** Nothing may draw such a rider's eyes from the road. */
+export const isRiding = (ride: CurrentRide | null): boolean => ride?.status === 'recording';

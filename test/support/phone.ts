@@ -44,6 +44,7 @@ export class MemoryPhone {
   /** Carries an upload's bytes, and gives the bucket's answer. */
   uplink: PutFile = async () => 200;
   pickedWhileClosed: PickedFile[] = [];
+  voice: Device['voice'];
   riderId: string | null = 'ann';
   clockErrorMs = 0;
   locating = false;
@@ -136,6 +137,7 @@ export class MemoryPhone {
     const { files } = this;
 
     return {
+      voice: this.voice,
       storage: {
         getItem: (key) => run.act(() => this.storage.getItem(key)),
         getAllKeys: () => run.act(() => this.storage.getAllKeys()),
