@@ -1,12 +1,12 @@
-import { type InfiniteData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { unreadIn, withLatest, withMark } from '@/domain/chat/chatList';
 import { type Conversation, partnerIn, type ReadMarks } from '@/domain/chat/conversation';
-import type { Page } from '@/domain/page';
 import { keepWatching } from '@/lib/utils/keepWatching';
 import { useSession } from '@/providers/contexts';
 
+import type { Pages } from './cachedPages';
 import { useIsInFront } from './useIsOnScreen';
 import { noteChanges } from './useLiveChanges';
 import { type Paged, usePages } from './usePages';
@@ -37,7 +37,7 @@ export function useLiveChats(): void {
       api.chat.watchReadMarks((marks) => client.setQueryData(chatKeys.marks(), marks ?? {})),
       keepWatching(api.chat.watchLatest, (latest) => {
         if (!latest) return;
-        client.setQueryData<InfiniteData<Page<Conversation>>>(chatKeys.list(), (loaded) => {
+        client.setQueryData<Pages<Conversation>>(chatKeys.list(), (loaded) => {
           const pages = withLatest(loaded?.pages ?? [], latest);
           return { pages, pageParams: loaded?.pageParams.slice(0, pages.length) ?? [null] };
         });

@@ -12,9 +12,10 @@ import { weekOf } from '@/domain/ranking/ranking';
 import { matches, prefixToSeek } from '@/domain/search';
 import { useSession } from '@/providers/contexts';
 
+import { restartPages } from './cachedPages';
 import { useListenedQuery } from './useListenedQuery';
 import { useNow } from './useNow';
-import { type Paged, restartPages, usePages } from './usePages';
+import { type Paged, usePages } from './usePages';
 import { useRequest } from './useRequest';
 
 const clanKeys = {

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/providers/contexts';
 
+import { placeRow, restartPages } from './cachedPages';
 import { commentKeys } from './useComments';
 import { noteChanges } from './useLiveChanges';
-import { placeRow, restartPages } from './usePages';
 import { postKeys, rewritePost } from './usePosts';
 import { settleRoute } from './useRoutes';
 

@@ -13,7 +13,7 @@ import type { CheckedInput } from '@/domain/callables';
 import { type Scooter, scootersInUse } from '@/domain/garage/scooter';
 import { useSession } from '@/providers/contexts';
 
-import { afterReadsToo } from './usePages';
+import { afterReadsToo } from './cachedPages';
 import { useRequest } from './useRequest';
 import { useOwnRider } from './useRiders';
 

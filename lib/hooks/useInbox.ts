@@ -8,9 +8,10 @@ import { destinationOf } from '@/domain/links';
 import { isRiding } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
 
+import { placeRow } from './cachedPages';
 import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
 import { useOpenLink } from './useLinks';
-import { type Paged, placeRow, usePages } from './usePages';
+import { type Paged, usePages } from './usePages';
 import { useRereadPost } from './usePosts';
 import { useTies } from './useTies';
 

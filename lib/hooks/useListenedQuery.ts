@@ -11,8 +11,8 @@ import { SECOND_MS } from '@/domain/time';
 import type { Unwatch, Watcher } from '@/lib/api/reading';
 import { keepWatching } from '@/lib/utils/keepWatching';
 
+import { afterReadsToo } from './cachedPages';
 import { useIsOnScreen } from './useIsOnScreen';
-import { afterReadsToo } from './usePages';
 
 /** In place of a listener, where the rules allow none. */
 const ASK_EVERY_MS = 5 * SECOND_MS;

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -12,12 +11,12 @@ import { useEffect, useRef, useState } from 'react';
 import type { CallableInput } from '@/domain/callables';
 import { blurPlace, isForSale, type Listing, type Offer } from '@/domain/market/listing';
 import type { MarketFilter } from '@/domain/market/search';
-import type { Page } from '@/domain/page';
 import { MINUTE_MS } from '@/domain/time';
 import { useSession } from '@/providers/contexts';
 
+import { findRow, restartPages, rewritePages } from './cachedPages';
 import { useNow } from './useNow';
-import { type Paged, restartPages, rewritePages, usePages } from './usePages';
+import { type Paged, usePages } from './usePages';
 import { useRequest } from './useRequest';
 import { useTies } from './useTies';
 
@@ -75,11 +74,7 @@ export function useListing(
       if (!signal.aborted) updateLists(client, id, listing);
       return listing;
     },
-    initialData: () =>
-      client
-        .getQueriesData<InfiniteData<Page<Listing>>>({ queryKey: marketKeys.lists() })
-        .flatMap(([, list]) => list?.pages.flatMap(({ rows }) => rows) ?? [])
-        .find((listing) => listing.id === id),
+    initialData: () => findRow<Listing>(client, marketKeys.lists(), id),
     initialDataUpdatedAt: 0,
     staleTime: fresh ? 0 : MINUTE_MS,
   });

@@ -11,8 +11,8 @@ import type { Outbox } from '@/lib/services/outbox/outbox';
 import { areaFailureIn, type ParcelKind } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
+import { restartPages } from './cachedPages';
 import { meetupKeys } from './useMeetups';
-import { restartPages } from './usePages';
 import { usePrivateAreas } from './usePrivateAreas';
 
 /** Without these, the server would not find the route, or would cut it unlike the preview. */

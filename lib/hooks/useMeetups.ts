@@ -1,11 +1,12 @@
-import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { isOver, type Meetup, type MeetupStatus, statusAt } from '@/domain/meetups/meetup';
 import { useSession } from '@/providers/contexts';
 
+import { restartPages } from './cachedPages';
 import { useListenedQuery } from './useListenedQuery';
 import { useNow } from './useNow';
-import { type Paged, restartPages, usePages } from './usePages';
+import { type Paged, usePages } from './usePages';
 import { useRequest } from './useRequest';
 import { useTies } from './useTies';
 import { useVicinity } from './useVicinity';

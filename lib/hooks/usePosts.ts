@@ -8,12 +8,11 @@ import {
 
 import { type SeenPost, withEdit } from '@/domain/feed/post';
 import type { Timeline } from '@/domain/feed/timeline';
-import type { Page } from '@/domain/page';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import type { RiderSession } from '@/lib/services/riderSession';
 import { useSession } from '@/providers/contexts';
 
-import { afterReadsToo, rewritePages } from './usePages';
+import { afterReadsToo, findRow, rewritePages } from './cachedPages';
 import { useUnsent } from './useUnsent';
 
 export const postKeys = {
@@ -59,13 +58,6 @@ export function spreadPosts(client: QueryClient, read: readonly SeenPost[]): voi
   }
 }
 
-function findListed(client: QueryClient, id: string): SeenPost | undefined {
-  return client
-    .getQueriesData<{ pages: Page<SeenPost>[] }>({ queryKey: postKeys.timelines() })
-    .flatMap(([, loaded]) => loaded?.pages.flatMap((page) => page.rows) ?? [])
-    .find((post) => post.id === id);
-}
-
 function postQuery({ api, outbox }: RiderSession, client: QueryClient, id: string) {
   return queryOptions({
     queryKey: postKeys.one(id),
@@ -88,7 +80,7 @@ export function usePost(id: string): UseQueryResult<SeenPost | null> {
   const client = useQueryClient();
   return useQuery({
     ...postQuery(useSession(), client, id),
-    initialData: () => findListed(client, id),
+    initialData: () => findRow<SeenPost>(client, postKeys.timelines(), id),
     initialDataUpdatedAt: 0,
   });
 }
@@ -100,7 +92,7 @@ export function useRereadPost(): (id: string) => void {
   return (id) => {
     const query = postQuery(session, client, id);
     const isOpen = client.getQueryCache().find({ queryKey: query.queryKey, type: 'active' });
-    if (!isOpen && !findListed(client, id)) return;
+    if (!isOpen && !findRow<SeenPost>(client, postKeys.timelines(), id)) return;
     // A read that is under way may be older than the change.
     void client.cancelQueries({ queryKey: query.queryKey }).then(() => client.prefetchQuery(query));
   };

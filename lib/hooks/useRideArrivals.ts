@@ -5,9 +5,9 @@ import { isKept } from '@/domain/ride/ride';
 import type { Rider } from '@/domain/rider/rider';
 import { useSession } from '@/providers/contexts';
 
+import { afterReadsToo, placeRow } from './cachedPages';
 import { followKeys } from './useFollows';
 import { garageKeys } from './useGarage';
-import { afterReadsToo, placeRow } from './usePages';
 import { rankingKeys } from './useRanking';
 import { riderKeys } from './useRiders';
 import { rideKeys } from './useRides';

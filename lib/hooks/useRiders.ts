@@ -1,9 +1,9 @@
 import {
-  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
@@ -24,13 +24,17 @@ export const riderKeys = {
 };
 
 /** Names seldom change, so a marker or a row makes do with an old copy. A profile asks for `fresh`. */
-function riderQuery({ api, riderId }: RiderSession, id: string, fresh: boolean) {
-  return queryOptions({
+export function riderQuery(
+  { api, riderId }: RiderSession,
+  id: string,
+  fresh: boolean,
+): UseQueryOptions<Rider> {
+  return {
     queryKey: riderKeys.profile(id),
     queryFn: () => api.riders.get(id),
     staleTime: fresh ? 0 : DAY_MS,
     meta: { own: id === riderId },
-  });
+  };
 }
 
 /** The rider's own profile has their unsent changes in it. */

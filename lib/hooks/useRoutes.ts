@@ -13,7 +13,8 @@ import { type Route, routeIdFor, type SharedRoute, type TrackSource } from '@/do
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import { useServices, useSession } from '@/providers/contexts';
 
-import { type Paged, placeRow, restartPages, usePages } from './usePages';
+import { findRow, placeRow, restartPages } from './cachedPages';
+import { type Paged, usePages } from './usePages';
 import { useOwnRider, usePrefetchRiders } from './useRiders';
 import { useTies } from './useTies';
 import { useSend, useUnsent } from './useUnsent';
@@ -57,11 +58,7 @@ export function useSavedRoute(id: string): {
   const query = useQuery({
     queryKey: routeKeys.own(id),
     queryFn: () => api.routes.own(id),
-    initialData: () =>
-      client
-        .getQueryData<{ pages: Page<Route>[] }>(routeKeys.saved())
-        ?.pages.flatMap((page) => page.rows)
-        .find((route) => route.id === id),
+    initialData: () => findRow<Route>(client, routeKeys.saved(), id),
     staleTime: 0,
   });
   const [unsent] = useUnsent(

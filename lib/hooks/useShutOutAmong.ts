@@ -1,10 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { DAY_MS, SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time';
 import { failureOf } from '@/lib/api/errors';
 import { useSession } from '@/providers/contexts';
 
-import { riderKeys } from './useRiders';
+import { riderQuery } from './useRiders';
 import { useTies } from './useTies';
 
 const JUST_READ_MS = 5 * SECOND_MS;
@@ -17,16 +17,15 @@ export function useShutOutAmong(
   riderIds: readonly (string | null | undefined)[],
   { wary = false }: { wary?: boolean } = {},
 ): (riderId: string | null | undefined) => boolean {
-  const { api, riderId: ownId } = useSession();
+  const session = useSession();
   const { blocking } = useTies();
   const asked = [...new Set(riderIds)].flatMap((id) =>
-    id && id !== ownId && !blocking.includes(id) ? id : [],
+    id && id !== session.riderId && !blocking.includes(id) ? id : [],
   );
   const denied = useQueries({
     queries: asked.map((id) => ({
-      queryKey: riderKeys.profile(id),
-      queryFn: () => api.riders.get(id),
-      staleTime: wary ? JUST_READ_MS : DAY_MS,
+      ...riderQuery(session, id, false),
+      ...(wary && { staleTime: JUST_READ_MS }),
     })),
     combine: (profiles) =>
       profiles.flatMap(({ error, isLoading, isFetched }, index) =>

@@ -9,7 +9,7 @@ jest.mock('@/providers/contexts', () => ({ useSession: () => mockSession() }));
 jest.mock('@tanstack/react-query', () => ({ useQueryClient: jest.fn() }));
 jest.mock('sonner-native', () => ({}));
 jest.mock('../useLinks', () => ({ useOpenLink: jest.fn() }));
-jest.mock('../usePages', () => ({ placeRow: jest.fn() }));
+jest.mock('../cachedPages', () => ({ placeRow: jest.fn() }));
 jest.mock('../usePosts', () => ({ useRereadPost: jest.fn() }));
 
 test('during a ride, the phone sounds only for a meetup that moved or was cancelled', async () => {
