@@ -29,3 +29,7 @@ export type Media = z.output<typeof mediaSchema>;
 export function filesOf(media: readonly Media[]): string[] {
   return [...new Set(media.flatMap(({ url, cardUrl }) => [url, cardUrl]))];
 }
+
+/** For a field that holds one file, several or none. */
+export const mediaIn = (field: Media | readonly Media[] | null | undefined): Media[] =>
+  [field ?? []].flat();

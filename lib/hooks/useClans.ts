@@ -8,6 +8,7 @@ import {
 
 import type { CallableInput } from '@/domain/callables';
 import { type Clan, type ClanRequest, namesOf } from '@/domain/clans/clan';
+import { mediaIn } from '@/domain/media/media';
 import { weekOf } from '@/domain/ranking/ranking';
 import { matches, prefixToSeek } from '@/domain/search';
 import { useSession } from '@/providers/contexts';
@@ -102,7 +103,7 @@ export function useSaveClan(): UseMutationResult<Clan, Error, CallableInput<'sav
   return useMutation({
     async mutationFn(form) {
       const sending = { signal: new AbortController().signal, onProgress: () => undefined };
-      const [emblem = null] = await shelf.upload(form.emblem ? [form.emblem] : [], sending);
+      const [emblem = null] = await shelf.upload(mediaIn(form.emblem), sending);
       return (await api.clans.saveClan({ ...form, emblem })).clan;
     },
     onSuccess(clan) {

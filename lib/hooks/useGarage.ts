@@ -6,7 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CheckedInput } from '@/domain/callables';
@@ -14,6 +14,7 @@ import { type Scooter, scootersInUse } from '@/domain/garage/scooter';
 import { useSession } from '@/providers/contexts';
 
 import { afterReadsToo } from './cachedPages';
+import { useFormUpload } from './useMedia';
 import { useRequest } from './useRequest';
 import { useOwnRider } from './useRiders';
 
@@ -46,18 +47,14 @@ export function useSaveScooter(): {
   /** How much of the new photos has gone, from 0 to 1. Null while none are on their way. */
   uploaded: number | null;
 } {
-  const { api, shelf, riderId } = useSession();
+  const { api, riderId } = useSession();
   const client = useQueryClient();
   const [uploaded, setUploaded] = useState<number | null>(null);
-  const upload = useRef<AbortController>(null);
-  // A rider who leaves the form has said that it is not to be saved.
-  useEffect(() => () => upload.current?.abort(), []);
+  const upload = useFormUpload(setUploaded);
 
   const saving = useMutation({
     async mutationFn(written: CheckedInput<'saveScooter'>) {
-      upload.current = new AbortController();
-      const sending = { signal: upload.current.signal, onProgress: setUploaded };
-      const photos = await shelf.upload(written.photos, sending);
+      const photos = await upload(written.photos);
       const { scooter } = await api.garage.saveScooter({ ...written, photos });
       settleScooter(client, riderId, scooter.id, scooter);
     },

@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
-import type { Media } from '@/domain/media/media';
+import { type Media, mediaIn } from '@/domain/media/media';
 import { NO_FORM } from '@/lib/services/keptForm';
 import { useSession } from '@/providers/contexts';
 
@@ -37,7 +37,7 @@ export function useKeptForm<Values extends FieldValues, Output, Rest>(
     onRestore?.(found.rest as Rest);
   });
   const keep = useEffectEvent(() =>
-    isDirty ? keptForm.setState({ slot, values, rest, media: [media ?? []].flat() }) : forget(),
+    isDirty ? keptForm.setState({ slot, values, rest, media: mediaIn(media) }) : forget(),
   );
 
   const contents = JSON.stringify([values, rest]);

@@ -6,7 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { CallableInput } from '@/domain/callables';
 import { blurPlace, isForSale, type Listing, type Offer } from '@/domain/market/listing';
@@ -15,6 +15,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { useSession } from '@/providers/contexts';
 
 import { findRow, restartPages, rewritePages } from './cachedPages';
+import { useFormUpload } from './useMedia';
 import { useNow } from './useNow';
 import { type Paged, usePages } from './usePages';
 import { useRequest } from './useRequest';
@@ -85,17 +86,14 @@ export function useSaveListing(): {
   saving: UseMutationResult<unknown, Error, Offer>;
   uploaded: number;
 } {
-  const { api, shelf } = useSession();
+  const { api } = useSession();
   const client = useQueryClient();
   const [uploaded, setUploaded] = useState(0);
-  const upload = useRef<AbortController>(null);
-  useEffect(() => () => upload.current?.abort(), []);
+  const upload = useFormUpload(setUploaded);
 
   const saving = useMutation<unknown, Error, Offer>({
     async mutationFn(offer) {
-      upload.current = new AbortController();
-      const { signal } = upload.current;
-      const photos = await shelf.upload(offer.photos, { signal, onProgress: setUploaded });
+      const photos = await upload(offer.photos);
       setUploaded(1);
       const place = blurPlace(offer.place);
       const { listing } = await api.market.saveListing({ ...offer, photos, place });

@@ -1,14 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { Media } from '@/domain/media/media';
+import { type Media, mediaIn } from '@/domain/media/media';
 import { useSession } from '@/providers/contexts';
 
 /** Keeps a form's files on the phone for as long as the form is open. */
 export function useHeldMedia(media: Media | readonly Media[] | null): void {
   const { shelf } = useSession();
-  useEffect(() => shelf.hold([media ?? []].flat()), [media, shelf]);
+  useEffect(() => shelf.hold(mediaIn(media)), [media, shelf]);
 }
 
 /** A form should not be sent meanwhile, or it would go without what was just picked. */
@@ -30,5 +30,18 @@ export function useMediaNames(all: readonly Media[]): MediaNames {
   return {
     nameOf,
     labelOf: (one) => (one.alt ? t('described', { what: nameOf(one), alt: one.alt }) : nameOf(one)),
+  };
+}
+
+/** Sends a form's files. A rider who leaves the form has said no to saving, which calls the rest off. */
+export function useFormUpload(
+  onProgress: (share: number) => void,
+): (media: readonly Media[]) => Promise<Media[]> {
+  const { shelf } = useSession();
+  const upload = useRef<AbortController>(null);
+  useEffect(() => () => upload.current?.abort(), []);
+  return (media) => {
+    upload.current = new AbortController();
+    return shelf.upload(media, { signal: upload.current.signal, onProgress });
   };
 }

@@ -1,6 +1,7 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { type Message, partnerIn, sortOf } from '@/domain/chat/conversation';
+import { mediaIn } from '@/domain/media/media';
 import { excerptOf } from '@/domain/text';
 
 import { buildQuery } from '../core/buildQuery';
@@ -47,7 +48,7 @@ export const sendMessage: Handler<'sendMessage'> = async (server, written, calle
   const { id, conversationId } = written;
   const actor = await actorOf(db, caller);
   const { uid: senderId } = actor;
-  requireOwnMedia(server, senderId, written.photo ? [written.photo] : []);
+  requireOwnMedia(server, senderId, mediaIn(written.photo));
   const partnerId = partnerIn(conversationId, senderId);
   const [chatRef, ref] = [conversationRef(db, conversationId), messageRef(db, conversationId, id)];
 
@@ -98,7 +99,7 @@ export const sendMessage: Handler<'sendMessage'> = async (server, written, calle
 
 /** Removes the photo and the shared route that a message holds. */
 export function dropAttachments(server: Server, writer: Writer, { photo, routeId }: Message): void {
-  dropMedia(server, writer, photo ? [photo] : []);
+  dropMedia(server, writer, mediaIn(photo));
   if (routeId) writer.delete(collection(server.db, 'sharedRoutes').doc(routeId));
 }
 

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { groupId } from '@/domain/chat/conversation';
 import { namesOf } from '@/domain/clans/clan';
+import { mediaIn } from '@/domain/media/media';
 import { weekOf } from '@/domain/ranking/ranking';
 import { prefixesOf } from '@/domain/search';
 
@@ -28,7 +29,7 @@ import {
 export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
   const { db, clock } = server;
   const written = { ...form, prefixes: prefixesOf(namesOf(form)) };
-  const emblems = form.emblem ? [form.emblem] : [];
+  const emblems = mediaIn(form.emblem);
 
   return db.runTransaction(async (transaction) => {
     const leader = await callingMember(db, transaction, caller);
@@ -39,7 +40,7 @@ export const saveClan: Handler<'saveClan'> = (server, form, caller) => {
 
     if (roster) {
       if (roster.clan.leaderId !== leader.uid) throw refusal('not_allowed');
-      dropMedia(server, transaction, roster.clan.emblem ? [roster.clan.emblem] : [], emblems);
+      dropMedia(server, transaction, mediaIn(roster.clan.emblem), emblems);
       return { clan: storeRoster(db, transaction, roster, written) };
     }
     if (leader.access.clanId) throw refusal('in_a_clan');

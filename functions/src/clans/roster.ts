@@ -9,6 +9,7 @@ import { type Conversation, groupId } from '@/domain/chat/conversation';
 import type { Clan } from '@/domain/clans/clan';
 import type { NotificationKind } from '@/domain/inbox/notification';
 import { pathTo } from '@/domain/links';
+import { mediaIn } from '@/domain/media/media';
 
 import { conversationRef, storeGroupChat } from '../chat/conversations';
 import { buildQuery } from '../core/buildQuery';
@@ -144,7 +145,7 @@ export async function release(
   transaction
     .delete(collection(db, 'clans').doc(clan.id))
     .update(conversationRef(db, chat.id), { title: '', last: null });
-  dropMedia(server, transaction, clan.emblem ? [clan.emblem] : []);
+  dropMedia(server, transaction, mediaIn(clan.emblem));
   queue(server, transaction, 'clearChat', { conversationId: chat.id });
   queue(server, transaction, 'clearClan', { clanId: clan.id });
 }

@@ -1,4 +1,4 @@
-import type { Media } from '@/domain/media/media';
+import { mediaIn } from '@/domain/media/media';
 import { periodsOf, rankedOf } from '@/domain/ranking/ranking';
 
 import type { Handler } from '../core/callable';
@@ -8,14 +8,12 @@ import { viewerOf } from '../core/viewer';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
 import { requireCity, toRider } from './onboarding';
 
-const pictures = ({ avatar }: { avatar?: Media | null }): Media[] => (avatar ? [avatar] : []);
-
 export const updateProfile: Handler<'updateProfile'> = async (server, change, caller) => {
   const { db } = server;
   const { uid } = await viewerOf(db, caller);
   const { homeCityId, ...fields } = change;
   const moved = homeCityId === undefined ? {} : { homeCity: requireCity(homeCityId) };
-  requireOwnMedia(server, uid, pictures(change));
+  requireOwnMedia(server, uid, mediaIn(change.avatar));
 
   const ref = collection(db, 'users').doc(uid);
   return db.runTransaction(async (transaction) => {
@@ -29,7 +27,7 @@ export const updateProfile: Handler<'updateProfile'> = async (server, change, ca
       if (standing.exists) transaction.update(standing.ref, { ...rankedOf(after) });
     }
     transaction.set(ref, after);
-    dropMedia(server, transaction, pictures(before), pictures(after));
+    dropMedia(server, transaction, mediaIn(before.avatar), mediaIn(after.avatar));
     return { rider: toRider(uid, after) };
   });
 };

@@ -1,3 +1,4 @@
+import { mediaIn } from '@/domain/media/media';
 import type { RiderApi } from '@/lib/api';
 
 import type { MediaShelf } from '../media/shelf';
@@ -25,9 +26,9 @@ export function chatCouriers(
         readSubject(conversationId),
         ...(routeId ? [SUBJECT.route(routeId)] : []),
       ],
-      media: ({ photo }) => (photo ? [photo] : []),
+      media: ({ photo }) => mediaIn(photo),
       async send(message, sending) {
-        const [photo = null] = await shelf.upload(message.photo ? [message.photo] : [], sending);
+        const [photo = null] = await shelf.upload(mediaIn(message.photo), sending);
         return chat.sendMessage({ ...message, photo });
       },
     },

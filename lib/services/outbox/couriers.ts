@@ -1,10 +1,11 @@
+import { mediaIn } from '@/domain/media/media';
 import type { RiderApi } from '@/lib/api';
 
-import { worldCouriers, worldSharingFirst } from '../world/parcels';
 import { chatCouriers } from '../chat/parcels';
 import { feedCouriers } from '../feed/parcels';
 import type { MediaShelf } from '../media/shelf';
 import type { Journals } from '../recorder/journal';
+import { worldCouriers, worldSharingFirst } from '../world/parcels';
 import { type Couriers, SUBJECT, tieSubject } from './parcel';
 
 export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaShelf): Couriers {
@@ -22,9 +23,9 @@ export function createCouriers(api: RiderApi, journals: Journals, shelf: MediaSh
     },
     profile: {
       thread: () => 'profile',
-      media: ({ avatar }) => (avatar ? [avatar] : []),
+      media: ({ avatar }) => mediaIn(avatar),
       async send(change, sending) {
-        const [avatar] = await shelf.upload(change.avatar ? [change.avatar] : [], sending);
+        const [avatar] = await shelf.upload(mediaIn(change.avatar), sending);
         return api.riders.update(avatar ? { ...change, avatar } : change);
       },
     },

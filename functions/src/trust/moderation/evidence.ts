@@ -1,7 +1,7 @@
 import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { partnerIn } from '@/domain/chat/conversation';
-import type { Media } from '@/domain/media/media';
+import { mediaIn } from '@/domain/media/media';
 import type { ReportTarget } from '@/domain/social/report';
 import type { Exhibit } from '@/domain/trust/moderation';
 
@@ -18,8 +18,6 @@ interface Finding extends Partial<Exhibit>, Pick<Evidence, 'ownerId'> {
 }
 
 const BLANK: Exhibit = { title: '', text: '', media: [], track: null, price: null };
-const listOf = (photo: Media | null = null): Media[] => (photo ? [photo] : []);
-
 /** Each is false for a tombstone. */
 const FINDINGS: {
   [Type in TargetType]: (stored: Documents[(typeof HOMES)[Type]], id: string) => Finding | false;
@@ -29,7 +27,7 @@ const FINDINGS: {
       ownerId,
       title: `${displayName} (@${handle})`,
       text: bio,
-      media: listOf(avatar),
+      media: mediaIn(avatar),
     },
   post: ({ deleted, authorId, routeName, text, media, track, mentions }) =>
     !deleted && {
@@ -46,7 +44,7 @@ const FINDINGS: {
     senderId !== null && {
       ownerId: senderId,
       text,
-      media: listOf(photo),
+      media: mediaIn(photo),
       named: [partnerIn(conversationId, senderId)],
     },
   route: ({ userId, name, track }) => ({
@@ -60,7 +58,7 @@ const FINDINGS: {
   clan: ({ name, tag, emblem }) => ({
     ownerId: null,
     title: `${name} [${tag}]`,
-    media: listOf(emblem),
+    media: mediaIn(emblem),
     named: [emblem && uploaderOf(emblem.url)],
   }),
   listing: ({ sellerId, title, description, photos, priceMinor, currency }) => ({
