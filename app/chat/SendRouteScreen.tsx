@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Route } from '@/domain/routes/route';
 import { useAttempt } from '@/lib/hooks/useAttempt';
-import { useSharedTrack } from '@/lib/hooks/useComposer';
+import { useSharedTrack } from '@/lib/hooks/useSecrets';
 import { useSendMessage } from '@/lib/hooks/useThread';
 import { useSession } from '@/providers/contexts';
 

@@ -4,14 +4,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import ChatsOutline from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 import MapOutline from 'react-native-heroicons/outline/MapIcon';
 import FeedOutline from 'react-native-heroicons/outline/NewspaperIcon';
+import MarketOutline from 'react-native-heroicons/outline/ShoppingBagIcon';
 import UserOutline from 'react-native-heroicons/outline/UserCircleIcon';
+import ChatsSolid from 'react-native-heroicons/solid/ChatBubbleLeftRightIcon';
 import MapSolid from 'react-native-heroicons/solid/MapIcon';
 import FeedSolid from 'react-native-heroicons/solid/NewspaperIcon';
-import ChatsOutline from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
-import MarketOutline from 'react-native-heroicons/outline/ShoppingBagIcon';
-import ChatsSolid from 'react-native-heroicons/solid/ChatBubbleLeftRightIcon';
 import MarketSolid from 'react-native-heroicons/solid/ShoppingBagIcon';
 import UserSolid from 'react-native-heroicons/solid/UserCircleIcon';
 
@@ -23,14 +23,14 @@ import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
 import { useUnreadMessages } from '@/lib/hooks/useChats';
-import { useNews } from '@/lib/hooks/useInbox';
 import { useIncomingLinks } from '@/lib/hooks/useLinks';
+import { useNews } from '@/lib/hooks/useNews';
 import { useSession } from '@/providers/contexts';
 
 import { ChatsScreen } from '../tabs/ChatsScreen';
-import { MarketScreen } from '../tabs/MarketScreen';
 import { FeedScreen } from '../tabs/FeedScreen';
 import { MapScreen } from '../tabs/MapScreen';
+import { MarketScreen } from '../tabs/MarketScreen';
 import { YouScreen } from '../tabs/YouScreen';
 import type { ScreenProps, Screens } from './Stack';
 

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { failureOf } from '@/lib/api/errors';
 import { useAttempt } from '@/lib/hooks/useAttempt';
-import { useCreateRider } from '@/lib/hooks/useRiders';
+import { useCreateRider } from '@/lib/hooks/useOnboarding';
 import { NO_FORM } from '@/lib/services/keptForm';
 import { useSession } from '@/providers/contexts';
 

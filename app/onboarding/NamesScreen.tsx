@@ -22,7 +22,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SIZE, SPACE } from '@/constants/layout';
 import { NAME_LIMITS } from '@/domain/rider/names';
 import { useKeptForm } from '@/lib/hooks/useKeptForm';
-import { useHandleCheck } from '@/lib/hooks/useRiders';
+import { useHandleCheck } from '@/lib/hooks/useOnboarding';
 import { speak } from '@/lib/i18n/languages';
 import { useSession } from '@/providers/contexts';
 

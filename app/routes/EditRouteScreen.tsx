@@ -17,9 +17,9 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { ROUTE_INPUTS } from '@/domain/routes/callables';
 import { mayBePublic, type Route, ROUTE_VISIBILITIES } from '@/domain/routes/route';
-import { useShareLink } from '@/lib/hooks/useLinks';
 import { usePublicLine } from '@/lib/hooks/usePublicLine';
 import { useChangeRoute, useSavedRoute } from '@/lib/hooks/useRoutes';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useUnsent } from '@/lib/hooks/useUnsent';
 
 import type { ScreenProps } from '../navigation/Stack';

@@ -15,7 +15,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { REPORT_REASONS, reportSchema } from '@/domain/social/report';
-import { useChangeTie, useReport } from '@/lib/hooks/useTies';
+import { useReport } from '@/lib/hooks/useReport';
+import { useChangeTie } from '@/lib/hooks/useTies';
 
 import type { ScreenProps } from '../navigation/Stack';
 

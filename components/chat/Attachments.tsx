@@ -9,8 +9,8 @@ import { Gallery } from '@/components/media/Gallery';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useSharedTrack } from '@/lib/hooks/useComposer';
 import { useSavedRoute, useSharedRoute } from '@/lib/hooks/useRoutes';
+import { useSharedTrack } from '@/lib/hooks/useSecrets';
 import { themedStyles } from '@/lib/hooks/useTheme';
 import type { ShownMessage } from '@/lib/hooks/useThread';
 

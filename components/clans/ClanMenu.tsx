@@ -9,7 +9,7 @@ import { useConfirm } from '@/components/ui/Dialog';
 import { Menu } from '@/components/ui/Menu';
 import type { Clan } from '@/domain/clans/clan';
 import { useRosterChange } from '@/lib/hooks/useClans';
-import { useShareLink } from '@/lib/hooks/useLinks';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSession } from '@/providers/contexts';
 
 export function ClanMenu({ clan }: { readonly clan: Clan }): ReactElement {

@@ -13,7 +13,7 @@ import { useConfirm } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAttempt } from '@/lib/hooks/useAttempt';
-import { useSharedTrack } from '@/lib/hooks/useComposer';
+import { useSharedTrack } from '@/lib/hooks/useSecrets';
 import { useSend } from '@/lib/hooks/useUnsent';
 import { isEmptyDraft } from '@/lib/services/feed/postDraft';
 import type { Parcel } from '@/lib/services/outbox/parcel';

@@ -19,7 +19,7 @@ import { SIZE, SPACE } from '@/constants/layout';
 import { FADE_MS, SPRING } from '@/constants/motion';
 import type { SeenPost } from '@/domain/feed/post';
 import { useFormat } from '@/lib/hooks/useFormat';
-import { useShareLink } from '@/lib/hooks/useLinks';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useColors } from '@/lib/hooks/useTheme';
 import { useSend } from '@/lib/hooks/useUnsent';
 import { SUBJECT } from '@/lib/services/outbox/parcel';

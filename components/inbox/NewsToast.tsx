@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SHADOW, SPACE } from '@/constants/layout';
-import type { NewsProps } from '@/lib/hooks/useInbox';
+import type { NewsProps } from '@/lib/hooks/useNews';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 import { NewsCard } from './NewsCard';

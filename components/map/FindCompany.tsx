@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useInvite } from '@/lib/hooks/useLinks';
+import { useInvite } from '@/lib/hooks/useShareLink';
 
 export function FindCompany(): ReactElement {
   const { t } = useTranslation('social');

@@ -9,8 +9,8 @@ import { useSafetyItems } from '@/components/social/useSafetyItems';
 import { useConfirm } from '@/components/ui/Dialog';
 import { Menu } from '@/components/ui/Menu';
 import type { Listing } from '@/domain/market/listing';
-import { useShareLink } from '@/lib/hooks/useLinks';
 import { useDeleteListing } from '@/lib/hooks/useMarket';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSession } from '@/providers/contexts';
 
 export function ListingMenu({ listing }: { readonly listing: Listing }): ReactElement {

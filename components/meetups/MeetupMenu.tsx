@@ -8,6 +8,7 @@ import { Menu } from '@/components/ui/Menu';
 import { isOver, type Meetup } from '@/domain/meetups/meetup';
 import { useShareLink } from '@/lib/hooks/useLinks';
 import { useMeetupStatus } from '@/lib/hooks/useMeetups';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSession } from '@/providers/contexts';
 
 import { useEndingItem } from './useEndingItem';

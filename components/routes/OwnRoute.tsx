@@ -13,9 +13,10 @@ import { Callout } from '@/components/ui/Callout';
 import { useConfirm } from '@/components/ui/Dialog';
 import { mayBePublic } from '@/domain/routes/route';
 import { useAttach } from '@/lib/hooks/useComposer';
-import { useShareLink } from '@/lib/hooks/useLinks';
 import { useRequest } from '@/lib/hooks/useRequest';
-import { useChangeRoute, useIsReadOnly, useSavedRoute } from '@/lib/hooks/useRoutes';
+import { useChangeRoute, useSavedRoute } from '@/lib/hooks/useRoutes';
+import { useIsReadOnly } from '@/lib/hooks/useSaveRoute';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSend } from '@/lib/hooks/useUnsent';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import { useRouteAllowance } from '@/lib/hooks/useRoutes';
+import { useRouteAllowance } from '@/lib/hooks/useSaveRoute';
 
 /** How near a free rider is to their limit, so that reaching it is no surprise. */
 export function RouteAllowance(): ReactElement | null {

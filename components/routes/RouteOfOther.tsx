@@ -5,8 +5,8 @@ import LinkIcon from 'react-native-heroicons/outline/LinkIcon';
 
 import { Absent } from '@/components/layout/Absent';
 import { useSafetyItems } from '@/components/social/useSafetyItems';
-import { useShareLink } from '@/lib/hooks/useLinks';
 import { useSharedRoute } from '@/lib/hooks/useRoutes';
+import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSession } from '@/providers/contexts';
 
 import { TrackReport } from './TrackReport';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { useSaveRoute } from '@/lib/hooks/useRoutes';
+import { useSaveRoute } from '@/lib/hooks/useSaveRoute';
 import { useSession } from '@/providers/contexts';
 
 const SAVED_TOAST = 'routeSaved';

@@ -10,8 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { SIZE } from '@/constants/layout';
-import { useInvite } from '@/lib/hooks/useLinks';
-import { useRiderSearch, useTies } from '@/lib/hooks/useTies';
+import { useRiderSearch } from '@/lib/hooks/useRiderSearch';
+import { useInvite } from '@/lib/hooks/useShareLink';
+import { useTies } from '@/lib/hooks/useTies';
 
 export function SearchResults({ prefix }: { readonly prefix: string }): ReactElement {
   const { t } = useTranslation(['social', 'profile']);

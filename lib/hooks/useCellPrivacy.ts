@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { type Cell, cellIdOf, cornersOfCell } from '@/domain/world/cells';
 import { cellOfArea, isWithheld, touches } from '@/domain/world/secrecy';
-import { useSession } from '@/providers/contexts';
 
-import { useAreaChanges, usePrivateAreas } from './usePrivateAreas';
+import { useAreaChanges } from './usePrivateAreas';
+import { useSecrets } from './useSecrets';
 
 interface CellPrivacy {
   /** It has a private area of its own shape. */
@@ -22,8 +21,8 @@ interface CellPrivacy {
 export function useCellPrivacy(cell: Cell, ends: string): CellPrivacy {
   const { t } = useTranslation('world');
   const changes = useAreaChanges();
-  const circles = useStore(useSession().hiddenEnds.state, ({ value }) => value);
-  const over = usePrivateAreas().filter((area) => touches({ areas: [area], circles: [] })(cell));
+  const { areas, circles } = useSecrets();
+  const over = areas.filter((area) => touches({ areas: [area], circles: [] })(cell));
   const marks = over.filter(cellOfArea);
   return {
     isMarked: marks.length > 0,

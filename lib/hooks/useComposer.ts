@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Ride } from '@/domain/ride/ride';
 import type { Route } from '@/domain/routes/route';
-import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
+import { trackOf } from '@/domain/routes/track';
 import type { Attachment, PostDraft } from '@/lib/services/feed/postDraft';
 import { useSession } from '@/providers/contexts';
 
@@ -28,14 +28,4 @@ export function useAttach(): (thing: Ride | Route) => Promise<boolean> {
       hiddenEnds.cover(attached.track).then(() => composer.draft.setState({ attached })),
     );
   };
-}
-
-/** What others will get of a track whose ends have been covered. */
-export function useSharedTrack(track: Track | undefined): Track | null {
-  const { riderId, areas, hiddenEnds } = useSession();
-  const secrets = {
-    areas: useStore(areas.state, ({ value }) => value),
-    circles: useStore(hiddenEnds.state, ({ value }) => value),
-  };
-  return track ? sharedTrack(track, riderId, secrets) : null;
 }

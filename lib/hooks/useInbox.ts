@@ -1,72 +1,22 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { type ComponentType, createElement, useEffect, useEffectEvent, useState } from 'react';
-import { toast } from 'sonner-native';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Notification } from '@/domain/inbox/notification';
-import { destinationOf } from '@/domain/links';
-import { isRiding } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
 
-import { placeRow } from './cachedPages';
-import { useIsInFront, useIsOnScreen } from './useIsOnScreen';
-import { useOpenLink } from './useLinks';
+import { useIsOnScreen } from './useIsOnScreen';
 import { type Paged, usePages } from './usePages';
-import { useRereadPost } from './usePosts';
 import { useTies } from './useTies';
 
-const INBOX_KEY = ['inbox'] as const;
-/** All news shares one toast, so that a burst of likes cannot cover the screen. */
-const TOAST_ID = 'news';
-
-export interface NewsProps {
-  readonly news: Notification;
-  onPress(): void;
-}
-
+export const INBOX_KEY = ['inbox'] as const;
 /** A missed call leads to a chat, which says nothing of it. */
-const isShownAtLink = ({ kind }: Notification): boolean => kind !== 'missedCall';
-
-/** A rider may be on the way there. The phone's own alert is heard from a pocket. */
-const changesPlans = ({ kind }: Notification): boolean =>
-  kind === 'meetupChanged' || kind === 'meetupCancelled';
+export const isShownAtLink = ({ kind }: Notification): boolean => kind !== 'missedCall';
 
 export function useUnread(): readonly Notification[] {
   const { blocking } = useTies();
   return useStore(useSession().inbox.unread).filter(
     ({ actorId }) => !blocking.includes(actorId ?? ''),
   );
-}
-
-/** Tells the rider of news as it comes, unless they are looking at it, or it can wait out a ride. */
-export function useNews(Toast: ComponentType<NewsProps>): void {
-  const { inbox, recorder, reminders } = useSession();
-  const client = useQueryClient();
-  const inFront = useIsInFront();
-  const open = useOpenLink();
-  const reread = useRereadPost();
-
-  const tell = useEffectEvent((news: Notification): boolean => {
-    placeRow(client, INBOX_KEY, news.id, news);
-    const about = destinationOf(news.link);
-    const inView = inbox.inView.has(news.link);
-    // An open post hears of its comments by itself.
-    if (about?.section === 'posts' && (news.kind === 'like' || !inView)) reread(about.id);
-    if (reminders.covers(news) || (isShownAtLink(news) && inView)) return true;
-    if (isRiding(recorder.ride.getState())) return !changesPlans(news);
-    if (!inFront) return false;
-    // The ringing screen tells of it.
-    if (news.kind === 'call') return true;
-
-    function onPress(): void {
-      toast.dismiss(TOAST_ID);
-      open(news.link);
-    }
-    toast.custom(createElement(Toast, { news, onPress }), { id: TOAST_ID });
-    return true;
-  });
-  useEffect(() => inbox.listen((news) => tell(news)), [inbox]);
-  useEffect(() => reminders.follow(), [reminders]);
 }
 
 /** For a screen that shows what a link leads to: news of it is read by being there. */

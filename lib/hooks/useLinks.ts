@@ -1,12 +1,10 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { destinationOf, pathTo, type Section } from '@/domain/links';
-import { useServices, useSession } from '@/providers/contexts';
+import { destinationOf, type Section } from '@/domain/links';
+import { useServices } from '@/providers/contexts';
 
 export function useOpenLink(): (link: string) => void {
   const navigation = useNavigation();
@@ -47,25 +45,4 @@ export function useIncomingLinks(): void {
     return () => subscription.remove();
   }, []);
   useEffect(() => alerts.onOpen((link) => open(link)), [alerts]);
-}
-
-/** Offers a link through the system's share sheet, alone or worded. */
-export function useShareLink(): (
-  section: Section,
-  id: string,
-  word?: (link: string) => string,
-) => void {
-  const { t } = useTranslation('social');
-  const { operator, shareSheet } = useServices();
-  return (section, id, word = String) => {
-    const message = word(operator.linkBase + pathTo(section, id));
-    shareSheet.share({ message }).catch(() => toast.error(t('invite.failed')));
-  };
-}
-
-export function useInvite(): () => void {
-  const { t } = useTranslation('social');
-  const { riderId } = useSession();
-  const share = useShareLink();
-  return () => share('riders', riderId, (link) => t('invite.message', { link }));
 }

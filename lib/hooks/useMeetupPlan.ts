@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import type { CallableInput } from '@/domain/callables';
 import type { LatLng } from '@/domain/geo/point';
@@ -13,7 +12,7 @@ import { useSession } from '@/providers/contexts';
 
 import { restartPages } from './cachedPages';
 import { meetupKeys } from './useMeetups';
-import { usePrivateAreas } from './usePrivateAreas';
+import { useSecrets } from './useSecrets';
 
 /** Without these, the server would not find the route, or would cut it unlike the preview. */
 const SHAPES_THE_LINE: readonly ParcelKind[] = ['route', 'area', 'hiddenEnds'];
@@ -55,9 +54,8 @@ export function useMeetupTrack(
   track: Track,
   place: LatLng | null,
 ): { shared: Track; uncoversEnd: boolean } {
-  const { riderId, hiddenEnds } = useSession();
-  const circles = useStore(hiddenEnds.state, ({ value }) => value);
-  const secrets = { areas: usePrivateAreas(), circles };
+  const { riderId } = useSession();
+  const secrets = useSecrets();
   const shared = sharedTrack(track, riderId, openAround(secrets, place, track.line));
   return {
     shared,

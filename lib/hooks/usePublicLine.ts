@@ -6,8 +6,8 @@ import type { Route } from '@/domain/routes/route';
 import type { Track } from '@/domain/routes/track';
 import { useSession } from '@/providers/contexts';
 
-import { useSharedTrack } from './useComposer';
 import { useSharedRoute } from './useRoutes';
+import { useSharedTrack } from './useSecrets';
 
 export interface PublicLine {
   /** Null until it is known. */

@@ -1,6 +1,4 @@
 import {
-  useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryOptions,
@@ -8,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { CallableInput } from '@/domain/callables';
 import { findCity } from '@/domain/cities/cityList';
 import type { Profile, Rider } from '@/domain/rider/rider';
 import { DAY_MS } from '@/domain/time';
@@ -87,21 +84,4 @@ export function useChangeProfile(): (change: Partial<Profile>) => Promise<boolea
   const send = useSend();
   return async (change) =>
     Object.keys(change).length === 0 || send(`profile/${random.id()}`, 'profile', change);
-}
-
-export function useHandleCheck(): UseMutationResult<boolean, Error, string> {
-  const { api } = useSession();
-  return useMutation({ mutationFn: (handle) => api.riders.isHandleFree(handle) });
-}
-
-export function useCreateRider(): UseMutationResult<void, Error, CallableInput<'createRider'>> {
-  const session = useSession();
-  const client = useQueryClient();
-  return useMutation({
-    async mutationFn(newRider) {
-      const { rider, preferences } = await session.api.riders.create(newRider);
-      client.setQueryData(riderKeys.profile(rider.id), rider);
-      await session.preferences.adopt(preferences);
-    },
-  });
 }

@@ -2,9 +2,8 @@ import type { Ride } from '@/domain/ride/ride';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
-import { useAttempt } from './useAttempt';
 import { type Paged, usePages } from './usePages';
-import { useUnsent } from './useUnsent';
+import { useSend, useUnsent } from './useUnsent';
 
 export const rideKeys = {
   root: ['rides'] as const,
@@ -28,8 +27,7 @@ export function useRideHistory(): Paged<PastRide> {
 }
 
 export function useDeleteRide(): (id: string) => Promise<boolean> {
-  const { outbox } = useSession();
-  const attempt = useAttempt();
+  const send = useSend();
   // The server is told even about an unsent ride, whose upload may only have lost its reply.
-  return (id) => attempt(outbox.post(SUBJECT.ride(id), 'rideRemoval', { id }));
+  return (id) => send(SUBJECT.ride(id), 'rideRemoval', { id });
 }

@@ -8,16 +8,14 @@ import {
 
 import type { CallableInput } from '@/domain/callables';
 import type { Cursor, Page } from '@/domain/page';
-import { perksOf } from '@/domain/rider/perks';
-import { type Route, routeIdFor, type SharedRoute, type TrackSource } from '@/domain/routes/route';
-import { SUBJECT } from '@/lib/services/outbox/parcel';
-import { useServices, useSession } from '@/providers/contexts';
+import type { Route, SharedRoute } from '@/domain/routes/route';
+import { useSession } from '@/providers/contexts';
 
 import { findRow, placeRow, restartPages } from './cachedPages';
 import { type Paged, usePages } from './usePages';
-import { useOwnRider, usePrefetchRiders } from './useRiders';
+import { usePrefetchRiders } from './useRiders';
 import { useTies } from './useTies';
-import { useSend, useUnsent } from './useUnsent';
+import { useUnsent } from './useUnsent';
 import { useVicinity } from './useVicinity';
 
 export const routeKeys = {
@@ -97,13 +95,6 @@ export function useNearbyRoutes(): Paged<SharedRoute> {
   return { ...paged, rows: paged.rows.filter(({ userId }) => !blocking.includes(userId)) };
 }
 
-/** Goes by the routes that are loaded. The server has the last word. */
-export function useIsReadOnly(id: string): boolean {
-  const rider = useOwnRider().data;
-  const older = [...useSavedRoutes().rows].reverse().findIndex((route) => route.id === id);
-  return rider !== undefined && older >= perksOf(rider).mostRoutes;
-}
-
 /** Not through the outbox: a rider must know whether a route is public now. */
 export function useChangeRoute(): (change: CallableInput<'changeRoute'>) => Promise<Route> {
   const { api } = useSession();
@@ -113,44 +104,5 @@ export function useChangeRoute(): (change: CallableInput<'changeRoute'>) => Prom
     settleRoute(client, route.id, route);
     void restartPages(client, routeKeys.nearby());
     return route;
-  };
-}
-
-/** Until the rider's profile has loaded, the limit is left to the server. */
-export function useRouteAllowance(): { saved: number; most: number } {
-  const rider = useOwnRider().data;
-  return {
-    saved: useSavedRoutes().rows.length,
-    most: rider ? perksOf(rider).mostRoutes : Infinity,
-  };
-}
-
-type ToSave = Pick<Route, 'name' | 'track' | 'authorId'>;
-
-/** The server holds the limit. The phone checks it too, to say so at once. */
-export function useSaveRoute(): {
-  isFull: boolean;
-  save(from: TrackSource, route: ToSave): Promise<boolean>;
-} {
-  const { clock } = useServices();
-  const { riderId: userId } = useSession();
-  const send = useSend();
-  const { saved, most } = useRouteAllowance();
-  return {
-    isFull: saved >= most,
-    save(from, toSave) {
-      const id = routeIdFor(from);
-      const known = {
-        id,
-        userId,
-        city: '',
-        shareable: toSave.authorId === userId,
-        createdAt: clock.now(),
-      };
-      return send(SUBJECT.route(id), 'route', {
-        from,
-        route: { ...toSave, ...known, visibility: 'private' },
-      });
-    },
   };
 }

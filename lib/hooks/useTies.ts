@@ -1,15 +1,7 @@
-import {
-  keepPreviousData,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { CallableInput } from '@/domain/callables';
 import type { Rider } from '@/domain/rider/rider';
 import type { Block, TieChange, Ties } from '@/domain/social/ties';
 import { useSession } from '@/providers/contexts';
@@ -78,20 +70,4 @@ export function useUnsentBlocks(): Block[] {
     const rider = client.getQueryData<Rider>(riderKeys.profile(content.riderId));
     return rider && content.change === 'block' ? { ...rider, blockedId: rider.id } : [];
   });
-}
-
-export function useRiderSearch(prefix: string): UseQueryResult<readonly Rider[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: tieKeys.search(prefix),
-    queryFn: () => api.social.search(prefix),
-    enabled: prefix !== '',
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-}
-
-export function useReport(): UseMutationResult<unknown, Error, CallableInput<'report'>> {
-  const { api } = useSession();
-  return useMutation({ mutationFn: (report) => api.social.report(report) });
 }

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 
 import { open, phone, startAndRide } from '@/lib/services/__tests__/story';
 
-import { useNews } from '../useInbox';
+import { useNews } from '../useNews';
 
 const mockSession = () => phone.session;
 jest.mock('@/providers/contexts', () => ({ useSession: () => mockSession() }));
