@@ -1,22 +1,20 @@
 import { z } from 'zod';
 
 import { ACCOUNT_INPUTS, type AccountOutputs } from './account/callables';
-import { GARAGE_INPUTS, type GarageOutputs } from './garage/scooter';
-import { RANKING_INPUTS, type RankingOutputs } from './ranking/ranking';
-import { WORLD_INPUTS, type WorldOutputs } from './world/callables';
 import { CHAT_INPUTS, type ChatOutputs } from './chat/callables';
-import { MEETUP_INPUTS, type MeetupOutputs } from './meetups/callables';
 import { CLAN_INPUTS, type ClanOutputs } from './clans/callables';
-import { MARKET_INPUTS, type MarketOutputs } from './market/callables';
-import { TRUST_INPUTS, type TrustOutputs } from './trust/callables';
-import { GROUP_RIDE_INPUTS, type GroupRideOutputs } from './groupRide/callables';
 import { FEED_INPUTS, type FeedOutputs } from './feed/callables';
+import { GARAGE_INPUTS, type GarageOutputs } from './garage/callables';
+import { GROUP_RIDE_INPUTS, type GroupRideOutputs } from './groupRide/callables';
 import { idSchema } from './id';
 import { INBOX_INPUTS, type InboxOutputs } from './inbox/callables';
 import { LIVE_LIMITS } from './live/limits';
 import type { Sighting } from './live/sighting';
+import { MARKET_INPUTS, type MarketOutputs } from './market/callables';
 import { MEDIA_INPUTS, type MediaOutputs } from './media/callables';
+import { MEETUP_INPUTS, type MeetupOutputs } from './meetups/callables';
 import { hiddenEndsSchema } from './privacy/hiddenEnds';
+import { RANKING_INPUTS, type RankingOutputs } from './ranking/callables';
 import type { Verdict } from './ride/ride';
 import { rideUploadSchema } from './ride/upload';
 import { handlePrefixSchema, handleSchema } from './rider/names';
@@ -26,6 +24,8 @@ import { ROUTE_INPUTS, type RouteOutputs } from './routes/callables';
 import { codeSchema, emailSchema } from './signIn/signIn';
 import { reportSchema } from './social/report';
 import { TIE_CHANGES } from './social/ties';
+import { TRUST_INPUTS, type TrustOutputs } from './trust/callables';
+import { WORLD_INPUTS, type WorldOutputs } from './world/callables';
 
 /** What each callable takes. The app's calls and the server's checks are both typed from this. */
 export const CALLABLE_INPUTS = {

@@ -1,14 +1,14 @@
 import { ACCOUNT_QUERIES } from './account/callables';
-import { GARAGE_QUERIES } from './garage/scooter';
-import { RANKING_QUERIES } from './ranking/ranking';
-import { WORLD_QUERIES } from './world/callables';
 import { CHAT_QUERIES } from './chat/callables';
-import { MEETUP_QUERIES } from './meetups/callables';
 import { CLAN_QUERIES } from './clans/callables';
-import { MARKET_QUERIES } from './market/callables';
-import { TRUST_QUERIES } from './trust/callables';
+import { GARAGE_QUERIES } from './garage/callables';
 import { GROUP_RIDE_QUERIES } from './groupRide/callables';
+import { MARKET_QUERIES } from './market/callables';
+import { MEETUP_QUERIES } from './meetups/callables';
 import { BY_NAME, NEWEST_FIRST, OLDEST_FIRST, type QueryShapes } from './queryShape';
+import { RANKING_QUERIES } from './ranking/callables';
+import { TRUST_QUERIES } from './trust/callables';
+import { WORLD_QUERIES } from './world/callables';
 
 /**
  * Every query of the app and the server. Both build their queries from this table alone, so a

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { idSchema } from '../id';
 import { photoSchema } from '../media/media';
-import { OLDEST_FIRST, type QueryShapes } from '../queryShape';
 import { perksOf } from '../rider/perks';
 import type { Rider } from '../rider/rider';
 import { filled, lineOf } from '../text';
@@ -52,17 +51,3 @@ export const scootersInUse = (
   garage: readonly Scooter[],
   owner: Pick<Rider, 'isSubscriber'>,
 ): Scooter[] => garage.slice(0, perksOf(owner).mostScooters);
-
-export const GARAGE_INPUTS = {
-  saveScooter: scooterSchema,
-  deleteScooter: z.strictObject({ id: idSchema }),
-} as const;
-
-export interface GarageOutputs {
-  saveScooter: { scooter: Scooter };
-  deleteScooter: null;
-}
-
-export const GARAGE_QUERIES = {
-  garage: { collection: 'scooters', where: { userId: '==', hidden: '==' }, orderBy: OLDEST_FIRST },
-} as const satisfies QueryShapes;

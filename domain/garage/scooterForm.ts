@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { plainText } from '../market/price';
+import { plainText } from '../digits';
 import type { Units } from '../rider/preferences';
 import { inKm, inUnits } from '../rider/units';
 import { isBlank } from '../text';

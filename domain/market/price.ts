@@ -1,3 +1,4 @@
+import { DIGIT, plainText } from '../digits';
 import { decimalsOf, isSignOf } from './currency';
 import { MARKET_LIMITS, type Price } from './listing';
 
@@ -6,10 +7,6 @@ export type PriceProblem = 'missing' | 'unreadable' | 'sign' | 'decimals' | 'who
 /** What a typed price can mean, in minor units and lowest first. Between two, the rider must choose. */
 export type Readings = readonly [number, ...number[]];
 
-const DIGIT = /\p{Nd}/u;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-/** As in "249,-" and "249:-". */
-const DASH_FOR_NO_CENTS = /(\d)[.,:][-–—]{1,2}(?!\d)/;
 /** A dot straight after a letter belongs to the sign, as in "Rs.500". */
 const SIGN_AMOUNT_SIGN = /^((?:[\p{L}\p{M}]\.|[^\d.,\u066b])*)([\d.,\u066b' ]*)(\D*)$/u;
 /** U+066B is the Arabic decimal mark, which never groups. */
@@ -18,25 +15,6 @@ const UNGROUPED = /^\d*$/;
 const IN_THOUSANDS = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
 const IN_LAKHS = /^[1-9]\d?([, ])(?:\d{2}\1)+\d{3}$/;
 const CENTS = 2;
-
-/** Unicode keeps each script's digits in a row from 0 to 9, and some rows follow each other. */
-function plainDigit(digit: string): string {
-  const code = digit.codePointAt(0) ?? 0;
-  let before = 0;
-  while (DIGIT.test(String.fromCodePoint(code - before - 1))) before++;
-  return String(before % 10);
-}
-
-export const plainText = (typed: string): string =>
-  typed
-    .replace(DIRECTION_MARKS, '')
-    .replace(/\p{Nd}/gu, plainDigit)
-    .replace(/\s+/g, ' ')
-    .replace(/[‘’ʼ`´\u066c]/g, "'")
-    .replace(/[，、\u060c]/g, ',')
-    .replace(/[．。]/g, '.')
-    .replace(DASH_FOR_NO_CENTS, '$1')
-    .trim();
 
 const isWhole = (amount: string): boolean =>
   [UNGROUPED, IN_THOUSANDS, IN_LAKHS].some((form) => form.test(amount));

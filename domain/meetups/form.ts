@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
+import { plainDigit } from '../digits';
 import { placeSchema } from '../geo/district';
 import type { LatLng } from '../geo/point';
 import { isInAnyArea, type PrivateArea } from '../privacy/privateArea';
 import { MEETUP_LIMITS, meetupPlanSchema } from './meetup';
 
-/** An Arabic keypad types digits of its own, whose codes end in their values. */
+/** An Arabic keypad types digits of its own. */
 export const capacityOf = (typed: string): number =>
-  Number(typed.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => `${digit.charCodeAt(0) % 16}`));
+  Number(typed.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, plainDigit));
 
 export const meetupFormSchema = meetupPlanSchema.omit({ id: true, savedRouteId: true }).extend({
   place: placeSchema.nullable(),

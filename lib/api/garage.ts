@@ -1,4 +1,5 @@
-import { GARAGE_INPUTS, type Scooter } from '@/domain/garage/scooter';
+import { GARAGE_INPUTS } from '@/domain/garage/callables';
+import type { Scooter } from '@/domain/garage/scooter';
 
 import { type Calls, callsTo, type Connection } from './connection';
 import { readPage } from './reading';

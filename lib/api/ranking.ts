@@ -1,4 +1,4 @@
-import { RANKING_INPUTS } from '@/domain/ranking/ranking';
+import { RANKING_INPUTS } from '@/domain/ranking/callables';
 
 import { type Calls, callsTo, type Connection } from './connection';
 
