@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { collection } from '@/functions/src/core/documents';
 
 import { readBoundaries } from './boundaryFile';
+import { runCommand } from './command';
 
 const USAGE = `Usage: npm run import:boundaries -- FILE.geojson --project PROJECT_ID
        npm run import:boundaries -- FILE.geojson --check`;
@@ -27,7 +28,4 @@ async function importBoundaries(): Promise<void> {
   process.stdout.write(db ? `Imported into ${values.project}.\n` : 'Nothing was written.\n');
 }
 
-importBoundaries().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+runCommand(importBoundaries);

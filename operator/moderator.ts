@@ -6,6 +6,8 @@ import { z } from 'zod';
 import { emailSchema } from '@/domain/signIn/signIn';
 import { setModerator } from '@/functions/src/trust/moderation/role';
 
+import { runCommand } from './command';
+
 const USAGE = 'Usage: npm run moderator -- grant|revoke EMAIL --project PROJECT_ID';
 
 const wordsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
@@ -25,7 +27,4 @@ async function changeRole(): Promise<void> {
   process.stdout.write(`${email} is ${hasChanged ? changed : unchanged} a moderator.\n`);
 }
 
-changeRole().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+runCommand(changeRole);

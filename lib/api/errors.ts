@@ -21,6 +21,11 @@ export function failureOf(error: unknown): Failure | null {
   return error instanceof ApiError ? error.failure : null;
 }
 
+/** For a `catch`: where the rules say no, the rider gets `nothing`, as if nothing were there. */
+export function whenDenied<Nothing>(nothing: Nothing): (error: unknown) => Promise<Nothing> {
+  return async (error) => (failureOf(error) === 'denied' ? nothing : Promise.reject(error));
+}
+
 /** Whether the same request may succeed later. */
 export function mayPass(error: unknown): boolean {
   return error instanceof ApiError && PASSING.includes(error.failure);

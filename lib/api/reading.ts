@@ -8,14 +8,14 @@ import { cursorAt } from '@/domain/queryShape';
 
 import { queryToRead, queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
-import { failureOf } from './errors';
+import { whenDenied } from './errors';
 
 /** Gets only what the server has confirmed. Null means gone or out of reach, and nothing follows a denial. */
 export type Watcher<Value> = (value: Value | null) => void;
 export type Unwatch = () => void;
 
 // Without this, a listener that starts from the cache stays silent when the server agrees.
-const WITH_METADATA = { includeMetadataChanges: true };
+export const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Null for a document that is missing, or that the rider may not read. */
 export function readOne<Row>(
@@ -25,7 +25,7 @@ export function readOne<Row>(
 ): Promise<Row | null> {
   return request(() => lite.getDoc(document(collection, id))).then(
     (found) => (found.data() as Row | undefined) ?? null,
-    (error: unknown) => (failureOf(error) === 'denied' ? null : Promise.reject(error)),
+    whenDenied(null),
   );
 }
 

@@ -9,7 +9,8 @@ import { type Sighting, toSighting } from '@/domain/live/sighting';
 
 import { queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
-import { failureOf } from './errors';
+import { whenDenied } from './errors';
+import { WITH_METADATA } from './reading';
 
 type Shown = CallableOutputs['readPositions']['shown'];
 
@@ -50,17 +51,11 @@ function fromStored(stored: object | undefined): Sighting | null {
 }
 
 export function createSightingsApi({ backend, call, document, request }: Connection): SightingsApi {
-  // Without this, a listener that starts from the cache stays silent when the server agrees.
-  const withMetadata = { includeMetadataChanges: true };
-
   const getOne = (liveId: string): Promise<Shown> =>
-    request(() => getDoc(document('livePositions', liveId))).then(
-      (position) => {
-        const sighting = fromStored(position.data());
-        return sighting ? [{ liveId, sighting }] : [];
-      },
-      (error: unknown) => (failureOf(error) === 'denied' ? [] : Promise.reject(error)),
-    );
+    request(() => getDoc(document('livePositions', liveId))).then((position) => {
+      const sighting = fromStored(position.data());
+      return sighting ? [{ liveId, sighting }] : [];
+    }, whenDenied([]));
 
   function askServer(liveIds: readonly string[]): Promise<Shown>[] {
     const size = LIVE_LIMITS.mostReadAtOnce;
@@ -74,7 +69,7 @@ export function createSightingsApi({ backend, call, document, request }: Connect
     watchBeacons({ first, last }, { onChanges, onUnconfirmed, onFailure }) {
       const beacons = queryToWatch(backend, 'beaconsByGeohash', {}, startAt(first), endAt(last));
       const unconfirmed = new Map<string, BeaconChange>();
-      return onSnapshot(beacons, withMetadata, {
+      return onSnapshot(beacons, WITH_METADATA, {
         next(snapshot) {
           for (const { type, doc: beacon } of snapshot.docChanges()) {
             const time = beacon.get('updatedAt') as Timestamp;
@@ -95,7 +90,7 @@ export function createSightingsApi({ backend, call, document, request }: Connect
       return new Map(shown.map(({ liveId, sighting }) => [liveId, sighting]));
     },
     watch: (liveId, { onSighting, onFailure }) =>
-      onSnapshot(doc(backend.listenDb, 'livePositions', liveId), withMetadata, {
+      onSnapshot(doc(backend.listenDb, 'livePositions', liveId), WITH_METADATA, {
         next(position) {
           if (!position.metadata.fromCache) onSighting(fromStored(position.data()));
         },

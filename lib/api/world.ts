@@ -10,7 +10,7 @@ import {
 import type { Tile } from '@/domain/world/tiles';
 
 import { type Calls, callsTo, type Connection } from './connection';
-import { failureOf } from './errors';
+import { whenDenied } from './errors';
 import { readOne, readPage, type Unwatch, type Watcher, watchOne } from './reading';
 
 export interface WorldApi extends Calls<keyof typeof WORLD_INPUTS> {
@@ -36,10 +36,7 @@ export function createWorldApi(connection: Connection): WorldApi {
     own: async () => (await readOne<World>(connection, 'worlds', riderId)) ?? UNEXPLORED,
     watchOwn: (watcher) => watchOne(connection, 'worlds', riderId, watcher),
     sharedBy: (userId) =>
-      read<SharedOverview>(userId, OVERVIEW).then(
-        (found) => found?.overview ?? [],
-        (error: unknown) => (failureOf(error) === 'denied' ? [] : Promise.reject(error)),
-      ),
+      read<SharedOverview>(userId, OVERVIEW).then((found) => found?.overview ?? [], whenDenied([])),
     tile: async (userId, tile) => (await read<Tile>(userId, tile)) ?? { userId, tile, cells: '' },
     boundary: (cityId) => readOne(connection, 'boundaries', String(cityId)),
   };

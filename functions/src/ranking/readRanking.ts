@@ -6,13 +6,13 @@ import type {
 } from 'firebase-admin/firestore';
 
 import type { CallableOutputs } from '@/domain/callables';
-import { monthOf, type Placing, RANKING_LIMITS, rankedOf, weekOf } from '@/domain/ranking/ranking';
+import { monthOf, type Placing, rankedOf, RANKING_LIMITS, weekOf } from '@/domain/ranking/ranking';
 
 import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
 import { ownedRef } from '../core/documents';
 import { type Actor, actorOf } from '../core/viewer';
-import { hasNoBlockWith } from '../social/blockers';
+import { withoutBlocked } from '../social/blockers';
 
 interface Table<Data extends DocumentData> {
   /** Farthest first. */
@@ -40,11 +40,10 @@ async function rank<Data extends DocumentData>(
     ...row,
     place: 1 + rows.findIndex(({ km }) => km === row.km),
   }));
-  const isShown = await Promise.all(placed.map(({ id }) => hasNoBlockWith(db, actor, id)));
   const place =
     placed.find(({ id }) => id === actor.uid)?.place ?? (await countPlace(query, own.score));
   return {
-    top: placed.filter((_, index) => isShown[index]),
+    top: await withoutBlocked(db, actor, placed),
     own: { id: actor.uid, ...rankedOf(actor.profile), km: own.km, place },
   };
 }

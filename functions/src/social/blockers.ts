@@ -34,3 +34,12 @@ export async function hasNoBlockWith(
   if (access.blocking.includes(otherId) || access.blockedBy.includes(otherId)) return false;
   return !access.unlistedBlockers || !(await ownedRef(db, 'blocks', otherId, uid).get()).exists;
 }
+
+export async function withoutBlocked<Row extends { readonly id: string }>(
+  db: Firestore,
+  viewer: Viewer,
+  riders: readonly Row[],
+): Promise<Row[]> {
+  const isShown = await Promise.all(riders.map(({ id }) => hasNoBlockWith(db, viewer, id)));
+  return riders.filter((_, index) => isShown[index]);
+}

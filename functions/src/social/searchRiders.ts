@@ -5,7 +5,7 @@ import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
 import { viewerOf } from '../core/viewer';
 import { toRider } from '../riders/onboarding';
-import { countBlocks, hasNoBlockWith } from './blockers';
+import { countBlocks, withoutBlocked } from './blockers';
 import { MOST_SPARE_MATCHES } from './limits';
 
 const AFTER_EVERY_HANDLE_CHARACTER = '~';
@@ -24,11 +24,7 @@ export const searchRiders: Handler<'searchRiders'> = async (server, { prefix }, 
     .get();
 
   const others = docs.filter(({ id }) => id !== uid);
-  const isShown = await Promise.all(
-    others.map(({ id }) => hasNoBlockWith(db, { uid, access }, id)),
-  );
-  const riders = others
-    .filter((_, index) => isShown[index])
+  const riders = (await withoutBlocked(db, { uid, access }, others))
     .slice(0, SOCIAL_LIMITS.mostSearchResults)
     .map((found) => toRider(found.id, found.data()));
   return { riders };
