@@ -5,31 +5,45 @@ import { adminApp } from '../riders/adminApp';
 import { sampleUid } from '../riders/cast';
 import { RestAccount } from '../riders/RestAccount';
 import type { Running } from '../stack/running';
+import * as chat from './chat';
+import * as clans from './clans';
 import { cheerOn } from './feed/cheerOn';
 import { POSTS } from './feed/posts';
 import { REACTIONS } from './feed/reactions';
 import * as garage from './garage';
-import * as world from './world';
-import * as chat from './chat';
-import * as meetups from './meetups';
-import * as clans from './clans';
-import * as market from './market';
-import * as trust from './trust';
 import * as groupRide from './groupRide';
 import { HANDLES } from './looks';
+import * as market from './market';
+import * as meetups from './meetups';
 import { PROFILES } from './profiles';
 import type { Habit, Sample, Stage } from './stage';
+import * as trust from './trust';
+import * as world from './world';
 
-const FEATURES = [garage, world, market, clans, meetups, groupRide, chat, trust];
+interface Feature {
+  readonly samples?: readonly Sample[];
+  readonly habits?: readonly Habit[];
+}
+
+const FEATURES: readonly Feature[] = [
+  garage,
+  world,
+  market,
+  clans,
+  meetups,
+  groupRide,
+  chat,
+  trust,
+];
 
 /** Made in this order. */
 const SAMPLES: readonly Sample[] = [
   ...PROFILES,
   ...POSTS,
   ...REACTIONS,
-  ...FEATURES.flatMap(({ samples }) => samples),
+  ...FEATURES.flatMap(({ samples = [] }) => samples),
 ];
-const HABITS: readonly Habit[] = [cheerOn, ...FEATURES.flatMap(({ habits }) => habits)];
+const HABITS: readonly Habit[] = [cheerOn, ...FEATURES.flatMap(({ habits = [] }) => habits)];
 
 /** One at a time, which leaves the functions free for the app. */
 async function makeMissing(stage: Stage): Promise<void> {

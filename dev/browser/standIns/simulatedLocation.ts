@@ -2,7 +2,7 @@ import type { Clock } from '@/lib/ports/Clock';
 import type { LocationSource } from '@/lib/ports/LocationSource';
 
 import type { GpsReceiver } from '../simulator/GpsReceiver';
-import type { PhoneStore } from '../simulator/phoneStore';
+import { openSettings, type PhoneStore } from '../simulator/phoneStore';
 import { standingFix } from '../simulator/scripts';
 
 export function simulatedLocation(
@@ -26,9 +26,7 @@ export function simulatedLocation(
       phone.subscribe((now, before) => {
         if (now.access !== before.access || now.always !== before.always) listener();
       }),
-    async openSystemSettings() {
-      phone.setState({ settingsOpened: phone.getState().settingsOpened + 1, isInSettings: true });
-    },
+    openSystemSettings: async () => openSettings(phone),
     findRoughly: async () => phone.getState().place,
     watch(listener) {
       receiver.watchers.add(listener);

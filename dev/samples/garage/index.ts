@@ -6,7 +6,7 @@ import { paintedWall } from '../../art/pictures/scenes';
 import { CAST } from '../../riders/cast';
 import { pastRide } from '../../riders/pastRides';
 import type { Handle } from '../looks';
-import type { Habit, Sample } from '../stage';
+import type { Sample } from '../stage';
 import { uploadPicture } from '../upload';
 
 interface SampleScooter extends Omit<CallableInput<'saveScooter'>, 'id' | 'photos'> {
@@ -87,4 +87,3 @@ const routes = PUBLIC_ROUTES.map(([author, name]): Sample => ({
 }));
 
 export const samples: readonly Sample[] = [subscription, ...scooters, ...routes];
-export const habits: readonly Habit[] = [];

@@ -12,7 +12,7 @@ import { sampleUid } from '../../riders/cast';
 import { LiveRide } from '../../riders/LiveRide';
 import { RestAccount } from '../../riders/RestAccount';
 import { choosePorts } from '../../stack/addresses';
-import type { Habit, Sample, Stage } from '../stage';
+import type { Habit, Stage } from '../stage';
 import { startMeetup } from './meetup';
 
 /** Riders of its own, since a rider has one live position at a time. The first organises. */
@@ -107,5 +107,4 @@ const rideLaps: Habit = (stage) => {
 };
 
 /** A meetup ends after six hours, so none is made once and for all. */
-export const samples: readonly Sample[] = [];
 export const habits: readonly Habit[] = [rideLaps];

@@ -7,7 +7,7 @@ import { PAINTS } from '../../art/pictures/lights';
 import type { Drawing } from '../../art/pictures/shapes';
 import { DEFAULT_PLACE } from '../../city/chicago';
 import type { Handle } from '../looks';
-import type { Habit, Sample } from '../stage';
+import type { Sample } from '../stage';
 import { uploadPicture } from '../upload';
 import { charger, helmet, lock, parkedScooter, tyres } from './goods';
 
@@ -112,5 +112,3 @@ export const samples: readonly Sample[] = WARES.map(({ by, drawings, hoursAgo, .
       .update({ createdAt, rankAt: createdAt, expiresAt: createdAt + MARKET_LIMITS.listedMs });
   },
 }));
-
-export const habits: readonly Habit[] = [];

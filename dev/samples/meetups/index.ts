@@ -5,7 +5,7 @@ import type { CallableInput } from '@/domain/callables';
 import { CAST } from '../../riders/cast';
 import { pastRide } from '../../riders/pastRides';
 import type { Handle } from '../looks';
-import type { Habit, Sample, Stage } from '../stage';
+import type { Sample, Stage } from '../stage';
 
 interface SampleMeetup extends Pick<
   CallableInput<'saveMeetup'>,
@@ -86,5 +86,3 @@ export const samples: readonly Sample[] = MEETUPS.map(
     };
   },
 );
-
-export const habits: readonly Habit[] = [];

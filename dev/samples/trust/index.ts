@@ -8,7 +8,7 @@ import type { Ports } from '../../ports';
 import { adminApp } from '../../riders/adminApp';
 import { postIdOf } from '../feed/posts';
 import { SCRIPT } from '../feed/script';
-import type { Habit, Sample } from '../stage';
+import type { Sample } from '../stage';
 
 export const SAMPLE_MODERATOR = 'moderator@voltflock.test';
 
@@ -70,5 +70,3 @@ export const samples: readonly Sample[] = [
     },
   },
 ];
-
-export const habits: readonly Habit[] = [];

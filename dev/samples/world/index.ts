@@ -1,7 +1,7 @@
 import type { Preferences } from '@/domain/rider/preferences';
 
 import type { Handle } from '../looks';
-import type { Habit, Sample } from '../stage';
+import type { Sample } from '../stage';
 
 const SHARING: readonly [Handle, Preferences['worldSharing']][] = [
   ['marisol_v', 'everyone'],
@@ -17,5 +17,3 @@ export const samples: readonly Sample[] = SHARING.map(([handle, worldSharing]) =
   id: `world-${handle}`,
   make: ({ as, db }) => db.doc(`preferences/${as(handle).uid}`).update({ worldSharing }),
 }));
-
-export const habits: readonly Habit[] = [];
