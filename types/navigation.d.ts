@@ -21,6 +21,9 @@ declare global {
       PastRide: { id: string };
       Rider: { id: string };
       FindRiders: undefined;
+      EditProfile: undefined;
+      Follows: { side: 'followers' | 'following' };
+      Ranking: undefined;
       /** Without a `target`, it is the rider who is reported. */
       Report: { riderId: string; name: string; target?: ReportTarget };
       Compose: undefined;
@@ -29,6 +32,8 @@ declare global {
       EditPost: { id: string };
       Route: { kind: 'route' | 'post' | 'sharedRoute'; id: string };
       Routes: undefined;
+      /** With `toShare`, the form opens set to public. */
+      EditRoute: { id: string; toShare?: boolean };
       Inbox: undefined;
       Viewer: { media: readonly Media[]; index: number };
       /** `slot` names the control that gets what is captured. */
@@ -38,6 +43,8 @@ declare global {
       PrivateAreas: undefined;
       Settings: undefined;
       Terms: undefined;
+      /** `reason` is the limit that the rider has just met. */
+      Paywall: { reason: 'route_limit' | 'scooter_limit' } | undefined;
     }
   }
 }

@@ -18,8 +18,6 @@ import { useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
 
-export const CALL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
-
 /** Leaving it ends no call: a bar above the tabs leads back. */
 export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactElement {
   const { t } = useTranslation('chat');

@@ -25,8 +25,6 @@ import { useServices, useSession } from '@/providers/contexts';
 
 import type { ScreenProps } from '../navigation/Stack';
 
-export const CAMERA_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
-
 /** At 720p, a minute comes to 30 MB. */
 const BITS_PER_SECOND = 4_000_000;
 

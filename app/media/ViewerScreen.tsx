@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,19 +15,6 @@ import { useEdges } from '@/lib/hooks/useEdges';
 import { useHeldMedia } from '@/lib/hooks/useMedia';
 
 import type { ScreenProps } from '../navigation/Stack';
-
-/** What lies behind shows through as the picture is dragged away. */
-const SEE_THROUGH = {
-  presentation: 'transparentModal',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const;
-
-export const VIEWER_OPTIONS = {
-  animation: 'fade',
-  gestureEnabled: false,
-  // On iOS a modal, and every screen opened over it, would cover the app's sheets and dialogs.
-  ...(Platform.OS === 'ios' ? { contentStyle: { backgroundColor: STAGE.ground } } : SEE_THROUGH),
-} as const;
 
 const CLEAR_AFTER = 500;
 

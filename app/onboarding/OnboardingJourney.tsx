@@ -4,7 +4,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { deviceLanguage } from '@/lib/i18n/device';
 
-import { CAMERA_OPTIONS, CameraScreen } from '../media/CameraScreen';
+import { CameraScreen } from '../media/CameraScreen';
+import { TAKES_OVER } from '../navigation/screenOptions';
 import { Screen, Stack } from '../navigation/Stack';
 import { AcceptTermsScreen } from './AcceptTermsScreen';
 import { answersSchema } from './answers';
@@ -29,7 +30,7 @@ export function OnboardingJourney(): ReactElement {
         <Screen name="Names" component={NamesScreen} />
         <Screen name="HomeCity" component={HomeCityScreen} />
         <Screen name="AcceptTerms" component={AcceptTermsScreen} />
-        <Screen name="Camera" component={CameraScreen} options={CAMERA_OPTIONS} />
+        <Screen name="Camera" getComponent={() => CameraScreen} options={TAKES_OVER} />
       </Stack>
     </FormProvider>
   );

@@ -5,8 +5,8 @@ import { useSession } from '@/providers/contexts';
 
 import { Screen, Stack } from '../navigation/Stack';
 import { TermsScreen } from '../settings/TermsScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { HiddenScreen } from './HiddenScreen';
-import { TRUST_SCREENS } from './screens';
 
 /** All that is left of the app while a moderator has hidden its rider. */
 export function HiddenJourney(): ReactElement {
@@ -21,7 +21,7 @@ export function HiddenJourney(): ReactElement {
     <Stack>
       <Screen name="AccountHidden" component={HiddenScreen} />
       <Screen name="Terms" component={TermsScreen} />
-      {TRUST_SCREENS}
+      <Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack>
   );
 }
