@@ -1,15 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrackPreview } from '@/components/feed/TrackPreview';
+import { SharedPreview } from '@/components/feed/SharedPreview';
 import { Page } from '@/components/layout/Page';
 import { PageFrame } from '@/components/layout/PageFrame';
 import { TopBar } from '@/components/layout/TopBar';
 import { SavedRoutes } from '@/components/routes/SavedRoutes';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { Route } from '@/domain/routes/route';
 import { useAttempt } from '@/lib/hooks/useAttempt';
 import { useSharedTrack } from '@/lib/hooks/useSecrets';
@@ -20,7 +17,7 @@ import type { ScreenProps } from '../navigation/Stack';
 
 /** The rider picks a saved route, and sees what others will get of it before it goes. */
 export function SendRouteScreen({ navigation, route }: ScreenProps<'SendRoute'>): ReactElement {
-  const { t } = useTranslation(['chat', 'feed', 'common']);
+  const { t } = useTranslation('chat');
   const { hiddenEnds } = useSession();
   const attempt = useAttempt();
   const sendMessage = useSendMessage(route.params.conversationId);
@@ -60,16 +57,7 @@ export function SendRouteScreen({ navigation, route }: ScreenProps<'SendRoute'>)
   );
   return (
     <Page grouped top={top} footer={footer}>
-      <Section caption={t('feed:attach.preview')}>
-        {isVisible ? (
-          <TrackPreview track={shared} routeName={chosen.name} />
-        ) : (
-          <Callout body={t('common:failures.nothing_visible')} />
-        )}
-        <Text type="small" color="secondText">
-          {t('feed:attach.explained')}
-        </Text>
-      </Section>
+      <SharedPreview track={shared} routeName={chosen.name} />
     </Page>
   );
 }

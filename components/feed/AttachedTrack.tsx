@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import MapIcon from 'react-native-heroicons/outline/MapIcon';
 
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { Track } from '@/domain/routes/track';
 
-import { TrackPreview } from './TrackPreview';
+import { SharedPreview } from './SharedPreview';
 
 interface Props {
   readonly shared: Track | null;
@@ -21,7 +18,7 @@ interface Props {
 
 /** The composer's ride or route, exactly as others will get it. */
 export function AttachedTrack({ shared, routeName, onRemove }: Props): ReactElement {
-  const { t } = useTranslation(['feed', 'common']);
+  const { t } = useTranslation('feed');
   const navigation = useNavigation();
   if (!shared) {
     return (
@@ -35,16 +32,8 @@ export function AttachedTrack({ shared, routeName, onRemove }: Props): ReactElem
     );
   }
   return (
-    <Section caption={t('attach.preview')}>
-      {shared.line.length > 0 ? (
-        <TrackPreview track={shared} routeName={routeName} />
-      ) : (
-        <Callout body={t('common:failures.nothing_visible')} />
-      )}
-      <Text type="small" color="secondText">
-        {t('attach.explained')}
-      </Text>
+    <SharedPreview track={shared} routeName={routeName}>
       <Button label={t('attach.remove')} look="tonal" size="small" onPress={onRemove} />
-    </Section>
+    </SharedPreview>
   );
 }

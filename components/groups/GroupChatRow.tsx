@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 
 import { Row } from '@/components/ui/Row';
-import { groupId } from '@/domain/chat/conversation';
+import { type Group, groupId } from '@/domain/chat/conversation';
 
-interface Props {
-  readonly kind: 'meetup' | 'clan';
-  readonly id: string;
+interface Props extends Group {
   readonly title: string;
 }
 

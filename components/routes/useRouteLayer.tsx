@@ -1,11 +1,11 @@
+import { useMapScheme } from '@/components/map/useMapScheme';
 import { SIZE } from '@/constants/layout';
 import type { LatLng } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
 import { PAGE_SIZE } from '@/domain/page';
 import { halfwayAlong, type Track } from '@/domain/routes/track';
-import { useMapLook } from '@/lib/hooks/useMapLook';
 import { useSavedRoutes } from '@/lib/hooks/useRoutes';
-import { colorsOf, useScheme } from '@/lib/hooks/useTheme';
+import { colorsOf } from '@/lib/hooks/useTheme';
 import type { MapSurfaceProps } from '@/lib/ports/MapSurface';
 
 import { RoutePin } from './RoutePin';
@@ -22,9 +22,8 @@ function drawingOf({ line }: Track) {
 /** The newest saved routes. Each has its pin halfway, since many start at the same door. */
 export function useRouteLayer(shown: boolean): Pick<MapSurfaceProps, 'lines' | 'markers'> {
   const { rows } = useSavedRoutes({ enabled: shown });
-  const [{ style }] = useMapLook();
-  const scheme = useScheme();
-  const look = { color: colorsOf(style === 'auto' ? scheme : style).tint, width: SIZE.line / 2 };
+  const scheme = useMapScheme();
+  const look = { color: colorsOf(scheme).tint, width: SIZE.line / 2 };
   const routes = shown ? rows.slice(0, PAGE_SIZE) : [];
   return {
     lines: routes.map(({ id, track }) => ({
