@@ -6,7 +6,6 @@ import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
 import { useSafetyItems } from '@/components/social/useSafetyItems';
 import { Menu } from '@/components/ui/Menu';
 import { isOver, type Meetup } from '@/domain/meetups/meetup';
-import { useShareLink } from '@/lib/hooks/useLinks';
 import { useMeetupStatus } from '@/lib/hooks/useMeetups';
 import { useShareLink } from '@/lib/hooks/useShareLink';
 import { useSession } from '@/providers/contexts';
