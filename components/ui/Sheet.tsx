@@ -60,9 +60,12 @@ export function Sheet({ title, heading, overMap, children, onClose }: Props): Re
 
   useEffect(() => {
     mounted.current = true;
-    sheet.current?.present();
+    const modal = sheet.current;
+    modal?.present();
     return () => {
       mounted.current = false;
+      // The library's own closing gives way to a change of height, and the sheet would stay open.
+      modal?.forceClose();
     };
   }, []);
   useBackButton(true, onClose);
