@@ -82,8 +82,8 @@ test("photos are the rider's own uploads, and go when they are no longer shown",
   await park('one', { photos: [first, second] });
   await park('one', { photos: [second] });
   await runErrands();
-  expect(removed).toEqual(filesOf([first]));
+  expect(removed.sort()).toEqual(filesOf([first]).sort());
   await ann.call('deleteScooter', { id: 'one' });
   await runErrands();
-  expect(removed).toEqual(filesOf([first, second]));
+  expect(removed.sort()).toEqual(filesOf([first, second]).sort());
 });

@@ -107,8 +107,9 @@ test('a follow is announced once, however often it is renewed', async () => {
 
 test('a ride is announced if it brings a new rank', async () => {
   await Promise.all([rideOf(ann, 1), rideOf(bob, 51)]);
-  expect(await inboxOf(ann)).toEqual([]);
-  expect(await inboxOf(bob)).toMatchObject([{ kind: 'rank', count: 1, actorId: null }]);
+  const badge = { kind: 'badge', detail: 'firstRide' };
+  expect(await inboxOf(ann)).toMatchObject([badge]);
+  expect(await inboxOf(bob)).toMatchObject([badge, { kind: 'rank', count: 1, actorId: null }]);
 });
 
 describe('push', () => {

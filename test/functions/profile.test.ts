@@ -45,6 +45,6 @@ test("an avatar is the rider's own upload, whose files go when it does", async (
   ] as const) {
     await ann.call('updateProfile', change);
     await runErrands();
-    expect(removed).toEqual(filesOf(gone));
+    expect(removed.sort()).toEqual(filesOf(gone).sort());
   }
 });
