@@ -6,6 +6,7 @@ import { collection, ownedRef, PATIENT, readAll } from '../core/documents';
 import { deleteAll } from '../core/pages';
 import type { Runner } from '../errands/errand';
 import { syncHome } from '../feed/timelines';
+import { retractNews } from '../inbox/notify';
 
 /** Sums afresh, so that a repeat, a deleted ride and a change of members all come out right. */
 export const sumClanWeek: Runner<'sumClanWeek'> = ({ db, clock }, { clanId }) =>
@@ -36,7 +37,7 @@ export const syncClanHomes: Runner<'syncClanHomes'> = async (server, task) => {
   return unfinished.some(Boolean) ? task : { riderId, otherIds: rest };
 };
 
-export const clearClan: Runner<'clearClan'> = async ({ db }, { clanId }) => {
-  await deleteAll(buildQuery(db, 'requestsToClan', { clanId }));
-  await deleteAll(buildQuery(db, 'notificationsLinkingTo', { link: pathTo('clans', clanId) }));
+export const clearClan: Runner<'clearClan'> = async (server, { clanId }) => {
+  await deleteAll(buildQuery(server.db, 'requestsToClan', { clanId }));
+  await retractNews(server, { link: pathTo('clans', clanId) });
 };
