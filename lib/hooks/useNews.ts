@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 
 import type { Notification } from '@/domain/inbox/notification';
 import { destinationOf } from '@/domain/links';
-import { isRiding } from '@/lib/stores/currentRide';
+import { isRecording } from '@/lib/stores/currentRide';
 import { useSession } from '@/providers/contexts';
 
 import { placeRow } from './cachedPages';
@@ -40,7 +40,7 @@ export function useNews(Toast: ComponentType<NewsProps>): void {
     // An open post hears of its comments by itself.
     if (about?.section === 'posts' && (news.kind === 'like' || !inView)) reread(about.id);
     if (reminders.covers(news) || (isShownAtLink(news) && inView)) return true;
-    if (isRiding(recorder.ride.getState())) return !changesPlans(news);
+    if (isRecording(recorder.ride.getState())) return !changesPlans(news);
     if (!inFront) return false;
     // The ringing screen tells of it.
     if (news.kind === 'call') return true;

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix } from '@/domain/ride/fix';
 import type { RiderApi } from '@/lib/api';
-import { isRiding } from '@/lib/stores/currentRide';
+import { isRecording } from '@/lib/stores/currentRide';
 import { type MapLook, USUAL_LOOK } from '@/lib/stores/mapLook';
 import type { OnlineStore } from '@/lib/stores/online';
 import { type Playback, USUAL_PLAYBACK } from '@/lib/stores/playback';
@@ -137,7 +137,7 @@ export async function openRiderSession(
   const choices = { preferences, rideSharing, ties, areas, outbox, startGuard };
   const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
   startAskingAlert(publisher.visibility, device.alerts);
-  const mayRing = (): boolean => !isRiding(ride.getState());
+  const mayRing = (): boolean => !isRecording(ride.getState());
 
   function refresh(): void {
     [preferences, areas, hiddenEnds].forEach((mirror) => void mirror.refresh());

@@ -36,4 +36,4 @@ export function idUnderWay(ride: CurrentRide | null): string | null {
 }
 
 /** Nothing may draw such a rider's eyes from the road. */
-export const isRiding = (ride: CurrentRide | null): boolean => ride?.status === 'recording';
+export const isRecording = (ride: CurrentRide | null): boolean => ride?.status === 'recording';
