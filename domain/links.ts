@@ -4,7 +4,7 @@ import { idSchema } from './id';
 const SECTIONS = ['riders', 'posts', 'routes', 'meetups', 'clans', 'listings', 'chats'] as const;
 export type Section = (typeof SECTIONS)[number];
 
-export interface Destination {
+interface Destination {
   readonly section: Section;
   readonly id: string;
 }

@@ -7,7 +7,7 @@ import { type Boundary, MOST_SPANS, packBoundary, spansOf } from '@/domain/world
 import { isInAny } from '@/domain/world/box';
 import { cellAt } from '@/domain/world/cells';
 
-export interface CityBoundary {
+interface CityBoundary {
   readonly city: City;
   readonly boundary: Boundary;
 }

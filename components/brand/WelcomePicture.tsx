@@ -11,7 +11,7 @@ import { RankScene } from './scenes/RankScene';
 import { RecordScene } from './scenes/RecordScene';
 
 export const WELCOME_SCENES = ['nearby', 'record', 'rank', 'private'] as const;
-export type WelcomeScene = (typeof WELCOME_SCENES)[number];
+type WelcomeScene = (typeof WELCOME_SCENES)[number];
 
 const SCENES: Record<WelcomeScene, ComponentType<SceneProps>> = {
   nearby: NearbyScene,

@@ -2,7 +2,7 @@ import { metresBetween } from '../../domain/geo/point';
 import type { Place } from './places';
 
 /** A row of the GeoNames package that also names the regions. It has no id. */
-export type CurrentPlace = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2', string>;
+type CurrentPlace = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2', string>;
 
 /** How far GeoNames may have moved a town's centre. */
 const MOVED_M = 10_000;

@@ -16,7 +16,7 @@ export interface MailSummary {
   readonly receivedAt: number;
 }
 
-export interface ReceivedMail extends MailSummary {
+interface ReceivedMail extends MailSummary {
   readonly text: string;
   readonly html: string;
 }

@@ -6,7 +6,7 @@ import { WebSocket, WebSocketServer } from 'ws';
 import type { Running } from '../stack/running';
 import { PUSH_PATH, TOKEN_PREFIX } from './relayAddress';
 
-export interface PushRelay extends Running {
+interface PushRelay extends Running {
   readonly routes: Router;
   connect(request: IncomingMessage, socket: Duplex, head: Buffer): void;
 }

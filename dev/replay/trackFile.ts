@@ -10,7 +10,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-export class TrackFileError extends Error {
+class TrackFileError extends Error {
   override readonly name = 'TrackFileError';
 
   constructor(line: number, cause: string) {

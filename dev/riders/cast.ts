@@ -4,7 +4,7 @@ import type { Preferences } from '@/domain/rider/preferences';
 import { DEFAULT_PLACE } from '../city/chicago';
 
 /** A circle whose streets a rider never leaves. */
-export interface Patch {
+interface Patch {
   readonly centre: LatLng;
   readonly radiusM: number;
 }

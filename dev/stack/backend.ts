@@ -18,7 +18,7 @@ import { requireFreePorts, requirePrerequisites } from './prerequisites';
 import { type Log, type Running, startTogether } from './running';
 import { startTools } from './tools';
 
-export interface BackendOptions {
+interface BackendOptions {
   readonly ports: Ports;
   /** Where the emulators and the tools listen. Loopback unless given. */
   readonly host?: string;

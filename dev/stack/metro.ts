@@ -5,7 +5,7 @@ import { localUrl } from './addresses';
 import { spawnExpo } from './expo';
 import { becomesReady, type Running, untilEnded } from './running';
 
-export interface Metro extends Running {
+interface Metro extends Running {
   /** Resolves when Expo has quit, as it does by itself on a Ctrl-C typed into its menu. */
   readonly ended: Promise<void>;
 }

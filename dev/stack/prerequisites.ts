@@ -8,7 +8,7 @@ import project from '@/package.json';
 import type { Ports } from '../ports';
 import { offlineCliEnvironment } from './firebaseCli';
 
-export type Versions = Record<'node' | 'java' | 'firebase', string | undefined>;
+type Versions = Record<'node' | 'java' | 'firebase', string | undefined>;
 
 const isAtLeast = (version: string, least: string) =>
   version.localeCompare(least, 'en', { numeric: true }) >= 0;

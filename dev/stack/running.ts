@@ -49,7 +49,7 @@ export async function serve(
   };
 }
 
-export const hasEnded = (child: ChildProcess): boolean =>
+const hasEnded = (child: ChildProcess): boolean =>
   child.exitCode !== null || child.signalCode !== null;
 
 export async function untilEnded(child: ChildProcess): Promise<void> {

@@ -2,7 +2,7 @@ import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
 
 const CONNECTS_IN_MS = 400;
 
-export interface SimulatedVoice extends VoiceTransport {
+interface SimulatedVoice extends VoiceTransport {
   /** The call in which the microphone would be heard. */
   heardIn(): string | null;
 }

@@ -6,7 +6,7 @@ export interface Mention {
   readonly riderId: string;
 }
 
-export interface WrittenHandle {
+interface WrittenHandle {
   readonly handle: string;
   readonly start: number;
   readonly end: number;

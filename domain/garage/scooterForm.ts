@@ -6,7 +6,7 @@ import { inKm, inUnits } from '../rider/units';
 import { isBlank } from '../text';
 import { type Scooter, scooterSchema } from './scooter';
 
-export type ScooterDetails = Omit<z.output<typeof scooterSchema>, 'id'>;
+type ScooterDetails = Omit<z.output<typeof scooterSchema>, 'id'>;
 
 /** What the rider types: the odometer in their own unit, and a mod on each line. */
 export type ScooterForm = Pick<ScooterDetails, 'photos'> &

@@ -13,7 +13,7 @@ export interface LineUp {
   readonly spreadM: number;
 }
 
-export interface Way {
+interface Way {
   readonly to: 'meetingPoint' | 'group';
   readonly metres: number;
   /** Null for a rider who is there. */

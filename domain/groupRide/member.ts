@@ -2,7 +2,7 @@ import type { Sighting } from '../live/sighting';
 import type { Spot } from './bunches';
 
 /** A rider is `arriving` until they first reach the group. */
-export type Standing = 'arriving' | 'with' | 'dropped';
+type Standing = 'arriving' | 'with' | 'dropped';
 
 export type Seen = Omit<Sighting, 'riderId'>;
 

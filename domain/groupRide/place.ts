@@ -10,13 +10,13 @@ export interface Stretch {
   readonly frontM: number;
 }
 
-export interface Motion {
+interface Motion {
   readonly spot: Spot;
   readonly heading: number | null;
   readonly speedKmh: number;
 }
 
-export interface Earlier {
+interface Earlier {
   readonly alongM: number;
   readonly agoMs: number;
 }

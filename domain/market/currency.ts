@@ -2,7 +2,7 @@ import { type CurrencyCodeRecord, data } from 'currency-codes';
 
 import { matches } from '../search';
 
-export type Currency = CurrencyCodeRecord;
+type Currency = CurrencyCodeRecord;
 
 /** ISO 4217 also lists metals and units of account, in which nobody buys a scooter. */
 const NOT_MONEY = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;

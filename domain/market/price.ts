@@ -5,7 +5,7 @@ import { MARKET_LIMITS, type Price } from './listing';
 export type PriceProblem = 'missing' | 'unreadable' | 'sign' | 'decimals' | 'whole' | 'tooHigh';
 
 /** What a typed price can mean, in minor units and lowest first. Between two, the rider must choose. */
-export type Readings = readonly [number, ...number[]];
+type Readings = readonly [number, ...number[]];
 
 /** A dot straight after a letter belongs to the sign, as in "Rs.500". */
 const SIGN_AMOUNT_SIGN = /^((?:[\p{L}\p{M}]\.|[^\d.,\u066b])*)([\d.,\u066b' ]*)(\D*)$/u;

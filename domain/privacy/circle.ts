@@ -1,6 +1,6 @@
 import { bearingBetween, type LatLng, metresBetween, travel } from '../geo/point';
 
-export interface Circle {
+interface Circle {
   readonly centre: LatLng;
   /** How far it promises to reach around the place that it hides. It is drawn larger. */
   readonly radiusM: number;

@@ -14,7 +14,7 @@ export const monthOf = (at: number): string => dateOf(at).slice(0, 'YYYY-MM'.len
 export const periodsOf = (at: number): string[] => [weekOf(at), monthOf(at)];
 
 /** What a table shows of a rider, copied so that a row costs one read. */
-export interface Ranked extends Pick<Rider, 'displayName'> {
+interface Ranked extends Pick<Rider, 'displayName'> {
   readonly avatar: NonNullable<Rider['avatar']> | null;
   readonly cityId: number;
 }

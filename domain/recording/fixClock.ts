@@ -4,7 +4,7 @@ import { SECOND_MS } from '../time';
 const NOTICEABLE_MS = 5 * SECOND_MS;
 const STEADY_WITHIN_MS = SECOND_MS;
 
-export interface FixClock {
+interface FixClock {
   /** Takes a fix that was delivered without delay. */
   observe(stampedAt: number, receivedAt: number): void;
   toPhoneTime(stampedAt: number): number;

@@ -5,7 +5,7 @@ const JOLT_G = 0.03;
 const CALM_MS = 3 * SECOND_MS;
 const SILENT_MS = 1.5 * SECOND_MS;
 
-export interface RestDetector {
+interface RestDetector {
   feel(at: number, g: number): void;
   /** False whenever the sensor was silent, as it is in the background. */
   wasAtRest(at: number): boolean;

@@ -1,4 +1,4 @@
-import { metresBetween, type LatLng } from '../geo/point';
+import { type LatLng, metresBetween } from '../geo/point';
 import type { ScatterGauge } from './scatter';
 import type { Stage } from './stage';
 
@@ -6,7 +6,7 @@ import type { Stage } from './stage';
 const LONGEST_STRETCH_M = 30;
 const MOST_STRETCH_FIXES = 20;
 
-export interface Odometer extends Stage {
+interface Odometer extends Stage {
   distanceM(): number;
   line(): readonly (readonly LatLng[])[];
   /** The ends of the stretch that is not drawn yet. Empty after a cut. */

@@ -1,14 +1,14 @@
 import { metresBetween } from '../geo/point';
 import type { Fix } from './fix';
 import { RIDE_LIMITS } from './limits';
-import { secondsBetween, speedBetween, TOP_SPEED_MPS, type Stage } from './stage';
+import { secondsBetween, speedBetween, type Stage, TOP_SPEED_MPS } from './stage';
 
 /** Scatter makes single steps of a speeding car look this slow, so they don't end a burst. */
 const DIP_MPS = 0.8 * TOP_SPEED_MPS;
 /** One long step could be a jump. It takes two to show travel. */
 const FEWEST_STEPS = 2;
 
-export interface SpeedingFilter extends Stage {
+interface SpeedingFilter extends Stage {
   /** Whether the rider is above the top speed now, which later stages do not get to see. */
   isFast(): boolean;
   /** Whether the fixes held back begin with a step at which the line will be cut. */

@@ -12,7 +12,7 @@ const PEAK_OVER_MEAN = 1.2;
 /** A fix without a speed, this soon after one with, is the phone's guess from Wi-Fi or masts. */
 const GUESSING_MS = MINUTE_MS;
 
-export interface Speedometer {
+interface Speedometer {
   add(fix: Fix, isMoving: boolean): void;
   cut(): void;
   speedMps(): number;

@@ -1,4 +1,4 @@
-import { bearingBetween, metresBetween, travel, type LatLng } from '../geo/point';
+import { bearingBetween, type LatLng, metresBetween, travel } from '../geo/point';
 import type { Fix } from './fix';
 import type { ScatterGauge } from './scatter';
 import { secondsBetween, speedBetween, type Stage } from './stage';
@@ -12,7 +12,7 @@ const STOP_RADIUS = { leastM: 20, overError: 1.5, whenFeltStill: 2 };
 /** How many fixes of the way out of a stop are kept, to be counted once the rider has left. */
 const LONGEST_WAY_OUT = 60;
 
-export interface StillnessFilter extends Stage {
+interface StillnessFilter extends Stage {
   isMoving(): boolean;
   lastMovedAt(): number | null;
 }

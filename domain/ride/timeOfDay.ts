@@ -1,4 +1,4 @@
-export type TimeOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
+type TimeOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
 
 /** In the phone's time zone. It names a ride, as in "Evening ride". */
 export function timeOfDay(at: number): TimeOfDay {

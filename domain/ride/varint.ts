@@ -18,7 +18,7 @@ export function writeSigned(value: number): string {
   return writeUnsigned(value < 0 ? -2 * value - 1 : 2 * value);
 }
 
-export interface VarintReader {
+interface VarintReader {
   atEnd(): boolean;
   unsigned(): number;
   signed(): number;

@@ -6,7 +6,7 @@ export const RANKS = [
   { name: 'legend', fromKm: 5000 },
 ] as const;
 
-export type Rank = (typeof RANKS)[number];
+type Rank = (typeof RANKS)[number];
 
 /** An index into RANKS. */
 export function rankLevelFor(totalKm: number): number {

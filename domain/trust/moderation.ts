@@ -39,7 +39,7 @@ export interface Case extends ReportTarget {
 
 export type Person = Pick<Rider, 'id' | 'handle' | 'displayName' | 'status'>;
 
-export interface ShownReport {
+interface ShownReport {
   readonly id: string;
   /** Null for the word list, and for a rider who has deleted their account. */
   readonly reporter: Person | null;

@@ -7,7 +7,7 @@ import { type Cell, CELLS } from './cells';
 export type Spans = readonly Box[];
 
 /** An outline, then its holes. */
-export type Rings = readonly (readonly LatLng[])[];
+type Rings = readonly (readonly LatLng[])[];
 
 /** `boundaries/{cityId}`, which the operator imports. */
 export interface Boundary {

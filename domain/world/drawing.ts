@@ -15,7 +15,7 @@ export const BANDS = [
 
 /** Where cells are merged, the later shade wins. */
 const SHADES = ['private', ...BANDS.map(({ shade }) => shade)] as const;
-export type Shade = (typeof SHADES)[number];
+type Shade = (typeof SHADES)[number];
 
 export const MOST_TILES_IN_VIEW = 16;
 /** The zoom at which a cell is one point wide. */
@@ -25,7 +25,7 @@ const LEAST_SQUARE_POINTS = 2;
 const STEP_SQUARES = 32;
 
 /** The ground to draw for a view. `grain` cells by `grain` are merged into one square. */
-export interface Scene extends Box {
+interface Scene extends Box {
   readonly grain: number;
 }
 

@@ -1,7 +1,7 @@
 import type { Box } from './box';
 
 /** What one tile holds, and the box around its cells. */
-export interface TileEntry extends Box {
+interface TileEntry extends Box {
   readonly tile: string;
   readonly count: number;
   /** Changes whenever the cells do, so a phone reads each state of a tile once. */

@@ -10,21 +10,21 @@ import type { HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { expireCalls } from './chat/calls';
-import { migrate } from './jobs/migrate';
-import { expireListings } from './market/listings';
-import { advanceMeetups } from './meetups/advanceMeetups';
 import { publish } from './core/callable';
 import { collection, type Documents } from './core/documents';
 import type { Server, Services } from './core/services';
 import { retryErrands, runWhenDue } from './errands/runErrand';
 import { HANDLERS } from './handlers';
+import { migrate } from './jobs/migrate';
 import { sweepExpired } from './jobs/sweepExpired';
+import { expireListings } from './market/listings';
+import { advanceMeetups } from './meetups/advanceMeetups';
 import { recutLines } from './privacy/recutLines';
 import { queueRebuild } from './trust/queueRebuild';
 
 export const JOB_NAMES = ['sweepExpired', 'retryErrands', 'meetDeadlines'] as const;
 
-export type Functions = Record<'api' | 'rideApi', HttpsFunction> &
+type Functions = Record<'api' | 'rideApi', HttpsFunction> &
   Record<(typeof JOB_NAMES)[number], ScheduleFunction> &
   Record<'onErrand' | 'onPrivateArea' | 'onPreferences', unknown>;
 

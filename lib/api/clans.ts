@@ -6,7 +6,7 @@ import { type Calls, callsTo, type Connection } from './connection';
 import { readOne, readPage, type Unwatch, type Watcher, watchOne, watchRows } from './reading';
 
 /** The newest requests and invitations. Older ones move up as these are answered. */
-export interface Proposals {
+interface Proposals {
   read(): Promise<readonly ClanRequest[]>;
   watch(watcher: Watcher<readonly ClanRequest[]>): Unwatch;
 }

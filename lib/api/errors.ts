@@ -34,7 +34,7 @@ export function mayPass(error: unknown): boolean {
 const refused = z.object({ details: z.object({ reason: z.enum(REFUSALS) }) });
 const denied = z.object({ code: z.literal('permission-denied') });
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   // The SDKs report a lost connection under several codes, so it is whatever is not a clear no.
   const otherwise = denied.safeParse(error).success ? 'denied' : 'unreachable';

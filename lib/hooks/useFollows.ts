@@ -9,7 +9,7 @@ import { usePrefetchRiders } from './useRiders';
 import { tieKeys, useTies } from './useTies';
 
 export const FOLLOW_SIDES = ['followers', 'following'] as const;
-export type FollowSide = (typeof FOLLOW_SIDES)[number];
+type FollowSide = (typeof FOLLOW_SIDES)[number];
 
 export const followKeys = {
   list: (side: FollowSide) => [...tieKeys.root, side] as const,

@@ -17,7 +17,7 @@ import { useIsOnScreen } from './useIsOnScreen';
 import type { Paged } from './usePages';
 
 /** A comment or a message. */
-export interface Changing {
+interface Changing {
   readonly id: string;
   readonly removed: boolean;
   readonly createdAt: number;

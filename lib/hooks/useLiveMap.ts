@@ -14,7 +14,7 @@ import { useLookout, useRidersOnMap } from './useNearbyRiders';
 import { useOwnRider } from './useRiders';
 
 /** The rider whose profile is open, or whom the camera keeps in view. */
-export interface Focus {
+interface Focus {
   readonly riderId: string;
   readonly kind: 'profile' | 'kept';
 }

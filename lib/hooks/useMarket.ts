@@ -21,7 +21,7 @@ import { type Paged, usePages } from './usePages';
 import { useRequest } from './useRequest';
 import { useTies } from './useTies';
 
-export const marketKeys = {
+const marketKeys = {
   root: ['market'] as const,
   lists: () => [...marketKeys.root, 'lists'] as const,
   found: (filter: MarketFilter) => [...marketKeys.lists(), 'found', filter] as const,

@@ -18,7 +18,7 @@ import { useTies } from './useTies';
 import { useUnsent } from './useUnsent';
 import { useVicinity } from './useVicinity';
 
-export const routeKeys = {
+const routeKeys = {
   root: ['routes'] as const,
   saved: () => [...routeKeys.root, 'saved'] as const,
   own: (id: string) => [...routeKeys.root, 'own', id] as const,

@@ -17,7 +17,7 @@ type Step =
   { readonly kind: 'restore' | 'manage' } | { readonly kind: 'purchase'; readonly planId: string };
 type Setback = 'refused' | 'nothingToRestore' | 'unreachable';
 
-export interface Subscription {
+interface Subscription {
   /** `confirming` is between the store's yes and the server's, which alone opens the perks. */
   readonly state: 'free' | 'confirming' | 'subscribed';
   readonly plans: UseQueryResult<readonly Plan[]>;

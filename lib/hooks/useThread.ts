@@ -18,7 +18,7 @@ export interface ShownMessage extends Message {
   readonly unsent?: Parcel;
 }
 
-export type Written = Partial<Omit<Content<'message'>, 'id' | 'conversationId'>>;
+type Written = Partial<Omit<Content<'message'>, 'id' | 'conversationId'>>;
 
 const BLANK = { text: '', photo: null, routeId: null, listingId: null } as const;
 /** Comes after all that the server has, and gives way to the server's own copy. */

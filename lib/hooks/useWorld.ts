@@ -10,7 +10,7 @@ import { useSession } from '@/providers/contexts';
 
 import { useIsOnScreen } from './useIsOnScreen';
 
-export const worldKeys = {
+const worldKeys = {
   root: ['world'] as const,
   own: () => [...worldKeys.root, 'own'] as const,
   shared: (riderId: string) => [...worldKeys.root, 'shared', riderId] as const,

@@ -9,7 +9,7 @@ import { inUnits } from '@/domain/rider/units';
 import { writeNumber } from './numbers';
 
 /** A number and its unit, apart for large figures and as one text for sentences. */
-export interface Measure {
+interface Measure {
   readonly value: string;
   readonly unit: string;
   readonly text: string;

@@ -4,7 +4,7 @@ import type { Notification } from '@/domain/inbox/notification';
 import type { BadgeCode } from '@/domain/rider/badges';
 import { rankAt } from '@/domain/rider/ranks';
 
-export interface Wording {
+interface Wording {
   readonly title: string;
   /** Empty where the title says it all. */
   readonly body: string;

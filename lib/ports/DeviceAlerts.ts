@@ -1,7 +1,7 @@
 import type { Notice } from './LocationSource';
 
 /** Android lets a rider silence each of these on its own. */
-export type AlertChannel = 'rides' | 'activity';
+type AlertChannel = 'rides' | 'activity';
 
 export type AlertAccess = 'allowed' | 'unasked' | 'denied';
 

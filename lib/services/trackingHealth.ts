@@ -13,7 +13,7 @@ export interface PhoneFacts extends LocationPermissions, PowerLimits {
 
 const TROUBLES = ['risky', 'blocked'] as const;
 
-export type Verdict = 'fine' | (typeof TROUBLES)[number];
+type Verdict = 'fine' | (typeof TROUBLES)[number];
 export type Remedy =
   'askWhileUsing' | 'askAlways' | 'askAlerts' | 'openSettings' | keyof PowerLimits;
 

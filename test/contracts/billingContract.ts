@@ -3,7 +3,7 @@ import type { Billing } from '@/lib/ports/Billing';
 type Outcome = Awaited<ReturnType<Billing['purchase']>>;
 
 /** A rider who has never subscribed, on a phone of their own. */
-export interface Customer {
+interface Customer {
   /** Starts the app. A purchase then meets this end at the store's till. */
   launch(outcome: Outcome): Billing;
   /** What the server holds, once the store has told it all that it will. */

@@ -4,7 +4,7 @@ import type { Notification } from '@/domain/inbox/notification';
 import type { PushGateway } from '@/functions/src/core/services';
 import type { PushService } from '@/lib/ports/PushService';
 
-export interface PushPair {
+interface PushPair {
   readonly gateway: PushGateway;
   /** A phone with the app freshly installed. Each call of the result launches the app. */
   newPhone(): () => PushService;

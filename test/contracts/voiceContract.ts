@@ -1,6 +1,6 @@
 import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
 
-export interface TappedVoice extends VoiceTransport {
+interface TappedVoice extends VoiceTransport {
   /** The call whose other end gets this phone's microphone. */
   heardIn(): string | null | Promise<string | null>;
 }

@@ -33,7 +33,7 @@ export const adminAuth = getAuth(app);
 export const uniqueName = (): string => `r${randomBytes(6).toString('hex')}`;
 export const uniqueEmail = (): string => `${uniqueName()}@example.com`;
 
-export class CallableError extends Error {
+class CallableError extends Error {
   constructor(
     message: string,
     readonly status: string,

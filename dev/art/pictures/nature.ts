@@ -15,7 +15,7 @@ import {
   wash,
 } from './shapes';
 
-export type Orb = readonly [x: number, y: number, radius: number];
+type Orb = readonly [x: number, y: number, radius: number];
 
 const cloud = (fill: string) => [
   box(-55, -18, 120, 18, fill, 9),

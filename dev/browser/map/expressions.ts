@@ -1,7 +1,7 @@
 import type { ExpressionSpecification } from 'maplibre-gl';
 
 /** A value for each of a few whole zooms. */
-export type Stops = Readonly<Record<number, number>>;
+type Stops = Readonly<Record<number, number>>;
 
 export function byZoom(stops: Stops): ExpressionSpecification {
   const pairs = Object.entries(stops).flatMap(([zoom, value]) => [Number(zoom), value]);

@@ -4,9 +4,9 @@ import type { Clock } from '@/lib/ports/Clock';
 
 import type { PhoneStore } from './phoneStore';
 
-export const LONGEST_REWIND_MS = 12 * HOUR_MS;
+const LONGEST_REWIND_MS = 12 * HOUR_MS;
 /** Safely short of the lead at which the server refuses a ride. */
-export const LONGEST_LEAD_MS = RIDE_LIMITS.clockLeadMs - 5 * MINUTE_MS;
+const LONGEST_LEAD_MS = RIDE_LIMITS.clockLeadMs - 5 * MINUTE_MS;
 
 /** Real time plus an offset. It runs at ×1 by itself, and faster only by being pushed. */
 export class SimulatedClock implements Clock {

@@ -31,7 +31,7 @@ function checked<Value>(schema: z.ZodType<Value>, value: Value): Value {
   throw new RangeError(result.error.issues.map((issue) => issue.message).join(' '));
 }
 
-export interface Simulation {
+interface Simulation {
   readonly simulator: Simulator;
   readonly clock: SimulatedClock;
   readonly receiver: GpsReceiver;

@@ -44,7 +44,7 @@ interface Passing {
   readonly storeView: StoreView | null;
 }
 
-export type PhoneState = Lasting & Passing;
+type PhoneState = Lasting & Passing;
 export type PhoneStore = StoreApi<PhoneState>;
 
 const NEW_PHONE: Lasting = {

@@ -5,7 +5,7 @@ import { GROUP_LIMITS } from '../limits';
 import type { Seen } from '../member';
 import { ridersOf, type Summary } from '../summary';
 
-export const MEETING = { lat: 52.5, lng: 13.4 };
+const MEETING = { lat: 52.5, lng: 13.4 };
 export const at = (eastM: number, northM = 0): LatLng =>
   travel(travel(MEETING, 90, eastM), 0, northM);
 export const lineOf = (...corners: [number, number][]) =>

@@ -19,7 +19,7 @@ function bytesOf(part: Part): Buffer {
 const join = (parts: Part[]) => Buffer.concat(parts.map(bytesOf));
 const box = (type: string, ...parts: Part[]) => join([join(parts).length + 8, type, ...parts]);
 
-export interface Recipe {
+interface Recipe {
   seconds?: number;
   /** The length of each frame. */
   frames?: number[];

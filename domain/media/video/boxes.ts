@@ -25,7 +25,7 @@ const MOST_SIBLINGS = 1000;
 export const LARGEST_READ = 1 << 20;
 
 /** Big-endian fields, where reading past the end means that the file is broken. */
-export class Fields {
+class Fields {
   private readonly bytes: Uint8Array;
 
   constructor(bytes: Uint8Array) {

@@ -36,7 +36,7 @@ export function closestApproachM(place: LatLng, line: readonly string[]): number
 }
 
 /** The centre of the least-squares circle through some places. */
-export function fittedCentre(places: readonly LatLng[]): LatLng {
+function fittedCentre(places: readonly LatLng[]): LatLng {
   const origin = places[0]!;
   const points = places.map((place) => flatten(origin, place));
   const mean = (of: (x: number, y: number) => number) =>

@@ -1,6 +1,6 @@
 import { type TieChange, type Ties, withTieChange } from '@/domain/social/ties';
 
-export type BothTies = readonly [own: Ties, theirs: Ties];
+type BothTies = readonly [own: Ties, theirs: Ties];
 
 export function isAlreadySo(
   { following, blocking }: Ties,

@@ -13,7 +13,7 @@ export interface Evidence extends ReportTarget, Pick<Case, 'ownerId'> {
 }
 
 /** A hidden comment or message. Its place in the thread holds a tombstone meanwhile. */
-export type Withheld<Content> = Content & ReportTarget & Pick<Case, 'ownerId'>;
+type Withheld<Content> = Content & ReportTarget & Pick<Case, 'ownerId'>;
 
 export interface TrustDocuments {
   reports: Evidence & {

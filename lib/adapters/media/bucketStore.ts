@@ -3,7 +3,7 @@ import type { RiderApi } from '@/lib/api';
 import { ApiError } from '@/lib/api/errors';
 import type { MediaFile, MediaStore, UploadWatch } from '@/lib/ports/MediaStore';
 
-export interface PutRequest {
+interface PutRequest {
   readonly uri: string;
   readonly uploadUrl: string;
   readonly headers: Record<string, string>;

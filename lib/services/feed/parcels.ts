@@ -21,7 +21,7 @@ export interface FeedKinds {
 }
 
 /** What must have arrived before the server can find a line. */
-export function subjectsBehind(source: TrackSource | undefined): string[] {
+function subjectsBehind(source: TrackSource | undefined): string[] {
   return source?.kind === 'ride' || source?.kind === 'route'
     ? [SUBJECT[source.kind](source.id)]
     : [];

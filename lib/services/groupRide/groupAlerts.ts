@@ -7,7 +7,7 @@ import { reportError } from '@/lib/utils/reportError';
 
 import type { SessionParts } from '../riderSession';
 
-export interface GroupAlerts {
+interface GroupAlerts {
   raise(news: News): Promise<void>;
   raiseEnd(): Promise<void>;
 }

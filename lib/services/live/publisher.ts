@@ -31,7 +31,7 @@ export interface Publisher {
   stop(): Promise<void>;
 }
 
-export interface PublisherParts {
+interface PublisherParts {
   readonly riderId: string;
   readonly ride: CurrentRideStore;
   readonly preferences: OwnPreferences;

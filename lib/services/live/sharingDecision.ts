@@ -7,7 +7,7 @@ import type { CurrentRide } from '@/lib/stores/currentRide';
 export type HiddenReason =
   'off' | 'no_audience' | 'no_ride' | 'paused' | 'idle' | 'private_area' | 'asking';
 
-export type Whereabouts = Pick<LivePosition, 'row' | 'col' | 'heading' | 'speedKmh'>;
+type Whereabouts = Pick<LivePosition, 'row' | 'col' | 'heading' | 'speedKmh'>;
 
 export type SharingDecision =
   | { readonly action: 'hide'; readonly reason: HiddenReason }

@@ -20,7 +20,7 @@ import { openUploads } from './uploads';
 /** Long enough for a file to pass from one holder to the next, as from a form to the outbox. */
 export const TIDY_AFTER_MS = 10 * SECOND_MS;
 
-export interface RefusedFile extends Pick<PickedFile, 'kind' | 'name'> {
+interface RefusedFile extends Pick<PickedFile, 'kind' | 'name'> {
   readonly problem: Problem;
 }
 

@@ -16,7 +16,7 @@ interface Upload {
 }
 
 /** What has become of each kept file in the store. It is written down, so it outlasts a kill. */
-export interface Uploads {
+interface Uploads {
   all(): string[];
   send(media: readonly Media[], sending: Sending): Promise<Media[]>;
   /** The server said no to the request that followed the last `send`. */

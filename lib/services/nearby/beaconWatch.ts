@@ -15,7 +15,7 @@ const PATIENCE_MS = 15 * SECOND_MS;
 export type Beacons = ReadonlyMap<string, number>;
 
 /** The beacons in the cells around a moving viewer. */
-export interface BeaconWatch {
+interface BeaconWatch {
   /** Also reopens what has failed, so call it regularly. */
   follow(centre: LatLng): void;
   status(): Status;

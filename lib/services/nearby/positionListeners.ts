@@ -4,7 +4,7 @@ import type { Clock } from '@/lib/ports/Clock';
 import { RETRY_MS } from './status';
 import { record, type Trace } from './trace';
 
-export interface PositionListeners {
+interface PositionListeners {
   /** Closes all others. Also reopens what has failed, so call it regularly. */
   listenTo(wanted: readonly Trace[]): void;
 }

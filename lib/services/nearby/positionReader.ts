@@ -9,7 +9,7 @@ import { readDeadline, record, type Trace } from './trace';
 const SOON_MS = 30 * SECOND_MS;
 
 /** Reads the positions that no listener brings: together, once the first of them can't wait. */
-export interface PositionReader {
+interface PositionReader {
   readWhatIsDue(): void;
   status(): Status;
 }

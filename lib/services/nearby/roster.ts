@@ -10,7 +10,7 @@ import { hasGone, type Trace } from './trace';
  * Who is shown: each rider once, nearest first. The list, and each rider in it, stays the same
  * object until it changes, so that nothing is drawn again for nothing.
  */
-export interface Roster {
+interface Roster {
   riders(): readonly NearbyRider[];
   traceOf(riderId: string): Trace | undefined;
   review(origin: LatLng, isReading: boolean, now: number): void;

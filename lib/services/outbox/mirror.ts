@@ -7,7 +7,7 @@ import type { RiderStorage } from '../storage/riderStorage';
 import type { ArrivalListeners, Outbox } from './outbox';
 import { type Content, ofKind, type ParcelKind } from './parcel';
 
-export interface Mirrored<Value> {
+interface Mirrored<Value> {
   readonly value: Value;
   /** The server has been read since the app started, so nothing from another phone is missing. */
   readonly fresh: boolean;

@@ -7,9 +7,9 @@ import type { Preferences } from '@/domain/rider/preferences';
 import type { TieChange } from '@/domain/social/ties';
 import type { Failure } from '@/lib/api/errors';
 
-import type { WorldKinds } from '../world/parcels';
 import type { ChatKinds } from '../chat/parcels';
 import type { FeedKinds } from '../feed/parcels';
+import type { WorldKinds } from '../world/parcels';
 
 export interface Carrying<Name extends CallableName> {
   content: CallableInput<Name>;
@@ -51,7 +51,7 @@ export interface Sending {
   onProgress(share: number): void;
 }
 
-export interface Courier<Kind extends ParcelKind> {
+interface Courier<Kind extends ParcelKind> {
   /** May hide the rider, so it holds and is sent even when the phone is too full to store it. */
   readonly urgent?: boolean;
   /** Cuts lines, so the server must have it before anything else. */

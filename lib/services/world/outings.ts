@@ -23,7 +23,7 @@ import type { RiderStorage } from '../storage/riderStorage';
 const OUTING_NAME = 'outing';
 
 /** Gathers fixes into outings, and hands each to the outbox when it is over. Never rejects. */
-export interface Outings {
+interface Outings {
   /** With no fixes, this only lets time pass. */
   receive(fixes: readonly Fix[]): Promise<void>;
   /** Ends the outing, and turns away any fix from before now that is still to come. */

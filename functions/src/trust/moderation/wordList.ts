@@ -13,7 +13,7 @@ import { fileReport } from './fileReport';
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
 /** As the list spells them, however the text disguises them. */
-export function listedWordsIn(text: string): string[] {
+function listedWordsIn(text: string): string[] {
   const words = matcher
     .getAllMatches(text, true)
     .flatMap((match) => englishDataset.getPayloadWithPhraseMetadata(match).phraseMetadata ?? [])
