@@ -12,12 +12,12 @@ import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
-import { SEARCH_LIMITS } from '@/domain/search';
 import { PagedList } from '@/components/ui/PagedList';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { CLAN_LIMITS } from '@/domain/clans/clan';
 import { placeIn } from '@/domain/clans/table';
+import { SEARCH_LIMITS } from '@/domain/search';
 import { useClanSearch, useWeeklyTable } from '@/lib/hooks/useClans';
 import { useTies } from '@/lib/hooks/useTies';
 

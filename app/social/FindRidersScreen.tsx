@@ -7,8 +7,8 @@ import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
 import { SearchResults } from '@/components/social/SearchResults';
 import { Field } from '@/components/ui/Field';
-import { SEARCH_LIMITS } from '@/domain/search';
 import { handlePrefixSchema, NAME_LIMITS } from '@/domain/rider/names';
+import { SEARCH_LIMITS } from '@/domain/search';
 
 export function FindRidersScreen(): ReactElement {
   const { t } = useTranslation('social');

@@ -1,12 +1,12 @@
 import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 import AtSymbolIcon from 'react-native-heroicons/outline/AtSymbolIcon';
-import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
-import HeartIcon from 'react-native-heroicons/outline/HeartIcon';
-import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
+import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
+import HeartIcon from 'react-native-heroicons/outline/HeartIcon';
 import TrophyIcon from 'react-native-heroicons/outline/TrophyIcon';
+import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
 import { GROUP_ICONS } from '@/components/chat/groupIcons';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Directed } from '@/components/layout/Directed';
+import { SIZE } from '@/constants/layout';
 import type { LatLng } from '@/domain/geo/point';
 import { decodePath } from '@/domain/geo/polyline';
-import { SIZE } from '@/constants/layout';
 import { useMapLook } from '@/lib/hooks/useMapLook';
 import { usePrivateAreas } from '@/lib/hooks/usePrivateAreas';
 import { colorsOf } from '@/lib/hooks/useTheme';

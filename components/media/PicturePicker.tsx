@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
-import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import CameraIcon from 'react-native-heroicons/outline/CameraIcon';
+import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
 import { Button } from '@/components/ui/Button';
 import { Press } from '@/components/ui/Press';

@@ -4,10 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { startApp } from '@/app/startApp';
-import { systemPasskeys } from '@/lib/adapters/systemPasskeys';
 import { cryptoRandomness } from '@/lib/adapters/cryptoRandomness';
 import { createBucketStore } from '@/lib/adapters/media/bucketStore';
 import { expoPicker } from '@/lib/adapters/media/expoPicker';
+import { systemPasskeys } from '@/lib/adapters/systemPasskeys';
 
 import { standInBilling } from '../billing/standInBilling';
 import { connectEmulatedBackend } from '../emulatedBackend';
@@ -21,18 +21,18 @@ import { createSimulation } from './simulator/createSimulation';
 import { fetchStreetRoute } from './simulator/fetchStreetRoute';
 import { createPhoneStore } from './simulator/phoneStore';
 import { browserDarkroom } from './standIns/browserDarkroom';
+import { BrowserDateField } from './standIns/BrowserDateField';
+import { browserDownload } from './standIns/browserDownload';
 import { browserFiles } from './standIns/browserFiles';
 import { browserPut } from './standIns/browserPut';
 import { cutBackendWhileOffline } from './standIns/cutBackendWhileOffline';
 import { simulatedAlerts } from './standIns/simulatedAlerts';
 import { simulatedCamera } from './standIns/simulatedCamera';
 import { simulatedLocation } from './standIns/simulatedLocation';
-import { BrowserDateField } from './standIns/BrowserDateField';
-import { browserDownload } from './standIns/browserDownload';
-import { simulatedStoreReview } from './standIns/simulatedStoreReview';
-import { simulatedPower } from './standIns/simulatedPower';
 import { simulatedMotion } from './standIns/simulatedMotion';
 import { simulatedNetwork } from './standIns/simulatedNetwork';
+import { simulatedPower } from './standIns/simulatedPower';
+import { simulatedStoreReview } from './standIns/simulatedStoreReview';
 
 const phone = createPhoneStore(window.localStorage);
 const { simulator, clock, receiver } = createSimulation(phone, fetchStreetRoute);

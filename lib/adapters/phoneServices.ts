@@ -5,15 +5,13 @@ import type { Backend } from '@/lib/api/backend';
 import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
 import type { Operator, Services } from '@/lib/services/Services';
 
-import { expoPower } from './expoPower';
-import { expoStoreReview } from './expoStoreReview';
-import { systemPasskeys } from './systemPasskeys';
-import { expoFileShare } from './expoFileShare';
-import { PhoneDateField } from './PhoneDateField';
 import { cryptoRandomness } from './cryptoRandomness';
 import { createExpoAlerts } from './expoAlerts';
+import { expoFileShare } from './expoFileShare';
 import { expoLocation } from './expoLocation';
 import { expoMotion } from './expoMotion';
+import { expoPower } from './expoPower';
+import { expoStoreReview } from './expoStoreReview';
 import { createMapboxSurface } from './mapbox/MapboxSurface';
 import { createBucketStore } from './media/bucketStore';
 import { expoCamera } from './media/expoCamera';
@@ -21,6 +19,8 @@ import { expoDarkroom } from './media/expoDarkroom';
 import { expoFiles, putFromDisk } from './media/expoFiles';
 import { expoPicker } from './media/expoPicker';
 import { createNetInfoMonitor } from './netInfo';
+import { PhoneDateField } from './PhoneDateField';
+import { systemPasskeys } from './systemPasskeys';
 
 interface PhoneSettings {
   connect(persistence: Persistence): Backend;

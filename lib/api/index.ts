@@ -1,28 +1,28 @@
 import { MEDIA_INPUTS } from '@/domain/media/callables';
 
+import { createAccountApi, type AccountApi } from './account';
 import { type AuthApi, createAuthApi } from './auth';
 import type { Backend } from './backend';
+import { createChatApi, type ChatApi } from './chat';
+import { createClansApi, type ClansApi } from './clans';
 import { type Calls, callsTo, connectAs } from './connection';
 import { createFeedApi, type FeedApi } from './feed';
 import { createGarageApi, type GarageApi } from './garage';
-import { createRankingApi, type RankingApi } from './ranking';
-import { createWorldApi, type WorldApi } from './world';
-import { createChatApi, type ChatApi } from './chat';
-import { createMeetupsApi, type MeetupsApi } from './meetups';
-import { createClansApi, type ClansApi } from './clans';
-import { createMarketApi, type MarketApi } from './market';
-import { createAccountApi, type AccountApi } from './account';
-import { createTrustApi, type TrustApi } from './trust';
 import { createGroupRideApi, type GroupRideApi } from './groupRide';
 import { createInboxApi, type InboxApi } from './inbox';
+import { createMarketApi, type MarketApi } from './market';
+import { createMeetupsApi, type MeetupsApi } from './meetups';
 import { createPreferencesApi, type PreferencesApi } from './preferences';
 import { createPresenceApi, type PresenceApi } from './presence';
 import { createPrivateAreasApi, type PrivateAreasApi } from './privateAreas';
+import { createRankingApi, type RankingApi } from './ranking';
 import { createRidersApi, type RidersApi } from './riders';
 import { createRidesApi, type RidesApi } from './rides';
 import { createRoutesApi, type RoutesApi } from './routes';
 import { createSightingsApi, type SightingsApi } from './sightings';
 import { createSocialApi, type SocialApi } from './social';
+import { createTrustApi, type TrustApi } from './trust';
+import { createWorldApi, type WorldApi } from './world';
 
 export interface RiderApi {
   readonly riders: RidersApi;

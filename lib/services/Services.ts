@@ -1,9 +1,12 @@
 import type { RiderApi } from '@/lib/api';
 import type { Backend } from '@/lib/api/backend';
+import type { Billing } from '@/lib/ports/Billing';
 import type { CameraGate } from '@/lib/ports/CameraGate';
 import type { Clock } from '@/lib/ports/Clock';
 import type { Darkroom } from '@/lib/ports/Darkroom';
+import type { DateField } from '@/lib/ports/DateField';
 import type { DeviceAlerts } from '@/lib/ports/DeviceAlerts';
+import type { FileShare } from '@/lib/ports/FileShare';
 import type { KeptFiles } from '@/lib/ports/KeptFiles';
 import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
 import type { LocationSource } from '@/lib/ports/LocationSource';
@@ -12,16 +15,13 @@ import type { MediaPicker } from '@/lib/ports/MediaPicker';
 import type { MediaStore } from '@/lib/ports/MediaStore';
 import type { MotionSensor } from '@/lib/ports/MotionSensor';
 import type { NetworkMonitor } from '@/lib/ports/NetworkMonitor';
-import type { PushService } from '@/lib/ports/PushService';
-import type { Billing } from '@/lib/ports/Billing';
-import type { DateField } from '@/lib/ports/DateField';
-import type { FileShare } from '@/lib/ports/FileShare';
 import type { Passkeys } from '@/lib/ports/Passkeys';
 import type { PowerState } from '@/lib/ports/PowerState';
-import type { StoreReview } from '@/lib/ports/StoreReview';
-import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
+import type { PushService } from '@/lib/ports/PushService';
 import type { Randomness } from '@/lib/ports/Randomness';
 import type { ShareSheet } from '@/lib/ports/ShareSheet';
+import type { StoreReview } from '@/lib/ports/StoreReview';
+import type { VoiceTransport } from '@/lib/ports/VoiceTransport';
 
 export interface Device {
   readonly storage: KeyValueStore;

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { RIDE_LIMITS } from '@/domain/ride/limits';
 import { ownedId } from '@/domain/id';
+import { RIDE_LIMITS } from '@/domain/ride/limits';
 import type { RideUpload } from '@/domain/ride/upload';
 import { rankAt } from '@/domain/rider/ranks';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';

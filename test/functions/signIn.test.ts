@@ -1,7 +1,7 @@
 import { RATE_LIMITS, type RateLimitName } from '@/domain/signIn/rateLimits';
 import { SIGN_IN_LIMITS } from '@/domain/signIn/signIn';
-import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 import { keyedHash } from '@/functions/src/core/keyedHash';
+import { smtpMailer } from '@/functions/src/mail/smtpMailer';
 import { requestSignInCode } from '@/functions/src/signIn/requestSignInCode';
 import { verifySignInCode } from '@/functions/src/signIn/verifySignInCode';
 import { setModerator } from '@/functions/src/trust/moderation/role';

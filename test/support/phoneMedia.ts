@@ -1,5 +1,5 @@
-import type { MediaKind } from '@/domain/media/media';
 import { inMemory } from '@/domain/media/__tests__/sampleMovie';
+import type { MediaKind } from '@/domain/media/media';
 import type { Size } from '@/domain/media/prints';
 import type { Darkroom, Negative } from '@/lib/ports/Darkroom';
 import type { KeptFiles } from '@/lib/ports/KeptFiles';

@@ -5,9 +5,9 @@ import { RATE_LIMITS } from '@/domain/signIn/rateLimits';
 
 import { SOCIAL_RATE_LIMITS } from '../social/limits';
 import { collection, readAll } from './documents';
+import { keyedHash } from './keyedHash';
 import { refusal } from './refusal';
 import type { Server } from './services';
-import { keyedHash } from './keyedHash';
 
 const LIMITS = {
   ...RATE_LIMITS,

@@ -1,18 +1,18 @@
 import { expireCall } from '../chat/calls';
 import { clearChat } from '../chat/messages';
 import { clearClan, sumClanWeek, syncClanHomes } from '../clans/errands';
-import { creditOldRides } from '../rides/credit';
-import { exploreRide, rebuildWorld } from '../world/exploring';
 import { clearComment, clearPost, unlistPost } from '../feed/clearing';
 import { fanOut, syncHome } from '../feed/timelines';
 import { retractNews } from '../inbox/notify';
 import { push } from '../inbox/push';
 import { removeFiles } from '../media/ownMedia';
 import { closeMeetupRoute, recutLines } from '../privacy/recutLines';
+import { creditOldRides } from '../rides/credit';
 import { partRiders } from '../social/partRiders';
 import { purgeRider } from '../trust/deletion/purge';
 import { veilRider } from '../trust/moderation/veilRider';
 import { reportWords } from '../trust/moderation/wordList';
+import { exploreRide, rebuildWorld } from '../world/exploring';
 import type { ErrandKind, Runner } from './errand';
 
 export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {

@@ -2,8 +2,8 @@ import { LIVE_LIMITS } from '@/domain/live/limits';
 import { toSighting } from '@/domain/live/sighting';
 
 import type { Handler } from '../core/callable';
-import { viewerOf } from '../core/viewer';
 import { type AccessDocument, collection, type Documents } from '../core/documents';
+import { viewerOf } from '../core/viewer';
 import { hasNoBlockWith } from '../social/blockers';
 
 function isInAudience(

@@ -5,9 +5,9 @@ import type { Refusal } from '@/domain/refusals';
 import { SIGN_IN_LIMITS } from '@/domain/signIn/signIn';
 
 import { collection } from '../core/documents';
+import { keyedHash } from '../core/keyedHash';
 import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
-import { keyedHash } from '../core/keyedHash';
 
 const { codeDigits, codeLifeMs, triesPerCode } = SIGN_IN_LIMITS;
 

@@ -1,9 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 
+import { type Allowance, refund, spend } from '../core/allowances';
 import type { Handler } from '../core/callable';
 import { refusal } from '../core/refusal';
 import { signInMail } from '../mail/signInMail';
-import { type Allowance, refund, spend } from '../core/allowances';
 import { issueCode } from './codes';
 
 /** Looks up no account, so neither the reply nor its timing tells whether the address has one. */

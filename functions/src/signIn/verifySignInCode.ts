@@ -1,5 +1,5 @@
-import type { Handler } from '../core/callable';
 import { spend } from '../core/allowances';
+import type { Handler } from '../core/callable';
 import { accountFor } from './accountFor';
 import { redeemCode } from './codes';
 

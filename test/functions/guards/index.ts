@@ -1,23 +1,23 @@
-import { GROUP_RIDE } from './groupRide';
-import { TRUST } from './trust';
 import { ACCOUNT } from './account';
-import { MARKET } from './market';
-import { CLANS } from './clans';
-import { MEETUPS } from './meetups';
 import { CHAT } from './chat';
-import { WORLD } from './world';
-import { GARAGE } from './garage';
+import { CLANS } from './clans';
 import { FEED } from './feed';
+import { GARAGE } from './garage';
+import { GROUP_RIDE } from './groupRide';
 import type { Guards } from './guard';
 import { INBOX } from './inbox';
 import { LIVE } from './live';
+import { MARKET } from './market';
 import { MEDIA } from './media';
+import { MEETUPS } from './meetups';
 import { PRIVACY } from './privacy';
 import { RIDERS } from './riders';
 import { RIDES } from './rides';
 import { ROUTES } from './routes';
 import { SIGN_IN } from './signIn';
 import { SOCIAL } from './social';
+import { TRUST } from './trust';
+import { WORLD } from './world';
 
 export const GUARDS: Required<Guards> = {
   ...FEED,

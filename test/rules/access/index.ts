@@ -1,17 +1,15 @@
 import type { CollectionName } from '@/domain/collections';
 
-import { GROUP_RIDE } from './groupRide';
-import { TRUST } from './trust';
 import { ACCOUNT } from './account';
-import { MARKET } from './market';
-import { CLANS } from './clans';
-import { MEETUPS } from './meetups';
 import { CHAT } from './chat';
-import { WORLD } from './world';
-import { GARAGE } from './garage';
+import { CLANS } from './clans';
 import { FEED } from './feed';
+import { GARAGE } from './garage';
+import { GROUP_RIDE } from './groupRide';
 import { INBOX } from './inbox';
 import { LIVE } from './live';
+import { MARKET } from './market';
+import { MEETUPS } from './meetups';
 import { PRIVACY } from './privacy';
 import { RIDERS } from './riders';
 import { RIDES } from './rides';
@@ -19,6 +17,8 @@ import { ROUTES } from './routes';
 import type { Row } from './row';
 import { SERVER } from './server';
 import { SOCIAL } from './social';
+import { TRUST } from './trust';
+import { WORLD } from './world';
 
 export const ACCESS_TABLE: Record<CollectionName, Row> = {
   ...FEED,
