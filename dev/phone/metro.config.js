@@ -1,7 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const release = require('../../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '../..')];
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 
 module.exports = config;
