@@ -29,6 +29,7 @@ export const QUERIES = {
     where: { userId: '==', endedAt: '>', startedAt: '<' },
     orderBy: { endedAt: 'asc', startedAt: 'asc' },
   },
+  everyReport: { collection: 'reports', where: {}, orderBy: BY_NAME },
   everyRide: { collection: 'rides', where: {}, orderBy: BY_NAME },
   everyBeacon: { collection: 'beacons', where: {}, orderBy: {} },
   everyLivePosition: { collection: 'livePositions', where: {}, orderBy: {} },

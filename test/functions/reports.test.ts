@@ -1,12 +1,13 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import type { CheckedInput } from '@/domain/callables';
+import { migrate } from '@/functions/src/jobs/migrate';
 import { changeTie } from '@/functions/src/social/changeTie';
 import { report } from '@/functions/src/social/report';
 
 import { answerTo, atOnce, setUpServer, type SignedIn, times } from './harness';
 
-const { server, db, pass, onboard, hide, exhaust } = setUpServer();
+const { server, db, pass, onboard, hide, exhaust, find, runErrandsTwice } = setUpServer();
 
 let ann: SignedIn;
 let bob: SignedIn;
@@ -72,4 +73,24 @@ test('the target must be another rider who exists', async () => {
 test('it is rate-limited for each rider', async () => {
   await exhaust('reportsPerRider', ann);
   expect([await send(), await send({}, await onboard())]).toEqual(['rate_limited', 'ok']);
+});
+
+test('a report of format 1 gets its case, and keeps its words and time', async () => {
+  const old = {
+    ...SAID,
+    id: 'old-1',
+    reporterId: ann.uid,
+    targetId: bob.uid,
+    status: 'open',
+    createdAt: Timestamp.fromMillis(5000),
+  };
+  await db.doc('reports/old-1').set(old);
+  await migrate(server);
+  await runErrandsTwice();
+
+  const cases = await find('cases', 'targetId', bob.uid);
+  expect(cases).toMatchObject([{ status: 'open', reportCount: 1, changedAt: 5000 }]);
+  expect(await find('reports', 'targetId', bob.uid)).toMatchObject([
+    { ...old, caseId: cases[0]?.id },
+  ]);
 });

@@ -18,6 +18,7 @@ export interface Tasks {
   closeMeetupRoute: { riderId: string; routeId: string };
   partRiders: { blockerId: string; blockedId: string };
   removeFiles: { urls: readonly string[] };
+  fileOldReports: { after: string | null };
   creditOldRides: { after: string | null };
   exploreRide: { userId: string; rideId: string };
   rebuildWorld: { userId: string; after: string | null };

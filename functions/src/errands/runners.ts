@@ -12,6 +12,7 @@ import { partRiders } from '../social/partRiders';
 import { purgeRider } from '../trust/deletion/purge';
 import { veilRider } from '../trust/moderation/veilRider';
 import { reportWords } from '../trust/moderation/wordList';
+import { fileOldReports } from '../trust/moderation/fileOldReports';
 import { exploreRide, rebuildWorld } from '../world/exploring';
 import type { ErrandKind, Runner } from './errand';
 
@@ -25,6 +26,7 @@ export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {
   closeMeetupRoute,
   partRiders,
   removeFiles,
+  fileOldReports,
   creditOldRides,
   exploreRide,
   rebuildWorld,

@@ -11,6 +11,7 @@ export async function migrate(server: Server): Promise<void> {
   await server.db.runTransaction(async (transaction) => {
     if (((await transaction.get(ref)).data()?.version ?? 1) >= FORMAT) return;
     queue(server, transaction, 'creditOldRides', { after: null });
+    queue(server, transaction, 'fileOldReports', { after: null });
     transaction.set(ref, { version: FORMAT });
   });
 }

@@ -28,11 +28,11 @@ export async function fileReport(
   transaction: Transaction,
   ref: DocumentReference<Report>,
   report: Evidence & Pick<Report, 'reporterId' | 'reason' | 'note'>,
+  now: number = server.clock.now(),
 ): Promise<void> {
   const before = await readCase(server, transaction, report);
-  const now = server.clock.now();
   const createdAt = Timestamp.fromMillis(now);
-  transaction.create(ref, { id: ref.id, caseId: before.id, ...report, status: 'open', createdAt });
+  transaction.set(ref, { id: ref.id, caseId: before.id, ...report, status: 'open', createdAt });
   transaction.set(caseRef(server.db, report), {
     ...before,
     status: 'open',
