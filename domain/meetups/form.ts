@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import { plainDigit } from '../digits';
+import { plainDigits } from '../digits';
 import { placeSchema } from '../geo/district';
 import type { LatLng } from '../geo/point';
 import { isInAnyArea, type PrivateArea } from '../privacy/privateArea';
 import { MEETUP_LIMITS, meetupPlanSchema } from './meetup';
 
-/** An Arabic keypad types digits of its own. */
-export const capacityOf = (typed: string): number =>
-  Number(typed.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, plainDigit));
+export const capacityOf = (typed: string): number => Number(plainDigits(typed));
 
 export const meetupFormSchema = meetupPlanSchema.omit({ id: true, savedRouteId: true }).extend({
   place: placeSchema.nullable(),

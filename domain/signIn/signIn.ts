@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { plainDigits } from '../digits';
 import { MINUTE_MS, SECOND_MS } from '../time';
 
 export const SIGN_IN_LIMITS = {
@@ -23,22 +24,8 @@ export const emailSchema = z
   )
   .pipe(z.email('emailInvalid').max(254, 'emailInvalid'));
 
-// Arabic, Persian and Devanagari keypads type their own digits; these are their zeros.
-const ZEROS = [0x0660, 0x06f0, 0x0966];
-
-function toAsciiDigit(character: string): string {
-  const unit = character.charCodeAt(0);
-  const zero = ZEROS.find((first) => unit >= first && unit <= first + 9);
-  return zero === undefined ? character : String(unit - zero);
-}
-
 export const codeSchema = z
   .string()
   .max(64, 'codeInvalid')
-  .transform((typed) =>
-    typed
-      .normalize('NFKC')
-      .replace(/[\s\p{Cf}-]/gu, '')
-      .replace(/\D/g, toAsciiDigit),
-  )
+  .transform((typed) => plainDigits(typed.normalize('NFKC')).replace(/[\s\p{Cf}-]/gu, ''))
   .pipe(z.string().regex(new RegExp(`^\\d{${SIGN_IN_LIMITS.codeDigits}}$`), 'codeInvalid'));

@@ -29,6 +29,7 @@ test.each([
   [' 200 ', 200],
   ['٢٥', 25],
   ['۱۹', 19],
+  ['१२', 12],
 ])('a capacity of "%s" is %d', (typed, seats) => {
   expect(capacityFrom(typed)).toBe(seats);
 });
