@@ -179,14 +179,15 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await publish(cy, `Ride with @${ann.account.rider.handle} today`);
     await follow(cy, ann.account);
     await ann.account.call('submitRide', upload({ seconds: 10_200 }));
-    for (const name of ['Notifications, 5 new', 'Like, 2 likes', '1 comment'])
+    for (const name of ['Notifications, 6 new', 'Like, 2 likes', '1 comment'])
       await expect(ann.button(name)).toBeVisible();
 
     await ann.open();
     await ann.tab('You').click();
-    await ann.button('Notifications, 5 new').click();
+    await ann.button('Notifications, 6 new').click();
     await expect(ann.button(/^New, /)).toHaveText([
       /New rank: Rider/,
+      /New badge: First ride/,
       /Cy followed you/,
       /Cy mentioned you/,
       /Ben commented on your post.*Well done/,
