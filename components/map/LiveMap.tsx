@@ -65,7 +65,7 @@ export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props):
     }
   }
 
-  const { ownMarker, markers, onPress } = useRiderMarkers(live, openProfile, openCrowd);
+  const { markers, onPress } = useRiderMarkers(live, openProfile, openCrowd);
 
   return (
     <View style={styles.map} onLayout={camera.onLayout}>
@@ -74,7 +74,7 @@ export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props):
         {...camera.mapProps}
         {...lines}
         guide={rideId && followed.rideId === rideId ? followed.line : undefined}
-        markers={[...ownMarker, ...pins, ...meetingPin, ...markers]}
+        markers={[...pins, ...meetingPin, ...markers]}
         onPress={onPress}
         creditInset={covered}
       />

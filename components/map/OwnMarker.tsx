@@ -43,5 +43,6 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.lg,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.privateArea,
+    pointerEvents: 'none',
   },
 }));

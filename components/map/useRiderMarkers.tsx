@@ -14,9 +14,7 @@ export function useRiderMarkers(
   { riders, place, focus, camera: { view } }: LiveMapState,
   onRider: (riderId: string) => void,
   onCrowd: (riders: readonly NearbyRider[]) => void,
-): Pick<MapSurfaceProps, 'markers' | 'onPress'> & {
-  readonly ownMarker: MapSurfaceProps['markers'];
-} {
+): Pick<MapSurfaceProps, 'markers' | 'onPress'> {
   const { zoom, bearing } = view;
   const members = useGroupSummary()?.riders ?? [];
   const memberIds = new Set(members.map(({ riderId }) => riderId));
@@ -37,9 +35,7 @@ export function useRiderMarkers(
   const own = <OwnMarker degrees={heading === null ? null : heading - bearing} />;
 
   return {
-    // Apart, since its halo would take the taps of any pin under it.
-    ownMarker: place ? [{ id: 'own', at: place, view: own }] : [],
-    markers: others,
+    markers: place ? [{ id: 'own', at: place, view: own }, ...others] : others,
     // On a phone, a gliding avatar is drawn outside the view that takes its taps.
     onPress(at) {
       const near = clusterNear(clusters, { centre: at, zoom });

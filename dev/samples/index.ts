@@ -1,4 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { setMaxListeners } from 'node:events';
 
 import type { Ports } from '../ports';
 import { adminApp } from '../riders/adminApp';
@@ -63,6 +64,8 @@ async function makeMissing(stage: Stage): Promise<void> {
 /** Needs the sample riders to have signed up. It works in the background until `made` resolves. */
 export function startSamples(ports: Ports): Running & { made: Promise<void> } {
   const stopping = new AbortController();
+  // Every habit waits on it, some many times at once.
+  setMaxListeners(Infinity, stopping.signal);
   const accounts = new Map(
     HANDLES.map((handle) => [handle, new RestAccount(ports, sampleUid(handle))]),
   );

@@ -18,3 +18,12 @@
   opacity: 0.9;
   pointer-events: none;
 }
+
+/* A marker's own view decides whether it takes taps. */
+.maplibregl-marker {
+  pointer-events: none;
+}
+
+.maplibregl-marker > * {
+  pointer-events: auto;
+}
