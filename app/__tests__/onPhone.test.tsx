@@ -37,7 +37,7 @@ async function press(name: string | RegExp, role = 'button') {
   await act(() => wait(1000));
 }
 
-async function launch() {
+async function launch(changes?: Partial<Services>) {
   NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('token');
   NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
   await open();
@@ -47,6 +47,7 @@ async function launch() {
     storeReview,
     operator: SAMPLE_OPERATOR,
     MapSurface: createMapboxSurface('token'),
+    ...changes,
   } as Services;
   render(<Root services={services} runtime={phone.runtime} />);
   await act(() => wait(1000));
@@ -65,6 +66,23 @@ test("a ride is recorded and saved through React Native's own components", async
 
   expect(screen.getByText('Ride history')).toBeOnTheScreen();
   expect(phone.server().totals().totalKm).toBe(0.5);
+});
+
+test('a crashed screen leads back, and the ride goes on recording', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // Settings cannot be drawn without it.
+  await launch({ storeReview: undefined });
+  await press('Start Ride');
+  await press('Minimise the recorder');
+  await press('You', 'tab');
+  await press('Settings');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  logged.mockRestore();
+
+  await act(() => ride(505));
+  await press('Back');
+  expect(screen.getByText('Ride history')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Back to your ride: 0\.5/ })).toBeOnTheScreen();
 });
 
 // The browser always has a stand-in store.

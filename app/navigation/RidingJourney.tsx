@@ -48,7 +48,7 @@ import { RiderScreen } from '../social/RiderScreen';
 import { PaywallScreen } from '../subscription/PaywallScreen';
 import { DeleteAccountScreen } from '../trust/DeleteAccountScreen';
 import { WorldScreen } from '../world/WorldScreen';
-import { FADES_IN, RISES, STAYS, TAKES_OVER } from './screenOptions';
+import { FADES_IN, STAYS } from './screenOptions';
 import { Screen, Stack } from './Stack';
 import { Tabs } from './Tabs';
 
@@ -61,7 +61,7 @@ export function RidingJourney(): ReactElement {
       <Screen name="Contact" getComponent={() => ContactScreen} />
       <Screen name="Passkeys" getComponent={() => PasskeysScreen} />
       <Screen name="TrackingHealth" getComponent={() => TrackingHealthScreen} />
-      <Screen name="Call" getComponent={() => CallScreen} options={TAKES_OVER} />
+      <Screen name="Call" getComponent={() => CallScreen} options={STAYS} />
       <Screen name="Chat" getComponent={() => ChatScreen} />
       <Screen name="SendRoute" getComponent={() => SendRouteScreen} />
       <Screen name="Clan" getComponent={() => ClanScreen} />
@@ -79,7 +79,7 @@ export function RidingJourney(): ReactElement {
       <Screen name="Listing" getComponent={() => ListingScreen} />
       <Screen name="MyListings" getComponent={() => MyListingsScreen} />
       <Screen name="NewListing" getComponent={() => NewListingScreen} />
-      <Screen name="Camera" getComponent={() => CameraScreen} options={TAKES_OVER} />
+      <Screen name="Camera" getComponent={() => CameraScreen} options={STAYS} />
       <Screen name="Viewer" getComponent={() => ViewerScreen} options={FADES_IN} />
       <Screen name="EditMeetup" getComponent={() => EditMeetupScreen} />
       <Screen name="MeetupRoute" getComponent={() => MeetupRouteScreen} />
@@ -89,7 +89,7 @@ export function RidingJourney(): ReactElement {
       <Screen name="EditArea" getComponent={() => EditAreaScreen} options={STAYS} />
       <Screen name="PrivateAreas" getComponent={() => PrivateAreasScreen} />
       <Screen name="Ranking" getComponent={() => RankingScreen} />
-      <Screen name="CurrentRide" getComponent={() => CurrentRideScreen} options={TAKES_OVER} />
+      <Screen name="CurrentRide" getComponent={() => CurrentRideScreen} options={STAYS} />
       <Screen name="PastRide" getComponent={() => PastRideScreen} />
       <Screen name="EditRoute" getComponent={() => EditRouteScreen} />
       <Screen name="Route" getComponent={() => RouteScreen} />
@@ -102,7 +102,7 @@ export function RidingJourney(): ReactElement {
       <Screen name="Follows" getComponent={() => FollowsScreen} />
       <Screen name="Report" getComponent={() => ReportScreen} />
       <Screen name="Rider" getComponent={() => RiderScreen} />
-      <Screen name="Paywall" getComponent={() => PaywallScreen} options={RISES} />
+      <Screen name="Paywall" getComponent={() => PaywallScreen} />
       <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       <Screen name="World" getComponent={() => WorldScreen} />
     </Stack>

@@ -5,9 +5,13 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { guardScreen } from '@/components/layout/CrashGuard';
 import { useDirection } from '@/lib/hooks/useLanguage';
 import { useColors, useScheme } from '@/lib/hooks/useTheme';
+
+import { optionsFor } from './screenOptions';
 
 export type Screens = {
   [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
@@ -17,18 +21,21 @@ export type ScreenProps<Name extends keyof Screens> = NativeStackScreenProps<Scr
 const { Navigator, Screen } = createNativeStackNavigator<Screens>();
 export { Screen };
 
-// From iOS 26 a swipe anywhere goes back, which would take the drags of maps and carousels.
-const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
-
 /** One of the app's three journeys: signing in, onboarding and riding. The first screen opens. */
 export function Stack({ children }: { readonly children: ReactNode }): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().page } };
   const direction = useDirection();
+  const still = useReducedMotion();
   return (
     <NavigationContainer direction={direction} theme={theme} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
-        <Navigator screenOptions={OPTIONS}>{children}</Navigator>
+        <Navigator
+          screenOptions={({ route }) => optionsFor(route.name, still)}
+          screenLayout={guardScreen}
+        >
+          {children}
+        </Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -19,6 +19,7 @@ import { badgeText } from '@/components/chat/badgeText';
 import { CallBar } from '@/components/chat/CallBar';
 import { useRinging } from '@/components/chat/useRinging';
 import { NewsToast } from '@/components/inbox/NewsToast';
+import { guardScreen } from '@/components/layout/CrashGuard';
 import { TabBar } from '@/components/layout/TabBar';
 import { RideBar } from '@/components/ride/RideBar';
 import type { Icon } from '@/components/ui/Icon';
@@ -70,6 +71,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   return (
     <Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
       tabBar={(bar) => <TabBar {...bar} accessory={UNDER_WAY} />}
     >
       <Screen name="Map" component={MapScreen} options={tab(t('tabs.map'), MapOutline, MapSolid)} />

@@ -1,11 +1,25 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
 import { STAGE } from '@/constants/colors';
 
-export const RISES = { animation: 'slide_from_bottom' } as const;
+type Name = keyof ReactNavigation.RootParamList;
+
+const RISING: readonly Name[] = ['CurrentRide', 'Camera', 'Call', 'Paywall'];
+
+/** Where the phone reduces motion, every screen fades in. */
+export function optionsFor(name: Name, still: boolean): NativeStackNavigationOptions {
+  const usual = RISING.includes(name) ? 'slide_from_bottom' : 'default';
+  return {
+    headerShown: false,
+    // From iOS 26 a swipe anywhere goes back, which would take the drags of maps and carousels.
+    fullScreenGestureEnabled: false,
+    animation: still ? 'fade' : usual,
+  };
+}
+
 /** No swipe takes it away. */
 export const STAYS = { gestureEnabled: false } as const;
-export const TAKES_OVER = { ...RISES, ...STAYS } as const;
 
 /** What lies behind shows through as the picture is dragged away. */
 const SEE_THROUGH = {

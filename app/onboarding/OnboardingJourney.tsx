@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { deviceLanguage } from '@/lib/i18n/device';
 
 import { CameraScreen } from '../media/CameraScreen';
-import { TAKES_OVER } from '../navigation/screenOptions';
+import { STAYS } from '../navigation/screenOptions';
 import { Screen, Stack } from '../navigation/Stack';
 import { AcceptTermsScreen } from './AcceptTermsScreen';
 import { answersSchema } from './answers';
@@ -30,7 +30,7 @@ export function OnboardingJourney(): ReactElement {
         <Screen name="Names" component={NamesScreen} />
         <Screen name="HomeCity" component={HomeCityScreen} />
         <Screen name="AcceptTerms" component={AcceptTermsScreen} />
-        <Screen name="Camera" getComponent={() => CameraScreen} options={TAKES_OVER} />
+        <Screen name="Camera" getComponent={() => CameraScreen} options={STAYS} />
       </Stack>
     </FormProvider>
   );
