@@ -8,6 +8,7 @@ import { toast } from 'sonner-native';
 import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { Segmented } from '@/components/ui/Segmented';
@@ -38,6 +39,7 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
 
   return (
     <Page
+      grouped
       top={<TopBar title={t('contact.title')} />}
       footer={
         <>
@@ -47,26 +49,28 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
       }
     >
       <Text color="secondText">{t('contact.body')}</Text>
-      <Segmented
-        label={t('contact.topic')}
-        options={FEEDBACK_TOPICS.map((value) => ({ value, label: t(`contact.topics.${value}`) }))}
-        value={topic}
-        onChange={(value) => setValue('topic', value)}
-      />
-      <FormField
-        control={control}
-        name="message"
-        label={t('contact.message')}
-        hint={t('common:counter', {
-          length: draft.length,
-          longest: FEEDBACK_LIMITS.longestMessage,
-        })}
-        limits={FEEDBACK_LIMITS}
-        multiline
-        readOnly={sending.isPending}
-        style={styles.message}
-        onChangeText={keepDraft}
-      />
+      <Card>
+        <Segmented
+          label={t('contact.topic')}
+          options={FEEDBACK_TOPICS.map((value) => ({ value, label: t(`contact.topics.${value}`) }))}
+          value={topic}
+          onChange={(value) => setValue('topic', value)}
+        />
+        <FormField
+          control={control}
+          name="message"
+          label={t('contact.message')}
+          hint={t('common:counter', {
+            length: draft.length,
+            longest: FEEDBACK_LIMITS.longestMessage,
+          })}
+          limits={FEEDBACK_LIMITS}
+          multiline
+          readOnly={sending.isPending}
+          style={styles.message}
+          onChangeText={keepDraft}
+        />
+      </Card>
     </Page>
   );
 }

@@ -62,7 +62,7 @@ export function EditAreaScreen({ route }: ScreenProps<'EditArea' | 'DrawArea'>):
           <ShapeControls draft={draft} fault={fault} />
           <FormField control={control} name="name" label={t('edit.name')} />
         </ScrollView>
-        <Columns>
+        <Columns stacking>
           {area && (
             <Button label={t('edit.delete')} look="plainDanger" onPress={() => remove(area.id)} />
           )}

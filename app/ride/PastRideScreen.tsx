@@ -50,7 +50,7 @@ export function PastRideScreen({
       }
     >
       <RideSharing ride={ride} onCompose={() => navigation.navigate('Compose')} />
-      <Columns>
+      <Columns stacking>
         <Button
           label={t('export.action')}
           icon={ArrowUpTrayIcon}

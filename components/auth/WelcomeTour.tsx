@@ -9,7 +9,7 @@ import { Dashes } from '@/components/ui/Dashes';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useScheme } from '@/lib/hooks/useTheme';
 
-const LEAST_PICTURE_HEIGHT = 200;
+const LEAST_PICTURE_HEIGHT = 140;
 
 export function WelcomeTour(): ReactElement {
   const { t } = useTranslation('auth');

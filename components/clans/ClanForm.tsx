@@ -9,6 +9,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useLeaveGuard } from '@/components/layout/useLeaveGuard';
 import { PicturePicker } from '@/components/media/PicturePicker';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
@@ -49,6 +50,7 @@ export function ClanForm({ before }: { readonly before?: Clan }): ReactElement {
 
   return (
     <Page
+      grouped
       top={<TopBar title={t(before ? 'edit' : 'create')} />}
       footer={
         <>
@@ -69,22 +71,24 @@ export function ClanForm({ before }: { readonly before?: Clan }): ReactElement {
       >
         <ClanEmblem clan={{ id, tag: tag.trim().toUpperCase(), emblem }} size={SIZE.thumbnail} />
       </PicturePicker>
-      <FormField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        autoCapitalize="words"
-        maxLength={CLAN_LIMITS.longestClanName}
-      />
-      <FormField
-        control={control}
-        name="tag"
-        label={t('form.tag')}
-        hint={t('form.tagHint', CLAN_LIMITS)}
-        limits={CLAN_LIMITS}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <Card>
+        <FormField
+          control={control}
+          name="name"
+          label={t('form.name')}
+          autoCapitalize="words"
+          maxLength={CLAN_LIMITS.longestClanName}
+        />
+        <FormField
+          control={control}
+          name="tag"
+          label={t('form.tag')}
+          hint={t('form.tagHint', CLAN_LIMITS)}
+          limits={CLAN_LIMITS}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
       {!before && <Text color="secondText">{t('form.explained', CLAN_LIMITS)}</Text>}
     </Page>
   );

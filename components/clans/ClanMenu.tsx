@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import ShareIcon from 'react-native-heroicons/outline/ShareIcon';
 
+import { LeaveIcon } from '@/components/ui/arrows';
 import { useConfirm } from '@/components/ui/Dialog';
 import { Menu } from '@/components/ui/Menu';
 import type { Clan } from '@/domain/clans/clan';
@@ -43,11 +43,12 @@ export function ClanMenu({ clan }: { readonly clan: Clan }): ReactElement {
   return (
     <Menu
       label={t('menu')}
+      look="tonal"
       items={[
         { label: t('share'), icon: ShareIcon, onPress: () => share('clans', id) },
         memberIds.includes(riderId) && {
           label: t('leave.action'),
-          icon: ArrowRightStartOnRectangleIcon,
+          icon: LeaveIcon,
           danger: true,
           onPress: leave,
         },

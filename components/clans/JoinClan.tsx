@@ -34,7 +34,7 @@ export function JoinClan({ clan }: { readonly clan: Clan }): ReactElement {
       <Text type="small" color="secondText" centred aria-live="polite">
         {t(`standing.${status}`)}
       </Text>
-      <Columns>
+      <Columns stacking>
         <Button
           label={t(status === 'invited' ? 'decline' : 'withdraw')}
           look="tonal"

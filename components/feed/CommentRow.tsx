@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { Refused } from '@/components/outbox/Refused';
@@ -9,6 +8,7 @@ import { useSendingStatus } from '@/components/outbox/useSendingStatus';
 import { Byline } from '@/components/social/Byline';
 import { RiderText } from '@/components/social/RiderText';
 import { useSafetyItems } from '@/components/social/useSafetyItems';
+import { ReplyIcon } from '@/components/ui/arrows';
 import { useConfirm } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
@@ -50,7 +50,7 @@ export function CommentRow({ comment, underOwnPost, onReply }: CommentProps): Re
         <Byline small riderId={authorId} detail={status?.text ?? ago} />
         <IconButton
           label={t('reply')}
-          icon={ArrowUturnLeftIcon}
+          icon={ReplyIcon}
           look="bare"
           onPress={() => onReply(comment)}
         />

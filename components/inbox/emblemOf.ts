@@ -1,4 +1,3 @@
-import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 import AtSymbolIcon from 'react-native-heroicons/outline/AtSymbolIcon';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
@@ -10,6 +9,7 @@ import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
 import { GROUP_ICONS } from '@/components/chat/groupIcons';
+import { ReplyIcon } from '@/components/ui/arrows';
 import type { Icon } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
 import type { NotificationKind } from '@/domain/inbox/notification';
@@ -22,7 +22,7 @@ interface Emblem {
 const EMBLEMS: Partial<Record<NotificationKind, Emblem>> = {
   like: { icon: HeartIcon },
   comment: { icon: ChatBubbleOvalLeftIcon },
-  reply: { icon: ArrowUturnLeftIcon },
+  reply: { icon: ReplyIcon },
   mention: { icon: AtSymbolIcon },
   follow: { icon: UserPlusIcon },
   message: { icon: ChatBubbleOvalLeftIcon },

@@ -9,7 +9,7 @@ import { Banners } from './Banners';
 
 export interface PageProps {
   readonly top?: ReactNode;
-  /** Stays in view, above the keyboard too. */
+  /** Stays in view, above the keyboard too. Without one, the content runs to the screen's edge. */
   readonly footer?: ReactNode;
   /** For pages made of cards. */
   readonly grouped?: boolean;
@@ -35,9 +35,11 @@ export function PageFrame({ top, footer, grouped, children }: PageProps): ReactE
         <Banners />
       </View>
       <View style={styles.page}>{children}</View>
-      <View style={[styles.footer, { paddingHorizontal, paddingBottom: edges.bottom }]}>
-        {footer}
-      </View>
+      {footer && (
+        <View style={[styles.footer, { paddingHorizontal, paddingBottom: edges.bottom }]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

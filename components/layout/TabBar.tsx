@@ -70,7 +70,13 @@ export function TabBar({ state, descriptors, navigation, accessory }: Props): Re
                 {tabBarIcon?.({ focused, color: colors[ink], size: SIZE.tabIcon })}
                 {tabBarBadge !== undefined && <CountBadge count={tabBarBadge} />}
               </View>
-              <Text type="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                type="tiny"
+                color={ink}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </Text>
             </Press>

@@ -24,7 +24,13 @@ export function TabPage({ title, actions, pinned, children }: Props): ReactEleme
     <View style={[styles.page, { paddingTop: useEdges().top }]}>
       <View style={styles.head}>
         <View style={styles.top}>
-          <Text type="display" role="heading" numberOfLines={1} style={styles.grown}>
+          <Text
+            type="display"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.grown}
+          >
             {title}
           </Text>
           {actions}

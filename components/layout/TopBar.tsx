@@ -24,7 +24,7 @@ export function TopBar({ title, leading, trailing, children }: Props): ReactElem
         {title === undefined ? (
           children
         ) : (
-          <Text type="heading" role="heading" centred numberOfLines={1}>
+          <Text type="heading" role="heading" centred numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         )}

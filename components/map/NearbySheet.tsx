@@ -49,6 +49,8 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
       <BottomSheet
         ref={sheet}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         snapPoints={[peek, '78%']}
         bottomInset={lift}
         enableDynamicSizing={false}

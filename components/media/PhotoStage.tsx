@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { fitContainer, Gallery as Zoomable, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { EarlierIcon, LaterIcon } from '@/components/ui/arrows';
 import { Text } from '@/components/ui/Text';
 import { STAGE } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
@@ -12,7 +13,6 @@ import { useEdges } from '@/lib/hooks/useEdges';
 import { useDirection } from '@/lib/hooks/useLanguage';
 import { useMediaNames } from '@/lib/hooks/useMedia';
 
-import { EarlierIcon, LaterIcon } from './arrows';
 import { Picture } from './Picture';
 import { StageButton } from './StageButton';
 import { StageNotice } from './StageNotice';

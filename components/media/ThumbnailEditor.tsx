@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EarlierIcon, LaterIcon } from '@/components/ui/arrows';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { SIZE, SPACE } from '@/constants/layout';
 import { MEDIA_LIMITS } from '@/domain/media/limits';
-
-import { EarlierIcon, LaterIcon } from './arrows';
 
 interface Props {
   readonly alt: string;

@@ -10,6 +10,7 @@ import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
 import { useLeaveGuard } from '@/components/layout/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
@@ -94,40 +95,44 @@ export function MeetupForm({ before, chosenRouteId, onRemoveRoute }: Props): Rea
         </>
       }
     >
-      <FormField
-        control={control}
-        name="title"
-        label={t('form.title')}
-        placeholder={t('form.titleExample')}
-        maxLength={MEETUP_LIMITS.longestMeetupTitle}
-      />
-      <StartField
-        value={startsAt}
-        error={isUntimely && t('common:failures.meetup_time')}
-        onChange={(at) => setValue('startsAt', at, { shouldDirty: true })}
-      />
-      <PlaceField
-        value={place}
-        error={placeProblem && t(`problems.${placeProblem}`)}
-        onChange={(at) => setValue('place', at, { shouldDirty: true })}
-      />
+      <Card>
+        <FormField
+          control={control}
+          name="title"
+          label={t('form.title')}
+          placeholder={t('form.titleExample')}
+          maxLength={MEETUP_LIMITS.longestMeetupTitle}
+        />
+        <StartField
+          value={startsAt}
+          error={isUntimely && t('common:failures.meetup_time')}
+          onChange={(at) => setValue('startsAt', at, { shouldDirty: true })}
+        />
+        <PlaceField
+          value={place}
+          error={placeProblem && t(`problems.${placeProblem}`)}
+          onChange={(at) => setValue('place', at, { shouldDirty: true })}
+        />
+      </Card>
       <RouteField savedRouteId={savedRouteId} place={place} onRemove={onRemoveRoute} />
-      <FormField
-        control={control}
-        name="capacity"
-        label={t('form.capacity')}
-        hint={t('form.capacityHint', MEETUP_LIMITS)}
-        limits={MEETUP_LIMITS}
-        inputMode="numeric"
-      />
-      <FormField
-        control={control}
-        name="description"
-        label={t('form.description')}
-        placeholder={t('form.descriptionExample')}
-        multiline
-        style={styles.description}
-      />
+      <Card>
+        <FormField
+          control={control}
+          name="capacity"
+          label={t('form.capacity')}
+          hint={t('form.capacityHint', MEETUP_LIMITS)}
+          limits={MEETUP_LIMITS}
+          inputMode="numeric"
+        />
+        <FormField
+          control={control}
+          name="description"
+          label={t('form.description')}
+          placeholder={t('form.descriptionExample')}
+          multiline
+          style={styles.description}
+        />
+      </Card>
     </Page>
   );
 }

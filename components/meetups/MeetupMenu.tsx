@@ -28,6 +28,7 @@ export function MeetupMenu({ meetup }: { readonly meetup: Meetup }): ReactElemen
   return (
     <Menu
       label={t('menu.title')}
+      look="tonal"
       items={[
         { label: t('menu.share'), icon: ShareIcon, onPress: () => share('meetups', id) },
         organises && !over && itemFor('cancelMeetup'),

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 
+import { LeaveIcon } from '@/components/ui/arrows';
 import { useConfirm } from '@/components/ui/Dialog';
 import type { MenuItem } from '@/components/ui/Menu';
 import { useMeetupChange } from '@/lib/hooks/useMeetups';
 import { useSession } from '@/providers/contexts';
 
-const ICONS = { cancelMeetup: XCircleIcon, leaveMeetup: ArrowRightStartOnRectangleIcon } as const;
+const ICONS = { cancelMeetup: XCircleIcon, leaveMeetup: LeaveIcon } as const;
 type Step = keyof typeof ICONS;
 
 /** Makes the menu item that calls a meetup off, or leaves its chat. Neither can be undone, so it asks. */

@@ -11,7 +11,7 @@ import Animated, {
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { FADE_MS, HOLD_MS } from '@/constants/motion';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsRoomy } from '@/lib/hooks/useTheme';
 import { thud, tick } from '@/lib/utils/haptics';
 
 interface Props {
@@ -57,7 +57,14 @@ export function HoldButton({ label, onHeld }: Props): ReactElement {
       onPressOut={() => setHolding(false)}
     >
       <Animated.View style={[styles.filling, filling]} />
-      <Text type="heading" color="onFill" centred selectable={false}>
+      <Text
+        type={useIsRoomy() ? 'heading' : 'label'}
+        color="onFill"
+        centred
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        selectable={false}
+      >
         {label}
       </Text>
     </Pressable>

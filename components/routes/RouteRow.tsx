@@ -6,6 +6,8 @@ import { useRiderName } from '@/components/social/useRiderName';
 import { CardRow } from '@/components/ui/CardRow';
 import type { Route } from '@/domain/routes/route';
 import { useFormat } from '@/lib/hooks/useFormat';
+import { useDirection } from '@/lib/hooks/useLanguage';
+import { anchor } from '@/lib/i18n/bidi';
 
 import { VisibilityChip } from './VisibilityChip';
 
@@ -24,7 +26,7 @@ export function RouteRow({ route, onPress }: Props): ReactElement {
       picture={<LineSketch line={track.line} />}
       title={name}
       value={useFormat().distance(track.distanceKm).text}
-      detail={[city, by].filter(Boolean).join(' · ')}
+      detail={anchor([city, by].filter(Boolean).join(' · '), useDirection())}
       onPress={onPress}
     >
       {visibility === 'public' && <VisibilityChip visibility={visibility} />}

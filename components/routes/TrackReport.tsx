@@ -55,7 +55,7 @@ export function TrackReport({ source, route, menu, own, children }: Props): Reac
           <TrackFigures track={track} />
           {children}
         </ScrollView>
-        <Columns>
+        <Columns stacking>
           {!own && (
             <Button
               label={t(isSaved ? 'isSaved' : 'common:save')}

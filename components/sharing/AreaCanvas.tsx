@@ -50,7 +50,7 @@ export function AreaCanvas({ draft, saved }: Props): ReactElement {
     // A marker keeps taps from the map, and one's own dot is the likeliest place to tap.
     const label = t('map:ownPlace');
     const view = (
-      <MarkerPress label={label} onPress={() => draft.press(here)}>
+      <MarkerPress label={label} style={styles.target} onPress={() => draft.press(here)}>
         <Dot label={label} color="line" />
       </MarkerPress>
     );
@@ -68,7 +68,7 @@ export function AreaCanvas({ draft, saved }: Props): ReactElement {
     draft.corners.forEach((at, index) => {
       const label = t('edit.removeCorner', { number: index + 1 });
       const view = (
-        <MarkerPress label={label} style={styles.corner} onPress={() => draft.removeCorner(index)}>
+        <MarkerPress label={label} style={styles.target} onPress={() => draft.removeCorner(index)}>
           <Dot label={label} color="gold" />
         </MarkerPress>
       );
@@ -93,5 +93,5 @@ export function AreaCanvas({ draft, saved }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  corner: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
+  target: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/mini/ChevronDownIcon';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Floating } from '@/components/ui/Floating';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -14,7 +13,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { useGroupMeetupId } from '@/lib/hooks/useGroupRide';
 import { usePreference } from '@/lib/hooks/usePreferences';
 import { useRideSharing, useSharingSwitch, useVisibility } from '@/lib/hooks/useSharing';
-import { useColors } from '@/lib/hooks/useTheme';
+import { useColors, useIsRoomy } from '@/lib/hooks/useTheme';
 import { useSession } from '@/providers/contexts';
 
 import { AudienceSheet } from './AudienceSheet';
@@ -27,7 +26,7 @@ import { VISIBILITY_LOOKS } from './visibilityLooks';
 export function SharingCard(): ReactElement {
   const { t } = useTranslation('sharing');
   const colors = useColors();
-  const roomy = useSafeAreaFrame().width >= SIZE.usualScreen;
+  const roomy = useIsRoomy();
   const onTop = useIsFocused();
   const { visibility, told } = useVisibility();
   const [sharing, setSharing] = useSharingSwitch();

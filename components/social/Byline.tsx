@@ -34,7 +34,7 @@ export function Byline({ riderId, detail, small }: Props): ReactElement {
         <Avatar riderId="" name="" size={size} />
       )}
       <View style={styles.words}>
-        <Text type={small ? 'smallLabel' : 'label'} numberOfLines={1}>
+        <Text type={small ? 'smallLabel' : 'label'} numberOfLines={2}>
           {name}
         </Text>
         <Text type="note" color="secondText" numberOfLines={2}>

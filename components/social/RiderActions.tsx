@@ -35,12 +35,12 @@ export function RiderActions({ rider, children, ...options }: Props): ReactEleme
 
   return (
     <View style={styles.actions}>
-      <Columns>
+      <Columns stacking>
         <FollowButton rider={rider} />
         <Button label={t('message')} look="tonal" onPress={message} />
       </Columns>
       {children}
-      <Columns>
+      <Columns stacking>
         {safety.map(({ label, icon, onPress }) => (
           <Button key={label} {...{ label, icon, onPress }} look="plainDanger" size="small" />
         ))}

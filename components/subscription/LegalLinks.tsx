@@ -25,7 +25,7 @@ export function LegalLinks(): ReactElement {
   const [reading, setReading] = useState(false);
   return (
     <>
-      <Columns>
+      <Columns stacking>
         <Button label={t('terms')} look="plain" size="small" onPress={() => navigate('Terms')} />
         <Button
           label={t('privacy.title')}

@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import type { Palette } from '@/constants/colors';
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { useColors } from '@/lib/hooks/useTheme';
+import { useColors, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
 import { Press } from './Press';
@@ -34,6 +34,7 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, look = 'filled', size = 'large', icon: Glyph, busy, disabled } = props;
   const colors = useColors();
+  const roomy = useIsRoomy();
   const { ground, ink } = LOOKS[look];
   return (
     <Press
@@ -43,7 +44,8 @@ export function Button(props: Props): ReactElement {
       onPress={props.onPress}
       style={[
         styles.button,
-        { minHeight: HEIGHTS[size], backgroundColor: ground ? colors[ground] : undefined },
+        { minHeight: HEIGHTS[size] },
+        ground ? { backgroundColor: colors[ground] } : styles.bare,
         disabled && styles.disabled,
         props.style,
       ]}
@@ -54,7 +56,7 @@ export function Button(props: Props): ReactElement {
         <>
           {Glyph && <Glyph size={SIZE.icon} color={colors[ink]} />}
           <Text
-            type={size === 'glove' ? 'heading' : 'label'}
+            type={size === 'glove' && roomy ? 'heading' : 'label'}
             color={ink}
             centred
             style={styles.label}
@@ -73,10 +75,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
+    minWidth: SIZE.touch,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },
+  bare: { paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1 },
   disabled: { opacity: OPACITY.disabled },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     paddingEnd: SPACE.lg,
   },
-  words: { flex: 1, gap: SPACE.hair },
+  words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.xs },
   spread: { flexDirection: 'row', gap: SPACE.sm },
   main: { flex: 1 },
 });

@@ -3,12 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
 
+interface Props {
+  /** Stacks two buttons where a label would not fit in its half. */
+  readonly stacking?: boolean;
+  readonly children: ReactNode;
+}
+
 /** Sets its children side by side, all as wide as each other. */
-export function Columns({ children }: { readonly children: ReactNode }): ReactElement {
+export function Columns({ stacking, children }: Props): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, stacking && styles.wrapping]}>
       {Children.toArray(children).map((child, index) => (
-        <View key={index} style={styles.column}>
+        <View key={index} style={stacking ? styles.half : styles.column}>
           {child}
         </View>
       ))}
@@ -19,4 +25,6 @@ export function Columns({ children }: { readonly children: ReactNode }): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },
   column: { flex: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -51,12 +51,14 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
         <Animated.View entering={FadeIn.duration(FADE_MS)} style={styles.scrim}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={cancel} />
           <Card role="alertdialog" aria-modal aria-label={open.title} style={styles.dialog}>
-            <Text type="title" role="heading" centred>
-              {open.title}
-            </Text>
-            <Text color="secondText" centred>
-              {open.body}
-            </Text>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+              <Text type="title" role="heading" centred>
+                {open.title}
+              </Text>
+              <Text color="secondText" centred>
+                {open.body}
+              </Text>
+            </ScrollView>
             <View style={styles.actions}>
               <Button label={open.action} look="danger" onPress={() => answer(true)} />
               <Button label={t('cancel')} look="plain" size="small" onPress={cancel} />
@@ -77,6 +79,13 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.xxl,
     backgroundColor: colors.scrim,
   },
-  dialog: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md, borderRadius: RADIUS.sheet },
+  words: { gap: SPACE.sm },
+  dialog: {
+    maxHeight: '90%',
+    gap: SPACE.sm,
+    padding: SPACE.xl,
+    paddingBottom: SPACE.md,
+    borderRadius: RADIUS.sheet,
+  },
   actions: { gap: SPACE.sm, marginTop: SPACE.md },
 }));

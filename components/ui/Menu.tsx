@@ -77,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.md,
     minHeight: SIZE.row,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
   },
   label: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, type ReactNode, type Ref, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { SPACE } from '@/constants/layout';
@@ -33,7 +34,8 @@ export function PagedList<Row extends { readonly id: string }>(
   const { query, rows } = paged;
   const { t } = useTranslation();
   const online = useOnline();
-  const covered = use(BottomTabBarHeightContext) ?? 0;
+  const insets = useSafeAreaInsets();
+  const covered = use(BottomTabBarHeightContext) ?? insets.bottom;
   const [pulled, setPulled] = useState(false);
   // The list reports its end once. A page that adds no row to it must still be followed by the next.
   const [endReachedAt, setEndReachedAt] = useState(0);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -19,9 +20,10 @@ interface Props {
 
 /** An icon with a title and a sentence. */
 export function Point({ icon, tone, title, body, children }: Props): ReactElement {
+  const roomy = useIsRoomy();
   return (
     <View style={styles.row}>
-      <IconDisc icon={icon} tone={tone} />
+      {(roomy || !children) && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words} aria-live="polite">
         <Text type="label">{title}</Text>
         <Text type="small" color="secondText">

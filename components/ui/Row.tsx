@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
-import { SIZE, SPACE } from '@/constants/layout';
+import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
@@ -42,7 +41,11 @@ export function Row(props: Props): ReactElement {
           </Text>
         )}
       </View>
-      {value !== undefined && <Text color="secondText">{value}</Text>}
+      {value !== undefined && (
+        <Text color="secondText" style={styles.value}>
+          {value}
+        </Text>
+      )}
       {children}
     </>
   );
@@ -56,7 +59,7 @@ export function Row(props: Props): ReactElement {
       onPress={onPress}
     >
       {content}
-      {chosen && <CheckIcon size={SIZE.icon} color={colors.tint} />}
+      {chosen !== undefined && <View style={[styles.radio, chosen && styles.chosen]} />}
       {chosen === undefined && <OnwardIcon size={SIZE.smallIcon} color={colors.secondText} />}
     </Pressable>
   );
@@ -72,5 +75,14 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.sm,
   },
   words: { flex: 1 },
+  value: { maxWidth: '45%' },
+  radio: {
+    width: SIZE.icon,
+    height: SIZE.icon,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  chosen: { borderWidth: SIZE.dot, borderColor: colors.tint },
   pressed: { backgroundColor: colors.highlight },
 }));

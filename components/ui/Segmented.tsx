@@ -35,7 +35,12 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             style={[styles.segment, chosen && (props.quiet ? styles.ground : styles.chosen)]}
             onPress={() => props.onChange(value)}
           >
-            <Text type="smallLabel" color={chosen && !props.quiet ? 'onFill' : 'text'} centred>
+            <Text
+              type="smallLabel"
+              color={chosen && !props.quiet ? 'onFill' : 'text'}
+              centred
+              maxFontSizeMultiplier={1.3}
+            >
               {label}
             </Text>
           </Press>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
 
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
@@ -37,6 +37,7 @@ export function SendBar(props: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const alignment = useInputAlignment();
   const [typed, setTyped] = useTyped(where);
   const text = tidyProse(typed);
@@ -66,7 +67,11 @@ export function SendBar(props: Props): ReactElement {
           cursorColor={colors.tint}
           multiline
           value={typed}
-          style={[styles.input, alignment, !typed && styles.empty]}
+          style={[
+            styles.input,
+            alignment,
+            !typed && { height: SIZE.touch * Math.max(1, fontScale) },
+          ]}
           onChangeText={setTyped}
         />
         <Press
@@ -90,7 +95,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.sm + SPACE.hair,
     paddingHorizontal: SPACE.md,
   },
-  empty: { height: SIZE.touch },
   send: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,9 +7,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
@@ -54,7 +54,7 @@ export function Sheet({ title, heading, overMap, children, onClose }: Props): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef<BottomSheetModal>(null);
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const mounted = useRef(false);
 
@@ -74,6 +74,8 @@ export function Sheet({ title, heading, overMap, children, onClose }: Props): Re
     <BottomSheetModal
       ref={sheet}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       detached
       stackBehavior="push"
       bottomInset={Math.max(insets.bottom, SPACE.sm)}

@@ -9,7 +9,7 @@ import type { MenuItem } from './Menu';
 import { Press } from './Press';
 import { Text } from './Text';
 
-/** Ways to other screens, two in a row. */
+/** Ways to other screens, two in a row where their labels fit. */
 export function Tiles({ items }: { readonly items: readonly MenuItem[] }): ReactElement {
   const colors = useColors();
   return (
@@ -30,7 +30,7 @@ export function Tiles({ items }: { readonly items: readonly MenuItem[] }): React
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  half: { flexGrow: 1, flexBasis: '40%' },
+  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     paddingEnd: SPACE.sm,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
@@ -33,7 +32,7 @@ const MOST_PANEL_SHARE = 0.46;
 export function WorldMap({ view, chosen, children, ...map }: Props): ReactElement {
   const { t } = useTranslation(['world', 'common']);
   const scheme = useMapScheme();
-  const maxHeight = useSafeAreaFrame().height * MOST_PANEL_SHARE;
+  const maxHeight = useWindowDimensions().height * MOST_PANEL_SHARE;
   const { camera, layers, inView } = view;
   const fills = layers.map(({ shade, outlines }) => ({
     id: `cells-${shade}`,

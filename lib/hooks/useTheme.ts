@@ -1,12 +1,25 @@
-import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { type ColorScheme, type Palette, PALETTES } from '@/constants/colors';
-import { IS_TONAL, SHADOW } from '@/constants/layout';
+import { IS_TONAL, SHADOW, SIZE } from '@/constants/layout';
 
 const palettes = IS_TONAL ? PALETTES.tonal : PALETTES.glass;
 
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** In a browser `useColorScheme` misses a change that a parent heard first. */
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(watchScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
+}
+
+/** False on a narrow phone or with large text, where words need the room that decoration takes. */
+export function useIsRoomy(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= SIZE.usualScreen;
 }
 
 export function colorsOf(scheme: ColorScheme): Palette {

@@ -100,12 +100,14 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
       const decimals = decimalsOf(currency);
       // Left to itself, Intl rounds away the decimals of some currencies, such as the Iraqi dinar.
       const shown = priceMinor % 10 ** decimals === 0 ? 0 : decimals;
-      return writeNumber(priceMinor / 10 ** decimals, locale, {
+      const written = writeNumber(priceMinor / 10 ** decimals, locale, {
         style: 'currency',
         currency,
         minimumFractionDigits: shown,
         maximumFractionDigits: shown,
       });
+      // Read from right to left, US$ would turn into $US.
+      return written.replace(/^\u200f.*[A-Z][$£¥]/, '$&\u200e');
     },
   };
 }
