@@ -72,6 +72,7 @@ export function startSamples(ports: Ports): Running & { made: Promise<void> } {
   const stage: Stage = {
     as: (handle) => accounts.get(handle)!,
     db: getFirestore(adminApp(ports)),
+    ports,
     stopping: stopping.signal,
   };
   const made = makeMissing(stage).catch(console.error);

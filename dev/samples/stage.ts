@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { Ports } from '../ports';
 import type { RestAccount } from '../riders/RestAccount';
 import type { Running } from '../stack/running';
 import type { Handle } from './looks';
@@ -9,6 +10,7 @@ export interface Stage {
   as(handle: Handle): RestAccount;
   /** Only for what no rider can do, such as moving a date back. */
   readonly db: Firestore;
+  readonly ports: Ports;
   readonly stopping: AbortSignal;
 }
 

@@ -1,4 +1,5 @@
 import type { LatLng } from '@/domain/geo/point';
+import type { Language } from '@/domain/rider/preferences';
 import type { CameraAccess } from '@/lib/ports/CameraGate';
 import type { Alert } from '@/lib/ports/DeviceAlerts';
 import type { LocationAccess } from '@/lib/ports/LocationSource';
@@ -36,6 +37,8 @@ export interface Simulator {
   setCameraAccess(access: CameraAccess): void;
   setBattery(use: BatteryUse): void;
 
+  /** Changes the app's language in place, and leaves the rider's setting alone. */
+  speak(language: Language): Promise<void>;
   /** The notifications now showing, oldest first. */
   alerts(): Alert[];
   /** Taps the newest notification with this title. Throws if none is showing. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type LatLng, travel } from '@/domain/geo/point';
 import { DAY_MS, SECOND_MS } from '@/domain/time';
+import { speak } from '@/lib/i18n/languages';
 
 import { placeSchema, routeKmSchema } from '../../city/inputs';
 import { fixesAlong } from '../../city/pathFollower';
@@ -61,6 +62,7 @@ export function createSimulation(
   const simulator: Simulator = {
     place,
     stop,
+    speak,
     moveTo(to) {
       phone.setState({ place: checked(placeSchema, to) });
       stop();

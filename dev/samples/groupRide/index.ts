@@ -7,11 +7,9 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { CHICAGO_GEONAMES_ID } from '../../city/chicago';
 import { PathFollower } from '../../city/pathFollower';
-import { FIRST_PORTS } from '../../ports';
 import { sampleUid } from '../../riders/cast';
 import { LiveRide } from '../../riders/LiveRide';
 import { RestAccount } from '../../riders/RestAccount';
-import { choosePorts } from '../../stack/addresses';
 import type { Habit, Stage } from '../stage';
 import { startMeetup } from './meetup';
 
@@ -55,8 +53,7 @@ async function meetupUnderWay({ db }: Stage, organiser: RestAccount): Promise<Me
 }
 
 async function rideOneMeetup(stage: Stage): Promise<void> {
-  const ports = choosePorts(FIRST_PORTS.dev);
-  const accounts = CREW.map(({ handle }) => new RestAccount(ports, sampleUid(handle)));
+  const accounts = CREW.map(({ handle }) => new RestAccount(stage.ports, sampleUid(handle)));
   for (const [index, names] of CREW.entries()) {
     const form = { homeCityId: CHICAGO_GEONAMES_ID, lang: 'en', units: 'km' } as const;
     await accounts[index]!.call('createRider', { ...names, ...form, acceptsTerms: true });
