@@ -52,7 +52,7 @@ export function PrivateAreasScreen({ navigation }: ScreenProps<'PrivateAreas'>):
         </>
       );
     }
-    if (fresh)
+    if (fresh || areas.wasStored)
       return <EmptyState icon={ShieldCheckIcon} title={t('areas.none')} body={t('areas.body')} />;
     if (refreshFailed) return <ErrorState title={t('areas.loadFailed')} onRetry={areas.refresh} />;
     return <Skeleton rows={2} />;

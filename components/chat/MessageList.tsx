@@ -39,7 +39,9 @@ export function MessageList({ id, chat }: ThreadProps): ReactElement {
   }, [fetchNextPage, mustReadOn, query.data]);
 
   if (rows.length === 0) {
-    const isEmpty = query.isSuccess && query.isFetchedAfterMount && !hasNextPage;
+    const isEmpty = query.isPaused
+      ? chat?.messageCount === 0
+      : query.isSuccess && query.isFetchedAfterMount && !hasNextPage;
     return (
       <ScrollView contentContainerStyle={styles.nothing}>
         {isEmpty ? (

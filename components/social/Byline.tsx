@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { useRiderName } from './useRiderName';
 
@@ -21,6 +22,13 @@ export function Byline({ riderId, detail, small }: Props): ReactElement {
   const navigation = useNavigation();
   const name = useRiderName(riderId);
   const size = small ? SIZE.marker : SIZE.touch;
+  const lines = small ? 1 : 2;
+  const roomy = useIsRoomy();
+  const avatar = riderId ? (
+    <RiderAvatar riderId={riderId} name={name} size={size} />
+  ) : (
+    <Avatar riderId="" name="" size={size} />
+  );
   return (
     <Press
       label={`${name}, ${detail}`}
@@ -28,16 +36,12 @@ export function Byline({ riderId, detail, small }: Props): ReactElement {
       style={styles.byline}
       onPress={() => riderId && navigation.navigate('Rider', { id: riderId })}
     >
-      {riderId ? (
-        <RiderAvatar riderId={riderId} name={name} size={size} />
-      ) : (
-        <Avatar riderId="" name="" size={size} />
-      )}
+      {(roomy || !small) && avatar}
       <View style={styles.words}>
-        <Text type={small ? 'smallLabel' : 'label'} numberOfLines={2}>
+        <Text type={small ? 'smallLabel' : 'label'} numberOfLines={lines}>
           {name}
         </Text>
-        <Text type="note" color="secondText" numberOfLines={2}>
+        <Text type="note" color="secondText" numberOfLines={lines}>
           {detail}
         </Text>
       </View>

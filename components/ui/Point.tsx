@@ -23,7 +23,7 @@ export function Point({ icon, tone, title, body, children }: Props): ReactElemen
   const roomy = useIsRoomy();
   return (
     <View style={styles.row}>
-      {(roomy || !children) && <IconDisc icon={icon} tone={tone} />}
+      {(roomy || tone) && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words} aria-live="polite">
         <Text type="label">{title}</Text>
         <Text type="small" color="secondText">

@@ -1,19 +1,17 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { type ColorScheme, type Palette, PALETTES } from '@/constants/colors';
 import { IS_TONAL, SHADOW, SIZE } from '@/constants/layout';
 
 const palettes = IS_TONAL ? PALETTES.tonal : PALETTES.glass;
 
-function watchScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+// Read once, unlike in `useColorScheme`: Chromium reports no change that a render has already read.
+const systemScheme = createStore(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => systemScheme.setState(colorScheme));
 
-/** In a browser `useColorScheme` misses a change that a parent heard first. */
 export function useScheme(): ColorScheme {
-  return useSyncExternalStore(watchScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
+  return useStore(systemScheme) === 'dark' ? 'dark' : 'light';
 }
 
 /** False on a narrow phone or with large text, where words need the room that decoration takes. */

@@ -17,6 +17,8 @@ interface Mirrored<Value> {
 /** The phone's lasting copy of something on the server, with the rider's unsent changes on top. */
 export interface Mirror<Value> {
   readonly state: StoreApi<Mirrored<Value>>;
+  /** The phone had a copy when the app started. */
+  readonly wasStored: boolean;
   /** Never rejects; the state tells how it went. */
   refresh(): Promise<void>;
   /** Takes a value that the server has just returned by another way. */
@@ -39,7 +41,8 @@ export async function openMirror<Value, Kind extends ParcelKind>(
   { kind, empty, fetch, apply, isVoidIfRefused }: MirrorPlan<Value, Kind>,
 ): Promise<Mirror<Value>> {
   const name = `mirrors/${kind}`;
-  let confirmed = (await storage.read<Value>(name)) ?? empty;
+  const stored = await storage.read<Value>(name);
+  let confirmed = stored ?? empty;
   let sinceFetchBegan: ((value: Value) => Value)[] = [];
   let refreshing: Promise<void> | null = null;
 
@@ -87,6 +90,7 @@ export async function openMirror<Value, Kind extends ParcelKind>(
 
   return {
     state,
+    wasStored: Boolean(stored),
     adopt,
     refresh: () => (refreshing ??= fetchAndAdopt().finally(() => (refreshing = null))),
   };
