@@ -38,7 +38,7 @@ const photo = (by: RestAccount, drawing: Drawing, crop: 'wide' | 'square' = 'wid
   uploadPicture(by, { drawing, crop, alt: '' }, { full: 600, card: 600 });
 
 async function signUp(displayName: string, look: Parameters<typeof portrait>[0], bio = '') {
-  const handle = `${displayName.split(' ')[0]!.toLowerCase()}_${randomInt(100_000)}`;
+  const handle = `${displayName.split(' ')[0]!.toLowerCase()}_${randomInt(10_000)}`;
   const account = new RestAccount(ports, (await createTestRider({ displayName, handle })).uid);
   const avatar = await photo(account, portrait(look), 'square');
   await account.call('updateProfile', { avatar, bio });

@@ -3,7 +3,7 @@ import { dialog, leftBy, sheet, type Step, type Stop, view } from './stop';
 const friendRides: Step = (_, life) => life.friendRides('everyone');
 const friendLeads: Step = (_, life) => life.friendRides('meetup');
 const hurry: Step = (phone) => phone.world('setSpeed', 200);
-const rideOn: Step = (phone) => phone.ride(0.6, 270);
+const rideOn: Step = (phone) => phone.ride(0.6, 0);
 const finish: Step = (phone) => phone.finishRide();
 /** The summary may have been left out of the walk. */
 const finishIfRiding: Step = async (phone) =>

@@ -40,7 +40,7 @@ export const CHATS: Stop = view(
     leftBy('Hang up')('Call', 'Call', 'Calling…'),
   ),
   page('Chat-clan', /^River Rollers/, /^Clan · 2/),
-  page('FindRiders', ['New chat', typing('Handle', 's')], 'Sam Whitfield'),
+  page('FindRiders', ['New chat', typing('Handle', 'sam_')], 'Sam Whitfield'),
 );
 
 export const MARKET: Stop = view(

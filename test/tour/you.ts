@@ -46,7 +46,7 @@ const CLANS = page(
     'Sam Whitfield',
     page('ManageClan', /^Manage clan/, 'Lucia Ferrer', page('EditClan', 'Edit clan', 'Tag')),
   ),
-  view('Clans-week', 'This week', /^1\. /),
+  view('Clans-week', 'This week', /^(1\. |A new week)/),
 );
 
 const FOLLOWS = page(
@@ -89,7 +89,7 @@ export const YOU: Stop = view(
   WORLD,
   MEETUPS,
   CLANS,
-  page('Ranking', 'Ranking', 'Jordan Ellis'),
+  page('Ranking', ['Ranking', 'All time'], /^[\d.,]+ km$/),
   page(
     'Garage',
     'Garage',
