@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { Press } from './Press';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ interface Props<Value extends string | number> {
 
 export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
   const styles = useStyles();
+  const paddingHorizontal = useIsRoomy() ? SPACE.md : SPACE.sm;
   return (
     <View
       role="radiogroup"
@@ -32,7 +33,11 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             label={label}
             role="radio"
             aria-checked={chosen}
-            style={[styles.segment, chosen && (props.quiet ? styles.ground : styles.chosen)]}
+            style={[
+              styles.segment,
+              { paddingHorizontal },
+              chosen && (props.quiet ? styles.ground : styles.chosen),
+            ]}
             onPress={() => props.onChange(value)}
           >
             <Text
@@ -59,7 +64,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: SIZE.touch,
     minWidth: SIZE.field,
-    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
   },
   chosen: { backgroundColor: colors.fill },

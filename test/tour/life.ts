@@ -45,11 +45,13 @@ async function signUp(displayName: string, look: Parameters<typeof portrait>[0],
   return account;
 }
 
+const girthAt = ({ lat }: LatLng) => Math.cos((lat * Math.PI) / 180);
+
 /** A way through Chicago's streets, moved so that it starts in `town`. */
 const streetsOf = (town: LatLng, km: number, seed: number): LatLng[] =>
   findRoute(cityStreets(), { from: DEFAULT_PLACE, km, seed }).map(({ lat, lng }) => ({
     lat: lat - DEFAULT_PLACE.lat + town.lat,
-    lng: lng - DEFAULT_PLACE.lng + town.lng,
+    lng: ((lng - DEFAULT_PLACE.lng) * girthAt(DEFAULT_PLACE)) / girthAt(town) + town.lng,
   }));
 
 async function rideRoute(by: RestAccount, name: string, way: LatLng[], hoursAgo: number) {
