@@ -27,11 +27,13 @@ interface BackendOptions {
   readonly log?: Log;
   /** Rebuilds the functions on change. Off unless given, so that an edit can't upset a test run. */
   readonly watch?: boolean;
+  /** Runs the scheduled jobs each minute, unless false. */
+  readonly jobs?: boolean;
 }
 
 /** Everything but the app itself. Resolves once every callable answers without a cold start. */
 export function startBackend(options: BackendOptions): Promise<Running> {
-  const { ports, host = LOOPBACK, dataDir, log = () => {}, watch = false } = options;
+  const { ports, host = LOOPBACK, dataDir, log = () => {}, watch = false, jobs = true } = options;
   const { app, ...ownPorts } = ports;
 
   return startTogether(async (keep) => {
@@ -51,7 +53,7 @@ export function startBackend(options: BackendOptions): Promise<Running> {
 
     log('Warming up the functions…');
     await warmFunctions(ports);
-    keep(startJobTicker(ports, log));
+    if (jobs) keep(startJobTicker(ports, log));
     if (watch) keep(await watchDevFunctions(ports, buildOptions, log));
   });
 }
