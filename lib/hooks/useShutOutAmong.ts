@@ -1,4 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { SECOND_MS } from '@/domain/time';
 import { failureOf } from '@/lib/api/errors';
@@ -19,13 +20,17 @@ export function useShutOutAmong(
 ): (riderId: string | null | undefined) => boolean {
   const session = useSession();
   const { blocking } = useTies();
+  const [openedAt] = useState(Date.now);
+  // Even a copy from a moment before the list opened may be older than a block.
+  const staleTime = ({ state }: { state: { dataUpdatedAt: number } }): number =>
+    state.dataUpdatedAt < openedAt ? 0 : JUST_READ_MS;
   const asked = [...new Set(riderIds)].flatMap((id) =>
     id && id !== session.riderId && !blocking.includes(id) ? id : [],
   );
   const denied = useQueries({
     queries: asked.map((id) => ({
       ...riderQuery(session, id, false),
-      ...(wary && { staleTime: JUST_READ_MS }),
+      ...(wary && { staleTime }),
     })),
     combine: (profiles) =>
       profiles.flatMap(({ error, isLoading, isFetched }, index) =>
