@@ -13,7 +13,8 @@ const inNode = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a test that opens a screen also waits for Babel to compile it.
+  testTimeout: 180_000,
   projects: [
     {
       ...inNode,
