@@ -10,6 +10,8 @@ import { RANKING_QUERIES } from './ranking/callables';
 import { TRUST_QUERIES } from './trust/callables';
 import { WORLD_QUERIES } from './world/callables';
 
+const CUT_NEAR = { 'track.cutFor': '==', 'track.squares': 'array-contains-any' } as const;
+
 /**
  * Every query of the app and the server. Both build their queries from this table alone, so a
  * test can hold it against firestore.indexes.json; the emulator never asks for an index.
@@ -94,6 +96,9 @@ export const QUERIES = {
     where: { 'track.cutFor': '==' },
     orderBy: BY_NAME,
   },
+  postsCutNear: { collection: 'posts', where: CUT_NEAR, orderBy: BY_NAME },
+  routesCutNear: { collection: 'routes', where: CUT_NEAR, orderBy: BY_NAME },
+  sharedRoutesCutNear: { collection: 'sharedRoutes', where: CUT_NEAR, orderBy: BY_NAME },
 
   inbox: { collection: 'notifications', where: { userId: '==' }, orderBy: NEWEST_FIRST },
   unreadNotifications: {

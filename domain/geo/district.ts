@@ -5,7 +5,7 @@ import { geohashOf } from './geohash';
 import type { LatLng } from './point';
 
 /** Firestore compares a field with at most this many values. */
-const MOST_IN_QUERY = 30;
+export const MOST_IN_QUERY = 30;
 
 /** The geohash lengths that nearby things are found by: about 30 km across, and about 150 km. */
 export const DISTRICT = 4;

@@ -6,6 +6,7 @@ import { cutLine } from '../privacy/cutLine';
 import { flatten } from '../privacy/outline';
 import { type Secrets, zonesOf } from '../privacy/zones';
 import type { RideFigures } from '../ride/ride';
+import { squaresAlong } from './squares';
 
 /** A line and its figures. */
 export interface Track extends Pick<RideFigures, 'line' | 'distanceKm' | 'durationS'> {
@@ -14,6 +15,8 @@ export interface Track extends Pick<RideFigures, 'line' | 'distanceKm' | 'durati
    * then cover the visible part alone. Null on a whole line, which only its owner may read.
    */
   readonly cutFor: string | null;
+  /** On a shared line, where its visible part runs, so that a new secret finds it. */
+  readonly squares?: readonly string[];
 }
 
 const FINEST_M = 3;
@@ -81,5 +84,5 @@ export function sharedTrack(track: Track, riderId: string, secrets: Secrets): Tr
   const distanceKm = Math.round(metresOf(line)) / 1000;
   const share = distanceKm / Math.max(distanceKm, track.distanceKm) || 0;
   const durationS = Math.round(track.durationS * share);
-  return { line, distanceKm, durationS, cutFor: riderId };
+  return { line, distanceKm, durationS, cutFor: riderId, squares: squaresAlong(line) };
 }

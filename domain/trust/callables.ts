@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { placeSchema } from '../geo/district';
+import { decodePath } from '../geo/polyline';
 import { idSchema } from '../id';
 import { cursorSchema, type Page } from '../page';
 import { AREA_LIMITS } from '../privacy/limits';
@@ -17,6 +19,8 @@ import {
 export { TRUST_QUERIES } from './queries';
 
 const note = proseOf(MODERATION_LIMITS.longestNote);
+
+const cornersSchema = z.array(placeSchema).min(3);
 
 export const TRUST_INPUTS = {
   readCases: z.strictObject({ status: z.enum(CASE_STATUSES), after: cursorSchema }),
@@ -39,7 +43,8 @@ export const TRUST_INPUTS = {
     outline: z
       .string()
       .max(AREA_LIMITS.longestOutline)
-      .regex(/^[?-~]+$/),
+      .regex(/^[?-~]+$/)
+      .refine((outline) => cornersSchema.safeParse(decodePath(outline)).success),
   }),
 } as const;
 

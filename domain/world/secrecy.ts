@@ -1,9 +1,10 @@
 import { type LatLng, metresBetween, partWay } from '../geo/point';
 import { decodePath, encodePath } from '../geo/polyline';
+import { type Disc, discAround } from '../geo/disc';
 import { endsOf, HIDDEN_END, isHiddenEnd } from '../privacy/hiddenEnds';
 import type { PrivateArea } from '../privacy/privateArea';
 import { type Secrets, type Zone, zonesOf } from '../privacy/zones';
-import { type Box, isInAny } from './box';
+import { type Box, isInAny, outlineOf } from './box';
 import {
   type Cell,
   CELL_HEIGHT_M,
@@ -13,10 +14,13 @@ import {
   placeIn,
   widthOfCellM,
 } from './cells';
+import type { Overview } from './overview';
 
 /** So that an area drawn along a cell's edges, to the metre, leaves its neighbours alone. */
 const EDGE_SHARE = 0.03;
 const BLOCK_CELLS = 4;
+/** No cell that an end hides is further from it. */
+const BLOCK_REACH_M = 1500;
 /** Small enough that the circle made for an end always serves all that pass for it. */
 const SAME_END_M = 20;
 
@@ -90,4 +94,13 @@ export function isWithheld(secrets: Secrets, ends: string): CellTest {
   const isNearEnd = isInAny(places.filter((end) => !isCircled(end)).map(hiddenAround));
   const isSecret = touches(secrets);
   return (cell) => isNearEnd(cell) || isSecret(cell);
+}
+
+/** The tiles that a change of secrets can alter. A new circle also lifts the blocks of its ends. */
+export function tilesSwayedBy({ centre, radiusM }: Disc, overview: Overview): string[] {
+  const isNear = (box: Box): boolean => {
+    const around = discAround(outlineOf(box));
+    return metresBetween(centre, around.centre) <= radiusM + around.radiusM + BLOCK_REACH_M;
+  };
+  return overview.filter(isNear).map(({ tile }) => tile);
 }

@@ -19,7 +19,7 @@ import { migrate } from './jobs/migrate';
 import { sweepExpired } from './jobs/sweepExpired';
 import { expireListings } from './market/listings';
 import { advanceMeetups } from './meetups/advanceMeetups';
-import { recutLines } from './privacy/recutLines';
+import { followArea } from './privacy/recutLines';
 import { queueRebuild } from './trust/queueRebuild';
 
 export const JOB_NAMES = ['sweepExpired', 'retryErrands', 'meetDeadlines'] as const;
@@ -51,9 +51,7 @@ export function createFunctions(services: Services): Functions {
         const [was, is] = [data?.before, data?.after].map(
           (one) => one?.data() as Documents['privateAreas'] | undefined,
         );
-        // A deleted area restores no line, but its cells are shared again.
-        const riderId = (is ?? was)?.userId;
-        if (riderId && is?.outline !== was?.outline) await recutLines(server, { riderId });
+        await followArea(server, was, is);
       },
     ),
     onPreferences: onDocumentUpdated(

@@ -5,6 +5,7 @@ import { MOST_CALLS_A_MINUTE, PACES } from '@/functions/src/core/paces';
 import { UPLOAD_QUOTA } from '@/functions/src/media/uploads';
 import { queueRebuild } from '@/functions/src/trust/queueRebuild';
 
+import { area } from '../rules/documents';
 import { answerTo, inTurn, setUpServer } from './harness';
 
 const { server, db, onboard, pass, read, find } = setUpServer();
@@ -32,8 +33,8 @@ test('a rider at the limit of private areas can change one, but add none', async
   for (let n = 1; n < MOST_PRIVATE_AREAS; n++)
     batch.set(db.doc(`privateAreas/${uid}_${n}`), { userId: uid });
   await batch.commit();
-  const save = (id: string, name: string) =>
-    answerTo(call('saveArea', { id, name, outline: '??' }));
+  const { outline } = area(uid);
+  const save = (id: string, name: string) => answerTo(call('saveArea', { id, name, outline }));
 
   expect([
     await save('last', 'Home'),
@@ -44,7 +45,7 @@ test('a rider at the limit of private areas can change one, but add none', async
     userId: uid,
     id: 'last',
     name: 'Work',
-    outline: '??',
+    outline,
   });
 });
 

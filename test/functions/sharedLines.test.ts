@@ -6,7 +6,7 @@ import { circlesToAdd } from '@/domain/privacy/hiddenEnds';
 import { judge } from '@/domain/ride/__tests__/route';
 import { startCellOf } from '@/domain/routes/route';
 import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
-import { recutLines } from '@/functions/src/privacy/recutLines';
+import { followArea } from '@/functions/src/privacy/recutLines';
 
 import { adminDb, createTestRider, untilStored } from '../support/backend';
 import { answerTo, type Onboarded, setUpServer } from './harness';
@@ -20,7 +20,7 @@ jest.mock('node:crypto', () => ({
   randomInt: (most: number) => Math.floor(mockDraw(0, most)),
 }));
 
-const { server, db, read, onboard, runErrandsTwice } = setUpServer();
+const { server, db, read, onboard, runErrands, runErrandsTwice } = setUpServer();
 
 let ann: Onboarded;
 let bob: Onboarded;
@@ -104,9 +104,9 @@ test('an area over all of a line leaves the post its words, and a route no start
   const { id, text, track } = await publish(ann, { track: await rideOf(ann) });
   await db.doc(`sharedRoutes/${id}`).set({ track, geohash: startCellOf(track!) });
   await markPrivate(ann, 6000);
-  await recutLines(server, { riderId: ann.uid });
+  await followArea(server, undefined, squareInTheMiddle(ann.uid, 6000));
 
-  const nothing = { line: [], distanceKm: 0, durationS: 0, cutFor: ann.uid };
+  const nothing = { line: [], distanceKm: 0, durationS: 0, cutFor: ann.uid, squares: [] };
   expect(await read(`posts/${id}`)).toMatchObject({ text, track: nothing });
   expect(await read(`sharedRoutes/${id}`)).toEqual({ track: nothing, geohash: null });
   expect(await answerTo(save(bob, { kind: 'post', id }))).toBe('nothing_visible');
@@ -131,7 +131,7 @@ test('50 posted rides from one door do not point at it', async () => {
   for (const { id } of rides) {
     asPosted.push((await publish(ann, { id, track: { kind: 'ride', id } })).track!);
   }
-  await recutLines(server, { riderId: ann.uid });
+  await runErrands();
   const inTheEnd = await Promise.all(rides.map(({ id }) => trackAt(`posts/${id}`)));
 
   for (const tracks of [asPosted, inTheEnd]) {

@@ -13,7 +13,8 @@ import { HOUR_MS } from '@/domain/time';
 import { cellAt, cellIdOf, cornersOfCell, middleOf } from '@/domain/world/cells';
 import { countOf, OVERVIEW, UNEXPLORED } from '@/domain/world/overview';
 import { type Tile, unpackCells } from '@/domain/world/tiles';
-import { recutLines } from '@/functions/src/privacy/recutLines';
+import { followArea } from '@/functions/src/privacy/recutLines';
+import { rebuildWorld } from '@/functions/src/world/rebuilding';
 import { PARIS, squareCity } from '@/operator/__tests__/squareCity';
 
 import { adminDb } from '../support/backend';
@@ -34,8 +35,6 @@ const trip = (km: number, hour = 0) =>
   upload({ seconds: km * 200, from: LAST_WEEK + hour * HOUR_MS });
 const cellDocuments = () => find('cells', 'userId', ann.uid);
 const visits = async () => [...new Set((await cellDocuments()).map((cell) => cell.visits))].sort();
-/** What the triggers do. */
-const rebuild = () => recutLines(server, { riderId: ann.uid });
 
 async function cellsIn(name: 'worldTiles' | 'sharedTiles') {
   const tiles = (await find(name, 'userId', ann.uid)) as Tile[];
@@ -45,14 +44,15 @@ const sharedIds = async () => (await cellsIn('sharedTiles')).map(cellIdOf);
 
 async function share(worldSharing: string) {
   await db.doc(`preferences/${ann.uid}`).update({ worldSharing });
-  await rebuild();
+  await rebuildWorld(server, { userId: ann.uid, after: null });
 }
 
 const areaRef = (metres: number) => db.doc(`privateAreas/${ann.uid}_${metres}`);
-function markCell(metres: number) {
+function cellArea(metres: number) {
   const outline = encodePath(cornersOfCell(cellAt(north(metres))));
-  return areaRef(metres).set({ userId: ann.uid, id: `${metres}`, name: 'Cell', outline });
+  return { userId: ann.uid, id: `${metres}`, name: 'Cell', outline };
 }
+const markCell = (metres: number) => areaRef(metres).set(cellArea(metres));
 
 describe('a world', () => {
   test('counts each ride once in each of its cells, over the edge of a tile', async () => {
@@ -105,14 +105,14 @@ describe('a world', () => {
     expect(before).toContain(idAt(3000));
 
     await markCell(3000);
-    await rebuild();
+    await followArea(server, undefined, cellArea(3000));
     expect(await sharedIds()).toEqual(before.filter((id) => id !== idAt(3000)));
     const marked = async () =>
       (await cellDocuments()).filter((cell) => cell.private).map((cell) => cell.cellId);
     expect(await marked()).toEqual([idAt(2000), idAt(3000)].sort());
 
     await areaRef(3000).delete();
-    await rebuild();
+    await followArea(server, cellArea(3000), undefined);
     expect([await sharedIds(), await marked()]).toEqual([before, [idAt(2000)]]);
   });
 

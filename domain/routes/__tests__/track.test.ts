@@ -37,7 +37,7 @@ test("a shared track's figures cover the visible part alone, after a later cut t
 
 test('where nothing remains, there are no figures and no start', () => {
   const nothing = sharedTrack(FIVE_KM, 'ann', circlesAt(0, 900, 1800, 2700, 3600, 4500, 5000));
-  expect(nothing).toEqual({ line: [], distanceKm: 0, durationS: 0, cutFor: 'ann' });
+  expect(nothing).toEqual({ line: [], distanceKm: 0, durationS: 0, cutFor: 'ann', squares: [] });
   expect(startCellOf(nothing)).toBeNull();
 });
 

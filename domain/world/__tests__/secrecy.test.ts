@@ -6,8 +6,9 @@ import { encodePath } from '../../geo/polyline';
 import { cornersOf } from '../../privacy/circle';
 import { HIDDEN_END } from '../../privacy/hiddenEnds';
 import { faultInOutline } from '../../privacy/outline';
-import { cellAt, cornersOfCell, middleOf, placeIn, stepFrom } from '../cells';
-import { cellOfArea, hiddenAround, isWithheld, touches, withEnds } from '../secrecy';
+import { boxAround, cornerCellsOf } from '../box';
+import { type Cell, cellAt, cornersOfCell, middleOf, placeIn, stepFrom } from '../cells';
+import { cellOfArea, hiddenAround, isWithheld, tilesSwayedBy, touches, withEnds } from '../secrecy';
 
 const SEEDED = { seed: 11, numRuns: 300 };
 const places = fc.record({
@@ -77,4 +78,21 @@ test('sixteen cells share each hidden patch, so its shape does not point at a do
 test('a rider with no room for another end shares nothing', () => {
   const ends = encodePath(Array(HIDDEN_END.most).fill({ lat: 0, lng: 0 }));
   expect(isWithheld({ areas: [], circles: [] }, ends)(cellAt({ lat: 40, lng: 40 }))).toBe(true);
+});
+
+test('a new circle sways the tiles of all that it hides or frees, and none far off', () => {
+  fc.assert(
+    fc.property(places, bearings, between(0, 1), (centre, bearing, share) => {
+      const { radiusM, leastDepthM } = HIDDEN_END;
+      const isSwayed = (cell: Cell) =>
+        tilesSwayedBy({ centre, radiusM }, [
+          { tile: 'one', count: 1, stamp: '', ...boxAround([cell]) },
+        ]).length === 1;
+      const freed = hiddenAround(travel(centre, bearing, share * (radiusM - leastDepthM)));
+      const hidden = cellAt(travel(centre, bearing, share * radiusM));
+      expect([hidden, ...cornerCellsOf(freed)].every(isSwayed)).toBe(true);
+      expect(isSwayed(cellAt(travel(centre, bearing, 2500)))).toBe(false);
+    }),
+    SEEDED,
+  );
 });

@@ -1,6 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { Notification } from '@/domain/inbox/notification';
+import type { Disc } from '@/domain/geo/disc';
 import { MINUTE_MS } from '@/domain/time';
 
 import { collection, type Writer } from '../core/documents';
@@ -14,7 +15,7 @@ export interface Tasks {
   clearPost: { postId: string };
   unlistPost: { postId: string };
   clearComment: { postId: string; commentId: string };
-  recutLines: { riderId: string };
+  recutLines: { riderId: string; within: Disc };
   closeMeetupRoute: { riderId: string; routeId: string };
   partRiders: { blockerId: string; blockedId: string };
   removeFiles: { urls: readonly string[] };

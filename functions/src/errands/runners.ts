@@ -13,7 +13,8 @@ import { purgeRider } from '../trust/deletion/purge';
 import { veilRider } from '../trust/moderation/veilRider';
 import { reportWords } from '../trust/moderation/wordList';
 import { fileOldReports } from '../trust/moderation/fileOldReports';
-import { exploreRide, rebuildWorld } from '../world/exploring';
+import { exploreRide } from '../world/exploring';
+import { rebuildWorld } from '../world/rebuilding';
 import type { ErrandKind, Runner } from './errand';
 
 export const RUNNERS: { [Kind in ErrandKind]: Runner<Kind> } = {

@@ -1,17 +1,22 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import type { LatLng } from '@/domain/geo/point';
+import { decodePath } from '@/domain/geo/polyline';
+import { discAround } from '@/domain/geo/disc';
 import { keptOpenAround, type Secrets } from '@/domain/privacy/zones';
 import { startCellOf } from '@/domain/routes/route';
+import { squaresNear } from '@/domain/routes/squares';
 import { sharedTrack, type Track } from '@/domain/routes/track';
 
 import { buildQuery } from '../core/buildQuery';
+import type { Documents } from '../core/documents';
 import { pageOf } from '../core/pages';
-import type { Runner, Tasks } from '../errands/errand';
-import { rebuildWorld } from '../world/exploring';
+import type { Server } from '../core/services';
+import type { Runner } from '../errands/errand';
+import { rebuildTilesNear } from '../world/rebuilding';
 import { readSecrets } from './secrets';
 
-const HOLDERS = ['postsCutFor', 'routesCutFor', 'sharedRoutesCutFor'] as const;
+const HOLDERS = ['posts', 'routes', 'sharedRoutes'] as const;
 const PAGE_SIZE = 100;
 
 interface Holder {
@@ -64,18 +69,31 @@ export const closeMeetupRoute: Runner<'closeMeetupRoute'> = async (
   }
 };
 
-/** Cuts all that a rider has shared by their secrets of today: lines, copies that others saved, and cells. */
-export const recutLines: Runner<'recutLines'> = async (server, { riderId }) => {
-  const { db } = server;
+/** After a rider's secrets change within a disc: cuts their lines, others' copies, and cells. */
+export const recutLines: Runner<'recutLines'> = async ({ db }, { riderId, within }) => {
   const secrets = await secretsOf(db, riderId);
+  const [own, squares] = [{ 'track.cutFor': riderId }, squaresNear(within)];
   await Promise.all(
     HOLDERS.map((name) =>
-      changeAll(buildQuery(db, name, { 'track.cutFor': riderId }), (holder) =>
-        cutAgain(holder, riderId, secrets),
+      changeAll(
+        squares
+          ? buildQuery(db, `${name}CutNear`, { ...own, 'track.squares': squares })
+          : buildQuery(db, `${name}CutFor`, own),
+        (holder) => cutAgain(holder, riderId, secrets),
       ),
     ),
   );
-
-  let tiles: Tasks['rebuildWorld'] | void = { userId: riderId, after: null };
-  while (tiles) tiles = await rebuildWorld(server, tiles);
+  await rebuildTilesNear(db, riderId, within);
 };
+
+/** Where an area was, no line is restored, but cells are shared again. */
+export async function followArea(
+  server: Server,
+  was?: Documents['privateAreas'],
+  is?: Documents['privateAreas'],
+): Promise<void> {
+  if (is?.outline === was?.outline) return;
+  for (const { userId, outline } of [is, was].filter((area) => area !== undefined)) {
+    await recutLines(server, { riderId: userId, within: discAround(decodePath(outline)) });
+  }
+}

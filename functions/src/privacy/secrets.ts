@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 
-import { HIDDEN_END, type HiddenEnd } from '@/domain/privacy/hiddenEnds';
+import { centresOf, HIDDEN_END, type HiddenEnd } from '@/domain/privacy/hiddenEnds';
 import type { Secrets } from '@/domain/privacy/zones';
 
 import { buildQuery } from '../core/buildQuery';
@@ -40,7 +40,10 @@ export function storeCircles(
   if (circles.length > HIDDEN_END.most) throw refusal('invalid_input', 'Too many hidden ends');
   if (circles.length > known.length) {
     transaction.set(collection(server.db, 'hiddenEnds').doc(riderId), { circles });
-    queue(server, transaction, 'recutLines', { riderId });
+  }
+  for (const centre of centresOf(circles.slice(known.length))) {
+    const within = { centre, radiusM: HIDDEN_END.radiusM };
+    queue(server, transaction, 'recutLines', { riderId, within });
   }
   return circles;
 }

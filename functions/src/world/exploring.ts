@@ -7,18 +7,14 @@ import { cellIdOf, cellsOn } from '@/domain/world/cells';
 import { hiddenAround, withEnds } from '@/domain/world/secrecy';
 import { placeInTile, tileOf, unpackCells } from '@/domain/world/tiles';
 
-import { buildQuery } from '../core/buildQuery';
 import type { Handler } from '../core/callable';
 import { ownedRef, PATIENT, readAll } from '../core/documents';
-import { pageOf } from '../core/pages';
 import type { Server } from '../core/services';
 import { viewerOf } from '../core/viewer';
 import type { Runner } from '../errands/errand';
 import { award } from '../riders/badges';
 import { judgeUpload } from '../rides/submitRide';
 import { type Atlas, openAtlas, type Sheet, storeAtlas } from './atlas';
-
-const TILES_AT_ONCE = 5;
 
 /** Adds one visit to each cell on a line. It reads before it writes. */
 async function explore(
@@ -91,21 +87,4 @@ export const submitExploration: Handler<'submitExploration'> = async (server, up
     );
   }, PATIENT);
   return null;
-};
-
-/** After a change to a rider's areas, circles, sharing or status. */
-export const rebuildWorld: Runner<'rebuildWorld'> = async ({ db }, { userId, after }) => {
-  const { docs, next } = await pageOf(
-    buildQuery(db, 'everyTileOfRider', { userId }),
-    after,
-    TILES_AT_ONCE,
-  );
-  if (docs.length === 0) return undefined;
-  await db.runTransaction(async (transaction) => {
-    const atlas = await openAtlas(db, transaction, userId);
-    const tiles = await readAll(transaction, ...docs.map(({ ref }) => ref));
-    const sheets = tiles.flatMap((tile) => (tile ? { ...tile, cells: unpackCells(tile) } : []));
-    if (atlas) storeAtlas(db, transaction, atlas, sheets);
-  }, PATIENT);
-  return next ? { userId, after: next } : undefined;
 };

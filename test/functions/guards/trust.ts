@@ -1,3 +1,4 @@
+import { encodePath } from '@/domain/geo/polyline';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
 import { MODERATION_LIMITS } from '@/domain/trust/moderation';
 
@@ -33,6 +34,8 @@ export const TRUST = {
       { name: '' },
       { name: `${'🛴'.repeat(AREA_LIMITS.longestName / 2)}a` },
       { outline: '' },
+      { outline: '????' },
+      { outline: encodePath([0, 1, 91].map((lat) => ({ lat, lng: 0 }))) },
       { outline: '41.88, -87.63' },
       { outline: '?'.repeat(AREA_LIMITS.longestOutline + 1) },
     ],
