@@ -14,6 +14,9 @@ export interface Fix extends LatLng {
   readonly atRest?: boolean;
 }
 
+/** A point of a ride's line, and when the rider was there. */
+export type Passing = Pick<Fix, 'lat' | 'lng' | 'at'>;
+
 /** The time between a start or resume and the next pause or finish. */
 export interface Leg {
   readonly from: number;

@@ -83,7 +83,7 @@ export function judgeRide(legs: readonly Leg[], fixes: readonly Fix[]): Verdict 
     distanceKm,
     durationS: Math.round(durationMs / SECOND_MS),
     maxSpeedKmh: Math.round(maxSpeedKmh * 10) / 10,
-    line: encodeLine(tracker.line()),
+    ...encodeLine(tracker.line(), firstLeg.from),
     flag,
   };
 }

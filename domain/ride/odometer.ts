@@ -1,4 +1,5 @@
 import { type LatLng, metresBetween } from '../geo/point';
+import type { Passing } from './fix';
 import type { ScatterGauge } from './scatter';
 import type { Stage } from './stage';
 
@@ -8,7 +9,7 @@ const MOST_STRETCH_FIXES = 20;
 
 interface Odometer extends Stage {
   distanceM(): number;
-  line(): readonly (readonly LatLng[])[];
+  line(): readonly (readonly Passing[])[];
   /** The ends of the stretch that is not drawn yet. Empty after a cut. */
   openStretch(): readonly LatLng[];
 }
@@ -25,9 +26,9 @@ function metresOff(point: LatLng, from: LatLng, to: LatLng): number {
 
 /** Draws the line as straight stretches and measures it. Summing every fix would add its zigzag. */
 export function createOdometer(gauge: ScatterGauge): Odometer {
-  const line: LatLng[][] = [];
-  let segment: LatLng[] = [];
-  let stretch: LatLng[] = [];
+  const line: Passing[][] = [];
+  let segment: Passing[] = [];
+  let stretch: Passing[] = [];
   let drawnM = 0;
 
   const openStretch = (): LatLng[] => [...segment.slice(-1), ...stretch.slice(-1)];
@@ -42,8 +43,8 @@ export function createOdometer(gauge: ScatterGauge): Odometer {
   }
 
   return {
-    add({ lat, lng }) {
-      const point = { lat, lng };
+    add({ lat, lng, at }) {
+      const point = { lat, lng, at };
       const from = segment.at(-1);
       if (!from) {
         segment.push(point);

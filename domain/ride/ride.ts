@@ -13,6 +13,8 @@ export interface RideFigures {
   readonly maxSpeedKmh: number;
   /** An encoded polyline for each segment. */
   readonly line: readonly string[];
+  /** For each segment, when its points were passed. Rides from release 0.1.0 have none. */
+  readonly times?: readonly string[];
   readonly flag: RideFlag | null;
 }
 

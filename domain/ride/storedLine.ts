@@ -1,11 +1,13 @@
-import type { LatLng } from '../geo/point';
 import { encodePath } from '../geo/polyline';
+import { SECOND_MS } from '../time';
+import type { Passing } from './fix';
+import { createVarintReader, writeUnsigned } from './varint';
 
-// A point takes at most 11 characters. With the ends of each segment, that is under 300 KB.
+// A point and its time take at most 15 characters. With each segment's ends, that is under 400 KB.
 const MOST_SEGMENTS = 2500;
 const MOST_INNER_POINTS = 20_000;
 
-type Line = readonly (readonly LatLng[])[];
+type Line = readonly (readonly Passing[])[];
 
 const countPoints = (line: Line): number => line.reduce((sum, { length }) => sum + length, 0);
 
@@ -20,11 +22,30 @@ function limitSegments(line: Line): Line {
   });
 }
 
+/** Whole seconds: from the ride's start to the first point, then from each point to the next. */
+function encodeTimes(points: readonly Passing[], startedAt: number): string {
+  const seconds = points.map(({ at }) => Math.round((at - startedAt) / SECOND_MS));
+  return seconds.map((second, index) => writeUnsigned(second - (seconds[index - 1] ?? 0))).join('');
+}
+
+export function decodeTimes(text: string, startedAt: number): number[] {
+  const reader = createVarintReader(text, (cause) => {
+    throw new RangeError(`A ride's times cannot be read: ${cause}`);
+  });
+  const times: number[] = [];
+  while (!reader.atEnd()) times.push((times.at(-1) ?? startedAt) + reader.unsigned() * SECOND_MS);
+  return times;
+}
+
 /** Encodes each segment, thinning a line that would not fit comfortably in a document. */
-export function encodeLine(line: Line): string[] {
+export function encodeLine(line: Line, startedAt: number): Record<'line' | 'times', string[]> {
   const segments = limitSegments(line);
   const every = Math.ceil(countPoints(segments) / MOST_INNER_POINTS);
-  return segments.map((points) =>
-    encodePath(points.filter((_, index) => index % every === 0 || index === points.length - 1)),
+  const thinned = segments.map((points) =>
+    points.filter((_, index) => index % every === 0 || index === points.length - 1),
   );
+  return {
+    line: thinned.map(encodePath),
+    times: thinned.map((points) => encodeTimes(points, startedAt)),
+  };
 }

@@ -1,5 +1,5 @@
 import { type LatLng, metresBetween } from '../geo/point';
-import type { Fix } from './fix';
+import type { Fix, Passing } from './fix';
 import { createJumpFilter } from './jumpFilter';
 import { RIDE_LIMITS } from './limits';
 import { createOdometer } from './odometer';
@@ -32,7 +32,7 @@ export interface Tracker {
   endLeg(): void;
   progress(): RideProgress;
   /** Segments of two or more points. These are the tracker's own arrays, which only ever grow. */
-  line(): readonly (readonly LatLng[])[];
+  line(): readonly (readonly Passing[])[];
   /** The unsettled way from the line's end to the trusted position. It crosses no cut. */
   tip(): readonly LatLng[];
 }

@@ -21,9 +21,9 @@ export interface RidesApi {
 type StoredRide = Omit<Ride, 'startedAt' | 'endedAt'> & Record<'startedAt' | 'endedAt', Timestamp>;
 
 function toRide(stored: StoredRide): Ride {
-  const { id, distanceKm, durationS, maxSpeedKmh, line, flag } = stored;
-  const times = { startedAt: stored.startedAt.toMillis(), endedAt: stored.endedAt.toMillis() };
-  return { id, distanceKm, durationS, maxSpeedKmh, line, flag, ...times };
+  const { id, distanceKm, durationS, maxSpeedKmh, line, times, flag } = stored;
+  const span = { startedAt: stored.startedAt.toMillis(), endedAt: stored.endedAt.toMillis() };
+  return { id, distanceKm, durationS, maxSpeedKmh, line, times, flag, ...span };
 }
 
 export function createRidesApi({ backend, riderId, call, request }: Connection): RidesApi {

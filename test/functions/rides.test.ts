@@ -46,6 +46,7 @@ describe('submitting', () => {
       durationS: 680,
       maxSpeedKmh: expect.closeTo(18, 0),
       line: [expect.any(String)],
+      times: [expect.any(String)],
       flag: null,
       credited: true,
     });

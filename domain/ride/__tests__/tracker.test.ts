@@ -1,8 +1,10 @@
 import { array, assert, constantFrom, integer, property, tuple } from 'fast-check';
 
 import { metresBetween } from '../../geo/point';
+import { decodePath } from '../../geo/polyline';
 import { judgeRide, trackLegs } from '../judge';
 import { packFixes, roundFix, unpackFixes } from '../packedFixes';
+import { decodeTimes } from '../storedLine';
 import { createTracker } from '../tracker';
 import { EAST, legOf, STARTED_AT, startRoute, watch, withDrift } from './route';
 
@@ -128,6 +130,25 @@ test('a tracker rebuilt mid-ride agrees with an unbroken one and with the server
         distanceKm: Math.round(rebuilt.progress().distanceM) / 1000,
         flag: rebuilt.progress().flag,
       });
+    }),
+    SEEDED,
+  );
+});
+
+test('each stored point has the time at which the rider was there', () => {
+  assert(
+    property(anyRide, (fixes) => {
+      const { line, times, startedAt } = judgeRide([legOf(fixes)], fixes);
+      const passedAt = times!.flatMap((text) => decodeTimes(text, startedAt));
+      const points = line.flatMap(decodePath);
+      expect(passedAt).toHaveLength(points.length);
+      const misses = points.map((point, index) =>
+        metresBetween(
+          point,
+          fixes.find(({ at }) => at === passedAt[index])!,
+        ),
+      );
+      expect(Math.max(0, ...misses)).toBeLessThan(2);
     }),
     SEEDED,
   );

@@ -2,7 +2,9 @@ import { gpx } from '@tmcw/togeojson';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import * as fc from 'fast-check';
 
-import { encodePath } from '../../geo/polyline';
+import { metresBetween } from '../../geo/point';
+import { decodePath, encodePath } from '../../geo/polyline';
+import { judge, START, startRoute } from '../../ride/__tests__/route';
 import { gpxOf } from '../gpx';
 
 const startedAt = Date.UTC(2027, 0, 8, 12);
@@ -28,6 +30,16 @@ test('a GPX reader gets back every point, with the gaps still between the stretc
     }),
     { seed: 1, numRuns: 40 },
   );
+});
+
+test('a GPX reader gets the time of each point, and so sees a stop', () => {
+  const ride = judge(startRoute().ride(500).stand(120).ride(500).fixes);
+  const { times } = gpx(parse(gpxOf(ride, 'Ride'))).features[0]!.properties!.coordinateProperties;
+  const lateS = ride.line.flatMap(decodePath).map((place, index) => {
+    const passedS = (Date.parse(times[index]) - startedAt) / 1000;
+    return Math.abs(Math.round(passedS - metresBetween(START, place) / 5));
+  });
+  expect([...new Set(lateS)]).toEqual([0, 120]);
 });
 
 test.each([

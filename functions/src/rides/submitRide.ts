@@ -72,6 +72,7 @@ export const submitRide: Handler<'submitRide'> = async (server, upload, caller) 
       durationS: figures.durationS,
       maxSpeedKmh: figures.maxSpeedKmh,
       line: figures.line,
+      times: figures.times,
       flag: figures.flag ?? ((await overlaps()) ? 'overlap' : null),
       ...(upload.scooterId && { scooterId: upload.scooterId }),
       credited: true,
