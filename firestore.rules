@@ -19,6 +19,7 @@ service cloud.firestore {
     function topLiveSpeedKmh() { return 200; }
     function oldestFixMs() { return 15000; }
     function goneAfterMs() { return 120000; }
+    function soonestRewriteMs() { return 1000; }
 
     function signedIn() {
       return request.auth != null;
@@ -267,6 +268,12 @@ service cloud.firestore {
       allow list: if isCaller(resource.data.userId);
     }
 
+    // Each rewrite costs every viewer a read.
+    function isDueRewrite() {
+      return resource == null
+        || request.time >= resource.data.updatedAt + duration.value(soonestRewriteMs(), 'ms');
+    }
+
     match /beacons/{liveId} {
       function isBeacon(data) {
         return hasExactly(data, ['geohash', 'updatedAt'])
@@ -278,7 +285,7 @@ service cloud.firestore {
 
       // A beacon names nobody, so reading one needs no look-up.
       allow read: if signedIn();
-      allow create, update: if isBeacon(request.resource.data) && callerHolds(liveId);
+      allow create, update: if isDueRewrite() && isBeacon(request.resource.data) && callerHolds(liveId);
     }
 
     match /livePositions/{liveId} {
@@ -314,7 +321,9 @@ service cloud.firestore {
 
       // A missing position can be read, so that a listener sees the rider leave.
       allow get: if callerIsActive() && (resource == null || isShownToCaller(resource.data));
-      allow create, update: if callerHolds(liveId) && isOwnPosition(request.resource.data);
+      allow create, update: if isDueRewrite()
+        && callerHolds(liveId)
+        && isOwnPosition(request.resource.data);
     }
 
     // The server's own.

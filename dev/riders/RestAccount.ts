@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   type CallableInput,
@@ -7,6 +8,7 @@ import {
   functionFor,
 } from '@/domain/callables';
 import type { CollectionName } from '@/domain/collections';
+import { LIVE_LIMITS } from '@/domain/live/limits';
 import { MINUTE_MS } from '@/domain/time';
 
 import { EMULATOR_API_KEY } from '../emulatedBackend';
@@ -48,6 +50,7 @@ function toRestWrite({ collection, id, data }: Write): object {
  */
 export class RestAccount {
   private session: { idToken: string; since: number } | undefined;
+  private committedAt = -Infinity;
 
   constructor(
     private readonly ports: Ports,
@@ -67,10 +70,13 @@ export class RestAccount {
     return reply.result;
   }
 
-  /** Sets the documents together, each with the server's time as `updatedAt`. */
+  /** Sets the documents together, each with the server's time as `updatedAt`, once rules allow. */
   async commit(writes: readonly Write[]): Promise<void> {
+    const earlyMs = this.committedAt + LIVE_LIMITS.soonestRewriteMs - Date.now();
+    if (earlyMs >= 0) await sleep(earlyMs + 1);
     const url = localUrl(this.ports.firestore, `/v1/${DOCUMENTS}:commit`);
     await this.post(url, { writes: writes.map(toRestWrite) }, await this.idToken());
+    this.committedAt = Date.now();
   }
 
   private async idToken(): Promise<string> {

@@ -4,6 +4,8 @@ export const LIVE_LIMITS = {
   rangeM: 10_000,
   gridM: 50,
   publishEveryMs: 5 * SECOND_MS,
+  /** Rules refuse a position or a beacon that follows the last one sooner. */
+  soonestRewriteMs: SECOND_MS,
   /** Seldom, since each write makes every viewer's SDK go through all the beacons that it holds. */
   beaconEveryMs: 10 * MINUTE_MS,
   beaconGeohashLength: 5,

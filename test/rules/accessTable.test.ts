@@ -35,7 +35,7 @@ async function allowedOperations(db: Firestore, name: CollectionName, owner: str
 
   await seed({ ...CAST, ...row.needs?.(owner), [target.path]: null });
   const create = await isAllowed(setDoc(target, data()));
-  await seed({ [target.path]: data(), ...CAST });
+  await seed({ [target.path]: { ...data(), ...row.earlier?.() }, ...CAST });
   const outcomes: Record<Operation, boolean> = {
     create,
     get: await isAllowed(getDocFromServer(target)),

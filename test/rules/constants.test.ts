@@ -28,6 +28,7 @@ test('every constant in the rules equals its source in domain/', () => {
     topLiveSpeedKmh: LIVE_LIMITS.topSpeedKmh,
     oldestFixMs: LIVE_LIMITS.oldestFixMs,
     goneAfterMs: LIVE_LIMITS.goneAfterMs,
+    soonestRewriteMs: LIVE_LIMITS.soonestRewriteMs,
   });
 });
 

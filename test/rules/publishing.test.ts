@@ -13,9 +13,14 @@ const write = (name: string, data: object, liveId = liveIdOf('ann')) =>
   isAllowed(setDoc(doc(clientOf('ann'), name, liveId), data));
 const publish = (changes: object) => write('livePositions', position('ann', changes));
 const fromNow = (ms: number) => new Date(Date.now() + ms);
+const writtenAgo = (ms: number) => ({ updatedAt: fromNow(-ms) });
 
 beforeEach(() =>
-  seed({ 'access/ann': access('ann', { clanId: 'volts', meetupIds: ['lakefront'] }) }),
+  seed({
+    'access/ann': access('ann', { clanId: 'volts', meetupIds: ['lakefront'] }),
+    [`beacons/${liveIdOf('ann')}`]: null,
+    [`livePositions/${liveIdOf('ann')}`]: null,
+  }),
 );
 
 describe('a position', () => {
@@ -61,13 +66,13 @@ describe('a position', () => {
   });
 
   test("must come from a fix close to the server's time", async () => {
-    expect(await publish({ fixAt: fromNow(-SECOND_MS) })).toBe(true);
     expect(await publish({ fixAt: fromNow(-LIVE_LIMITS.oldestFixMs - SECOND_MS) })).toBe(false);
     expect(await publish({ fixAt: fromNow(LIVE_LIMITS.oldestFixMs + MINUTE_MS) })).toBe(false);
+    expect(await publish({ fixAt: fromNow(-SECOND_MS) })).toBe(true);
   });
 
   test('cannot be moved without a new write time', async () => {
-    expect(await publish({})).toBe(true);
+    await seed({ [`livePositions/${liveIdOf('ann')}`]: position('ann', writtenAgo(MINUTE_MS)) });
     const own = doc(clientOf('ann'), 'livePositions', liveIdOf('ann'));
     expect(await isAllowed(updateDoc(own, { row: 1 }))).toBe(false);
   });
@@ -87,6 +92,20 @@ describe('a beacon', () => {
   test.each(Object.keys(beacon()))('needs %s', async (field) => {
     expect(await write('beacons', without(beacon(), field))).toBe(false);
   });
+});
+
+test.each([
+  ['beacons', beacon],
+  ['livePositions', () => position('ann')],
+])('%s are rewritten at most once a second', async (name, fresh) => {
+  const { soonestRewriteMs } = LIVE_LIMITS;
+  await seed({ [`${name}/${liveIdOf('ann')}`]: { ...fresh(), ...writtenAgo(soonestRewriteMs) } });
+  const [startedAt, answers] = [Date.now(), [] as boolean[]];
+  while (answers.length < 10) answers.push(await write(name, fresh()));
+
+  expect(answers[0]).toBe(true);
+  const most = 1 + (Date.now() - startedAt) / soonestRewriteMs;
+  expect(answers.filter(Boolean).length).toBeLessThanOrEqual(most);
 });
 
 test('a rider cannot put up a second beacon or position', async () => {

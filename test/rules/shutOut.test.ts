@@ -1,3 +1,5 @@
+import { LIVE_LIMITS } from '@/domain/live/limits';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import {
@@ -55,6 +57,7 @@ const act = (rider: Connected, change: TieChange['change'], other: Connected) =>
 async function annRidesTo(row: number, audience: Audience = 'everyone'): Promise<string> {
   const { liveId } = await ann.call('openLive', { appearanceId: 'morning' });
   const target = doc(ann.db, 'livePositions', liveId);
+  if (row > 1) await sleep(LIVE_LIMITS.soonestRewriteMs);
   await setDoc(target, position(ann.uid, { row, audience }));
   return target.path;
 }

@@ -32,6 +32,7 @@ export async function restoreAppearance(
   let writtenAt = opened ? Date.now() : -Infinity;
   let live: { id: string; geohash: string | null; beaconAt: number } | null = null;
   let lastFixAt = -Infinity;
+  let arrived = { id: '', at: -Infinity };
 
   return {
     occasion: () => opened?.occasion ?? null,
@@ -44,6 +45,10 @@ export async function restoreAppearance(
     },
     async publish(position) {
       if (!live) return;
+      // After a slow write the next is due at once, and the rules would refuse it.
+      const sinceMs = Math.abs(Date.now() - arrived.at);
+      if (arrived.id === live.id && sinceMs < LIVE_LIMITS.soonestRewriteMs) return;
+      const { id } = live;
       const geohash = beaconCellOf(position);
       // Viewers who have given up on a silent rider learn from the beacon that they are back.
       const wasSilent = isQuiet(position.fixAt - lastFixAt, true);
@@ -52,7 +57,8 @@ export async function restoreAppearance(
         geohash !== live.geohash ||
         position.fixAt - live.beaconAt >= LIVE_LIMITS.beaconEveryMs;
       writtenAt = Date.now();
-      await api.publish(live.id, position, beaconDue ? geohash : null);
+      await api.publish(id, position, beaconDue ? geohash : null);
+      arrived = { id, at: Date.now() };
       lastFixAt = position.fixAt;
       // It may have been doubted during the write.
       if (beaconDue) live &&= { ...live, geohash, beaconAt: position.fixAt };

@@ -40,6 +40,8 @@ export interface Row {
   under?(owner: string): string;
   id(owner: string): string;
   data(owner: string): DocumentData;
+  /** How the stored document differs from the one that is written over it. */
+  earlier?(): DocumentData;
   /** The fields that the narrowest query for the owner's documents pins, if not `userId`. Of a list, it asks for the first item. */
   listedBy?: string[];
   /** Other documents that the rule looks up, by path. */
