@@ -35,7 +35,8 @@ describe("a meetup's route", () => {
   async function meetAt(place: LatLng) {
     await ann.call('hideEnds', { circles: [encodePath([travel(START, 0, 250)])] });
     const route = await save(ann, await rideOf(ann));
-    return organise(ann, planAt(place, { savedRouteId: route.id }));
+    const plan = planAt(place, { savedRouteId: route.id });
+    return { plan, ...(await organise(ann, plan)) };
   }
 
   test('hides a door that only shares a circle with the meeting point', async () => {
@@ -54,6 +55,26 @@ describe("a meetup's route", () => {
     await ann.call('cancelMeetup', { id });
     await runErrands();
     expect(Math.min(...(await both()))).toBeGreaterThan(700);
+  });
+
+  test.each([
+    ['the meeting point moves', { place: travel(START, 0, 2500) }],
+    ['the meetup loses its route', { savedRouteId: null }],
+  ])('loses its end on a saved copy when %s', async (_case, change) => {
+    const { plan, routeId } = await meetAt(START);
+    await save(ben, { kind: 'sharedRoute', id: routeId! });
+    await organise(ann, { ...plan, ...change });
+    await runErrands();
+    expect(await metresFromDoor(`routes/${ben.uid}_${routeId}`)).toBeGreaterThan(700);
+  });
+
+  test('stays hidden by a moderator when the meeting point moves', async () => {
+    const { plan, routeId } = await meetAt(START);
+    await server.db.doc(`sharedRoutes/${routeId}`).update({ hidden: true });
+    const moved = await organise(ann, { ...plan, place: travel(START, 0, 2500) });
+    await runErrands();
+    expect(await read(`sharedRoutes/${moved.routeId}`)).toMatchObject({ hidden: true });
+    expect(await metresFromDoor(`sharedRoutes/${moved.routeId}`)).toBeGreaterThan(700);
   });
 
   test("opens no circle of another rider's", async () => {
@@ -85,6 +106,29 @@ describe('a block', () => {
     expect(await chatters(id)).toEqual([ann.uid, cal.uid]);
     expect(await read(`access/${ben.uid}`)).toMatchObject({ meetupIds: [] });
     expect(await ben.call('readMeetup', { id })).toEqual({ meetup: null });
+  });
+
+  test("keeps the organiser's title out of an attendee's notices", async () => {
+    const plan = planAt(START);
+    await organise(ann, plan, ben, cal);
+    await tie(ben, 'block', ann);
+    await organise(ann, { ...plan, title: 'For Ben', startsAt: plan.startsAt + MINUTE_MS });
+    await ann.call('cancelMeetup', { id: plan.id });
+    const quotedTo = async ({ uid }: Onboarded) =>
+      (await find('notifications', 'userId', uid)).flatMap(({ kind, detail }) =>
+        kind === 'badge' ? [] : detail,
+      );
+    expect([await quotedTo(ben), await quotedTo(cal)]).toEqual([
+      ['', ''],
+      ['For Ben', 'For Ben'],
+    ]);
+  });
+
+  test('stops a clan from being handed over', async () => {
+    const clan = await foundClan('Night Owls', ann, ben);
+    await tie(ben, 'block', ann);
+    const handOver = ann.call('handOverClan', { clanId: clan.id, riderId: ben.uid });
+    expect(await answerTo(handOver)).toBe('rider_unavailable');
   });
 
   test('clears each rider from the inbox of the other', async () => {

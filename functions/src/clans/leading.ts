@@ -16,6 +16,7 @@ import { viewerOf } from '../core/viewer';
 import { callingMember } from '../groups/member';
 import { notify } from '../inbox/notify';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
+import { hasNoBlockWith } from '../social/blockers';
 import {
   admit,
   clanNews,
@@ -88,13 +89,14 @@ export const handOverClan: Handler<'handOverClan'> = async (
   caller,
 ) => {
   const { db } = server;
-  const { uid } = await viewerOf(db, caller);
+  const leader = await viewerOf(db, caller);
   return db.runTransaction(async (transaction) => {
     const roster = await readRoster(db, transaction, clanId);
     if (roster?.clan.leaderId === riderId) return null;
-    if (roster?.clan.leaderId !== uid) throw refusal('not_allowed');
+    if (roster?.clan.leaderId !== leader.uid) throw refusal('not_allowed');
     if (
       !roster.clan.memberIds.includes(riderId) ||
+      !(await hasNoBlockWith(db, leader, riderId)) ||
       !(await firstActive(db, transaction, [riderId]))
     )
       throw refusal('rider_unavailable');

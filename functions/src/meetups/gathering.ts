@@ -10,6 +10,7 @@ import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
 import { queue } from '../errands/errand';
 import { notify } from '../inbox/notify';
+import { hasNoBlockWith } from '../social/blockers';
 
 /** A meetup and its chat, which only ever change together. */
 export interface Gathering {
@@ -51,25 +52,35 @@ export function storeGathering(
   return meetup;
 }
 
-export function tellAttendees(
+/** The title is the organiser's own text, so it passes no block. */
+export async function tellAttendees(
   server: Server,
   transaction: Transaction,
   meetup: Meetup,
   kind: MeetupNewsKind,
-): void {
+): Promise<void> {
+  const { db } = server;
   const { organiserId, attendeeIds } = meetup;
+  const access = (await collection(db, 'access').doc(organiserId).get()).data();
+  const news = meetupNews(kind, meetup);
   for (const uid of attendeeIds.filter((one) => kind === 'meetupSoon' || one !== organiserId)) {
-    notify(server, transaction, uid, meetupNews(kind, meetup));
+    const mayQuote = access && (await hasNoBlockWith(db, { uid: organiserId, access }, uid));
+    notify(server, transaction, uid, mayQuote ? news : { ...news, detail: '' });
   }
 }
 
+export function closeRoute(server: Server, transaction: Transaction, meetup: Meetup): void {
+  const { organiserId: riderId, routeId } = meetup;
+  if (routeId) queue(server, transaction, 'closeMeetupRoute', { riderId, routeId });
+}
+
 /** Its attendees keep the chat, and no longer see each other on the map through it. */
-export function closeGathering(
+export async function closeGathering(
   server: Server,
   transaction: Transaction,
   { meetup, chat }: Gathering,
   status: 'finished' | 'cancelled',
-): Meetup {
+): Promise<Meetup> {
   const { db } = server;
   const without = { meetupIds: FieldValue.arrayRemove(meetup.id) };
   for (const uid of meetup.attendeeIds) {
@@ -78,9 +89,8 @@ export function closeGathering(
       .update(collection(db, 'ties').doc(uid), without);
   }
   transaction.delete(collection(db, 'groupRides').doc(meetup.id));
-  const { organiserId: riderId, routeId } = meetup;
-  if (routeId) queue(server, transaction, 'closeMeetupRoute', { riderId, routeId });
-  if (status === 'cancelled') tellAttendees(server, transaction, meetup, 'meetupCancelled');
+  closeRoute(server, transaction, meetup);
+  if (status === 'cancelled') await tellAttendees(server, transaction, meetup, 'meetupCancelled');
   return storeGathering(db, transaction, {
     chat,
     meetup: { ...meetup, status, district: null, nextStepAt: null },

@@ -19,6 +19,7 @@ import { findSource } from '../routes/sources';
 import { seat } from './attending';
 import {
   closeGathering,
+  closeRoute,
   readGathering,
   requireOpen,
   requireOrganised,
@@ -40,6 +41,13 @@ async function routeFor(
   const isSameRoute = plan.savedRouteId === before?.savedRouteId;
   if (isSameRoute && isSamePlace(plan.place, before.place)) return oldId;
 
+  const oldRef = oldId ? collection(server.db, 'sharedRoutes').doc(oldId) : null;
+  // Moving the point must not bring back a route that a moderator has hidden.
+  if (isSameRoute && oldRef && (await transaction.get(oldRef)).data()?.hidden) {
+    closeRoute(server, transaction, before);
+    return oldId;
+  }
+
   let routeId = null;
   if (plan.savedRouteId) {
     const saved = await findSource(server, transaction, organiser, {
@@ -56,7 +64,8 @@ async function routeFor(
       meetingPoint: plan.place,
     });
   }
-  if (oldId) transaction.delete(collection(server.db, 'sharedRoutes').doc(oldId));
+  if (oldRef) transaction.delete(oldRef);
+  if (before) closeRoute(server, transaction, before);
   return routeId;
 }
 
@@ -113,7 +122,7 @@ export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
       };
     }
     const hasMoved = plan.startsAt !== before?.startsAt || !isSamePlace(plan.place, before.place);
-    if (hasMoved) tellAttendees(server, transaction, meetup, 'meetupChanged');
+    if (hasMoved) await tellAttendees(server, transaction, meetup, 'meetupChanged');
     // Who had arrived or was dropped says nothing about a ride that has yet to start.
     if (hasMoved && plan.startsAt > clock.now())
       transaction.delete(collection(db, 'groupRides').doc(plan.id));
@@ -130,7 +139,7 @@ export const cancelMeetup: Handler<'cancelMeetup'> = async (server, { id }, call
     return {
       meetup: isOver(statusAt(meetup, server.clock.now()))
         ? meetup
-        : closeGathering(server, transaction, gathering, 'cancelled'),
+        : await closeGathering(server, transaction, gathering, 'cancelled'),
     };
   }, PATIENT);
 };
