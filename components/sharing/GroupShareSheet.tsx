@@ -6,9 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Point } from '@/components/ui/Point';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LatLng } from '@/domain/geo/point';
+import { isInAnyArea } from '@/domain/privacy/privateArea';
 import { useOwnPlace } from '@/lib/hooks/useLocation';
 import { usePreference } from '@/lib/hooks/usePreferences';
-import { useAreaChanges } from '@/lib/hooks/usePrivateAreas';
+import { useAreaChanges, usePrivateAreas } from '@/lib/hooks/usePrivateAreas';
 import { useBeginSharing, useSharingSwitch } from '@/lib/hooks/useSharing';
 
 import { HidingChoices } from './HidingChoices';
@@ -19,6 +20,7 @@ export function GroupShareSheet(): ReactElement {
   const { t } = useTranslation('sharing');
   const here = useOwnPlace({ exact: true });
   const [explained] = usePreference('sharingExplained');
+  const areas = usePrivateAreas();
   const { hideAround } = useAreaChanges();
   const beginSharing = useBeginSharing();
   const [, setSharing] = useSharingSwitch();
@@ -31,7 +33,7 @@ export function GroupShareSheet(): ReactElement {
   return (
     <Sheet title={t('group.title')} onClose={decline}>
       <MeetupAudience />
-      {explained ? (
+      {explained || (here && isInAnyArea(here, areas)) ? (
         <>
           <Button label={t('group.share')} onPress={beginSharing} />
           <Button label={t('group.decline')} look="plain" size="small" onPress={decline} />

@@ -25,13 +25,24 @@ export function drawShift(random: () => number): Shift {
   return { bearing: random() * 360, metres: least + random() * (most - least) };
 }
 
+/** A new centre leans toward a known one this near, since two on opposite sides frame the door. */
+const LEAN = { withinM: 500, widestDeg: 30 } as const;
+
 /**
  * Watchers can find a circle's centre from where a rider vanishes, so it must not be their door.
- * An earlier centre is kept while it serves, since each new one would narrow the search.
+ * A known centre is kept while it is within reach, since each new one would narrow the search.
  */
-export function centreToHide(place: LatLng, shift: Shift, earlier?: LatLng): LatLng {
-  if (earlier && metresBetween(earlier, place) <= OFF_CENTRE_M.most) return earlier;
-  return travel(place, shift.bearing, shift.metres);
+export function centreToHide(
+  place: LatLng,
+  { bearing, metres }: Shift,
+  known: readonly LatLng[],
+  reachM: number = OFF_CENTRE_M.most,
+): LatLng {
+  const within = (mostM: number): LatLng | undefined =>
+    known.find((centre) => metresBetween(centre, place) <= mostM);
+  const near = within(LEAN.withinM);
+  const leaning = near && bearingBetween(place, near) + (bearing / 180 - 1) * LEAN.widestDeg;
+  return within(reachM) ?? travel(place, leaning ?? bearing, metres);
 }
 
 /** However its centre falls, a circle ends within this of the place that it hides. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { bearingBetween, type LatLng, metresBetween } from '../geo/point';
+import { type LatLng, metresBetween } from '../geo/point';
 import { decodePath, encodePath } from '../geo/polyline';
-import { centreToHide, drawShift, type Shift } from './circle';
+import { centreToHide, circleOf, drawShift } from './circle';
+import type { PrivateArea } from './privateArea';
+import type { Secrets } from './zones';
 
 export const HIDDEN_END = {
   radiusM: 500,
@@ -30,6 +32,8 @@ export function endsOf(line: readonly string[]): LatLng[] {
 }
 
 const REACH_M = HIDDEN_END.radiusM - HIDDEN_END.leastDepthM;
+/** How far storing a centre can move it. */
+const ROUNDING_M = 1;
 
 /** Whether an end, and any other within `spreadM` of it, lies deep enough in a circle. */
 export function isHiddenEnd(
@@ -40,12 +44,14 @@ export function isHiddenEnd(
   return (end) => centres.some((centre) => metresBetween(centre, end) <= REACH_M - spreadM);
 }
 
-const WIDEST_LEAN_DEG = 30;
+export const centresOfAreas = (areas: readonly PrivateArea[]): LatLng[] =>
+  areas.flatMap(({ outline }) => circleOf(decodePath(outline))?.centre ?? []);
 
-/** Two circles on opposite sides of a door would have it in their middle. */
-function leaning({ bearing, metres }: Shift, towardDeg: number): Shift {
-  return { bearing: towardDeg + (bearing / 180 - 1) * WIDEST_LEAN_DEG, metres };
-}
+/** Areas and hidden ends share their centres, so that a door has only one. */
+export const knownCentres = ({ areas, circles }: Secrets): LatLng[] => [
+  ...centresOfAreas(areas),
+  ...centresOf(circles),
+];
 
 /**
  * The circles to add before a line is shared. They are off-centre and reused, since a few rides
@@ -53,18 +59,15 @@ function leaning({ bearing, metres }: Shift, towardDeg: number): Shift {
  */
 export function circlesToAdd(
   line: readonly string[],
-  circles: readonly HiddenEnd[],
+  secrets: Secrets,
   random: () => number,
 ): HiddenEnd[] {
-  const known = centresOf(circles);
-  const added: LatLng[] = [];
+  const added: HiddenEnd[] = [];
   for (const end of endsOf(line)) {
-    const centreWithin = (metres: number): LatLng | undefined =>
-      [...known, ...added].find((centre) => metresBetween(centre, end) <= metres);
-    if (centreWithin(REACH_M)) continue;
-
-    const [shift, earlier] = [drawShift(random), centreWithin(HIDDEN_END.radiusM)];
-    added.push(centreToHide(end, earlier ? leaning(shift, bearingBetween(end, earlier)) : shift));
+    const circles = [...secrets.circles, ...added];
+    if (isHiddenEnd(circles, 0)(end)) continue;
+    const known = knownCentres({ ...secrets, circles });
+    added.push(encodePath([centreToHide(end, drawShift(random), known, REACH_M - ROUNDING_M)]));
   }
-  return added.map((centre) => encodePath([centre]));
+  return added;
 }

@@ -5,6 +5,8 @@ import { centreToHide, circleOf, cornersOf, drawShift } from '@/domain/privacy/c
 import { AREA_LIMITS } from '@/domain/privacy/limits';
 import { useServices } from '@/providers/contexts';
 
+import { useKnownCentres } from './usePrivateAreas';
+
 export const SHAPES = ['circle', 'drawn'] as const;
 type Shape = (typeof SHAPES)[number];
 
@@ -26,6 +28,7 @@ export interface AreaDraft {
 export function useAreaDraft(saved: readonly LatLng[], firstShape: Shape = 'circle'): AreaDraft {
   const { random } = useServices();
   const savedCircle = circleOf(saved);
+  const known = [savedCircle?.centre ?? [], useKnownCentres()].flat();
   const wasDrawn = saved.length > 0 && !savedCircle;
   const [shift] = useState(() => drawShift(random.fraction));
   const [shape, setShape] = useState<Shape>(wasDrawn ? 'drawn' : firstShape);
@@ -36,7 +39,7 @@ export function useAreaDraft(saved: readonly LatLng[], firstShape: Shape = 'circ
 
   const { corners: drawn, next } =
     drawing ?? (wasDrawn ? { corners: saved, next: saved.length } : { corners: [], next: 0 });
-  const centre = place ? centreToHide(place, shift, savedCircle?.centre) : savedCircle?.centre;
+  const centre = place ? centreToHide(place, shift, known) : savedCircle?.centre;
   const circle = centre ? cornersOf({ centre, radiusM }) : [];
 
   return {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { type LatLng, metresBetween } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
 import { centreToHide, cornersOf, drawShift, furthestReachM } from '@/domain/privacy/circle';
+import { centresOfAreas, knownCentres } from '@/domain/privacy/hiddenEnds';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { useServices, useSession } from '@/providers/contexts';
@@ -15,6 +16,12 @@ const [QUICK_RADIUS_M] = AREA_LIMITS.radiiM;
 
 export function usePrivateAreas(): readonly PrivateArea[] {
   return useStore(useSession().areas.state, (areas) => areas.value);
+}
+
+/** Of the rider's circles, whether they are private areas or hide the ends of lines. */
+export function useKnownCentres(): LatLng[] {
+  const circles = useStore(useSession().hiddenEnds.state, (ends) => ends.value);
+  return knownCentres({ areas: usePrivateAreas(), circles });
 }
 
 interface AreaChanges {
@@ -31,7 +38,8 @@ export function useAreaChanges(): AreaChanges {
   const { random } = useServices();
   const { areas } = useSession();
   const attempt = useAttempt();
-  const taken = usePrivateAreas().map((area) => area.name);
+  const [own, known] = [usePrivateAreas(), useKnownCentres()];
+  const taken = own.map((area) => area.name);
   let number = 1;
   while (taken.includes(t('areas.name', { number }))) number += 1;
   const freeName = t('areas.name', { number });
@@ -42,9 +50,10 @@ export function useAreaChanges(): AreaChanges {
   return {
     freeName,
     save,
-    hideAround(place) {
-      const centre = centreToHide(place, drawShift(random.fraction));
-      return save(freeName, cornersOf({ centre, radiusM: QUICK_RADIUS_M }));
+    async hideAround(place) {
+      const centre = centreToHide(place, drawShift(random.fraction), known);
+      const isHidden = centresOfAreas(own).some((other) => metresBetween(other, centre) === 0);
+      return isHidden || save(freeName, cornersOf({ centre, radiusM: QUICK_RADIUS_M }));
     },
     remove: (id) => attempt(areas.remove(id)),
   };

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { circlesToAdd, type HiddenEnd } from '@/domain/privacy/hiddenEnds';
+import type { Secrets } from '@/domain/privacy/zones';
 import type { Track } from '@/domain/routes/track';
 import { SECOND_MS } from '@/domain/time';
 import type { PrivateAreasApi } from '@/lib/api/privateAreas';
@@ -8,6 +9,7 @@ import type { Randomness } from '@/lib/ports/Randomness';
 
 import { type Mirror, openMirror } from './outbox/mirror';
 import type { Outbox } from './outbox/outbox';
+import type { OwnAreas } from './ownAreas';
 import type { RiderStorage } from './storage/riderStorage';
 
 /** After this, a slow connection counts as none, and the phone goes by the circles that it has. */
@@ -22,6 +24,7 @@ export async function openOwnHiddenEnds(
   storage: RiderStorage,
   outbox: Outbox,
   api: PrivateAreasApi,
+  areas: OwnAreas,
   random: Randomness,
 ): Promise<OwnHiddenEnds> {
   const mirror = await openMirror<readonly HiddenEnd[], 'hiddenEnds'>(storage, outbox, {
@@ -30,19 +33,22 @@ export async function openOwnHiddenEnds(
     fetch: api.hiddenEnds,
     apply: (known, { circles }) => [...new Set([...known, ...circles])],
   });
+  const secrets = (): Secrets => ({
+    areas: areas.state.getState().value,
+    circles: mirror.state.getState().value,
+  });
   // Two at once, as from a double tap, would each draw a circle over the same door.
   const covering = new Mutex();
 
   async function cover({ line, cutFor }: Track): Promise<void> {
     const missing = (): HiddenEnd[] =>
-      cutFor ? [] : circlesToAdd(line, mirror.state.getState().value, random.fraction);
+      cutFor ? [] : circlesToAdd(line, secrets(), random.fraction);
     if (missing().length === 0) return;
     // Another phone may have hidden this end already, and a second circle would narrow the search.
     await new Promise<void>((goOn) => {
       const timer = setTimeout(goOn, PATIENCE_MS);
-      void mirror
-        .refresh()
-        .then(goOn)
+      void Promise.all([mirror.refresh(), areas.refresh()])
+        .then(() => goOn())
         .finally(() => clearTimeout(timer));
     });
     const circles = missing();

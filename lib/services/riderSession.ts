@@ -109,7 +109,7 @@ export async function openRiderSession(
     openStartGuard(storage),
   ]);
   const [hiddenEnds, composer, scooterChoice, playback, typed, guide] = await Promise.all([
-    openOwnHiddenEnds(storage, outbox, api.privateAreas, random),
+    openOwnHiddenEnds(storage, outbox, api.privateAreas, areas, random),
     openComposer(storage, outbox, random),
     openKeptStore(storage, 'scooterChoice', {}),
     openKeptStore(storage, 'playback', USUAL_PLAYBACK),

@@ -48,7 +48,7 @@ function expectGap({ line, distanceKm }: Track, before: Track, gapM: number): vo
 test('others get exactly what the phone previewed', async () => {
   const ride = await rideOf(ann);
   const whole = trackOf((await read(`rides/${ann.uid}_${ride.id}`)) as Track);
-  const circles = circlesToAdd(whole.line, [], random);
+  const circles = circlesToAdd(whole.line, { areas: [], circles: [] }, random);
   await markPrivate(ann);
   await ann.call('hideEnds', { circles });
   await ann.call('hideEnds', { circles });

@@ -7,7 +7,15 @@ import { type LatLng, metresBetween, partWay, travel } from '../../geo/point';
 import { encodePath } from '../../geo/polyline';
 import { judge, START } from '../../ride/__tests__/route';
 import { sharedTrack, trackOf } from '../../routes/track';
-import { centresOf, circlesToAdd, type HiddenEnd, hiddenEndsSchema } from '../hiddenEnds';
+import { centreToHide, cornersOf, drawShift } from '../circle';
+import {
+  centresOf,
+  circlesToAdd,
+  type HiddenEnd,
+  hiddenEndsSchema,
+  knownCentres,
+} from '../hiddenEnds';
+import type { Secrets } from '../zones';
 import { exposureOf, ridesAround } from './oneDoor';
 
 function fractions(seed: number) {
@@ -15,6 +23,7 @@ function fractions(seed: number) {
   return () => draw(0, 1);
 }
 const randoms = fc.noShrink(fc.nat()).map(fractions);
+const only = (circles: HiddenEnd[]) => ({ areas: [], circles });
 const loopFrom = (place: LatLng) => [encodePath([place, travel(place, 0, 2000), place])];
 const tracksAround = (door: LatLng, random: () => number) =>
   ridesAround(door, random).map((fixes) => trackOf(judge(fixes)));
@@ -24,14 +33,14 @@ test('each bare end gets an off-centre circle, once', () => {
     fc.property(places, bearings, randoms, (start, bearing, random) => {
       const ends = [start, travel(start, bearing, 3000)];
       const line = [encodePath(ends)];
-      const circles = hiddenEndsSchema.parse(circlesToAdd(line, [], random));
+      const circles = hiddenEndsSchema.parse(circlesToAdd(line, only([]), random));
 
       expect(circles).toHaveLength(2);
       for (const [index, centre] of centresOf(circles).entries()) {
         expect(metresBetween(centre, ends[index]!)).toBeGreaterThan(123);
         expect(metresBetween(centre, ends[index]!)).toBeLessThan(277);
       }
-      expect(circlesToAdd(line, circles, random)).toEqual([]);
+      expect(circlesToAdd(line, only(circles), random)).toEqual([]);
     }),
     SEEDED,
   );
@@ -39,18 +48,49 @@ test('each bare end gets an off-centre circle, once', () => {
 
 test('a loop needs one circle, an end 200 m inside one needs none, and so does no line', () => {
   const random = fractions(1);
-  expect(circlesToAdd(loopFrom(START), [], random)).toHaveLength(1);
-  expect(circlesToAdd(loopFrom(travel(START, 0, 298)), [encodePath([START])], random)).toEqual([]);
-  expect(circlesToAdd([], [], random)).toEqual([]);
+  expect(circlesToAdd(loopFrom(START), only([]), random)).toHaveLength(1);
+  expect(
+    circlesToAdd(loopFrom(travel(START, 0, 298)), only([encodePath([START])]), random),
+  ).toEqual([]);
+  expect(circlesToAdd([], only([]), random)).toEqual([]);
 });
 
 test('an end near the rim gets a second circle, and is never midway between the two', () => {
   fc.assert(
     fc.property(places, bearings, between(303, 497), randoms, (first, bearing, metres, random) => {
       const end = travel(first, bearing, metres);
-      const added = centresOf(circlesToAdd(loopFrom(end), [encodePath([first])], random));
+      const added = centresOf(circlesToAdd(loopFrom(end), only([encodePath([first])]), random));
       expect(added).toHaveLength(1);
       expect(metresBetween(end, partWay(first, added[0]!, 0.5))).toBeGreaterThan(200);
+    }),
+    SEEDED,
+  );
+});
+
+test('a door gets one centre, in whatever order areas are dropped and rides shared there', () => {
+  const steps = fc.array(fc.constantFrom('area', 'ride'), { minLength: 2, maxLength: 8 });
+  fc.assert(
+    fc.property(places, steps, randoms, (door, kinds, random) => {
+      let secrets: Secrets = only([]);
+      for (const kind of kinds) {
+        const centre = centreToHide(door, drawShift(random), knownCentres(secrets));
+        const area = {
+          id: 'a',
+          name: 'A',
+          outline: encodePath(cornersOf({ centre, radiusM: 300 })),
+        };
+        const added = circlesToAdd(loopFrom(door), secrets, random);
+        secrets =
+          kind === 'area'
+            ? { ...secrets, areas: [...secrets.areas, area] }
+            : { ...secrets, circles: [...secrets.circles, ...added] };
+      }
+      const centres = knownCentres(secrets);
+      // Rounding can put a centre at the very limit out of an area's reach.
+      fc.pre(centres.every((centre) => metresBetween(centre, door) < 273));
+      expect(Math.max(...centres.map((centre) => metresBetween(centre, centres[0]!)))).toBeLessThan(
+        3,
+      );
     }),
     SEEDED,
   );
@@ -62,7 +102,7 @@ describe('50 rides from one door, in all directions', () => {
       fc.property(places, randoms, (door, random) => {
         const circles: HiddenEnd[] = [];
         const lines = tracksAround(door, random).map((track) => {
-          circles.push(...circlesToAdd(track.line, circles, random));
+          circles.push(...circlesToAdd(track.line, only(circles), random));
           return sharedTrack(track, 'ann', { areas: [], circles }).line;
         });
 

@@ -29,7 +29,7 @@ const circles = fc
       place,
       radiusM,
       shift,
-      corners: cornersOf({ centre: centreToHide(place, shift), radiusM }),
+      corners: cornersOf({ centre: centreToHide(place, shift, []), radiusM }),
     };
   });
 const areaOf = (corners: LatLng[]) => ({ id: 'a', name: 'Home', outline: encodePath(corners) });
@@ -71,9 +71,12 @@ test('a stored circle keeps its centre when its place is chosen again', () => {
       const opposite = { ...shift, bearing: shift.bearing + 180 };
       expect(stored.radiusM).toBe(radiusM);
       expect(
-        metresBetween(centreToHide(place, opposite, stored.centre), centreToHide(place, shift)),
+        metresBetween(
+          centreToHide(place, opposite, [stored.centre]),
+          centreToHide(place, shift, []),
+        ),
       ).toBeLessThan(1);
-      expect(centreToHide(travel(place, 0, 600), shift, stored.centre)).not.toBe(stored.centre);
+      expect(centreToHide(travel(place, 0, 600), shift, [stored.centre])).not.toBe(stored.centre);
     }),
     SEEDED,
   );

@@ -78,10 +78,14 @@ export async function shareFound(
   meetingPoint: LatLng | null = null,
 ): Promise<Track> {
   if (!shareable) throw refusal('not_shareable');
-  const { areas, circles: known } = await readSecrets(server.db, transaction, uid);
+  const known = await readSecrets(server.db, transaction, uid);
   const added = track.cutFor === null ? circlesToAdd(track.line, known, randomFraction) : [];
-  const circles = storeCircles(server, transaction, uid, known, added);
-  const shared = sharedTrack(track, uid, openAround({ areas, circles }, meetingPoint, track.line));
+  const circles = storeCircles(server, transaction, uid, known.circles, added);
+  const shared = sharedTrack(
+    track,
+    uid,
+    openAround({ ...known, circles }, meetingPoint, track.line),
+  );
   if (shared.line.length === 0) throw refusal('nothing_visible');
   return shared;
 }

@@ -36,14 +36,14 @@ test('a ride posted offline goes after its circles, and is cut as it was preview
 
   const stored = trackOf(phone.server().rides.get(id)!);
   const secrets = { areas: [], circles: [...phone.server().circles] };
-  expect(circlesToAdd(stored.line, secrets.circles, () => 0)).toEqual([]);
+  expect(circlesToAdd(stored.line, secrets, () => 0)).toEqual([]);
   expect(sharedTrack(stored, 'ann', secrets)).toEqual(preview);
 });
 
 test('circles that another phone has drawn since launch are reused', async () => {
   phone.setOnline(true);
   await wait();
-  const theirs = circlesToAdd(track.line, [], () => 0.1);
+  const theirs = circlesToAdd(track.line, { areas: [], circles: [] }, () => 0.1);
   theirs.forEach((circle) => phone.server().circles.add(circle));
   await cover();
   expect([circles(), sent('hideEnds')]).toEqual([theirs, 0]);
