@@ -1,3 +1,6 @@
+import { encodePath } from '@/domain/geo/polyline';
+import { cornersOf } from '@/domain/privacy/circle';
+import { START } from '@/domain/ride/__tests__/route';
 import { MB } from '@/test/support/phoneStorage';
 
 import { cacheKeyOf } from '../storage/riderStorage';
@@ -11,6 +14,8 @@ import {
   recorder,
   ride,
   rideKeys,
+  saveRideOf,
+  sent,
   stand,
   startAndRide,
   takeReportedErrors,
@@ -104,4 +109,21 @@ test('fixes that cannot be erased hold up no discard, and go at the next launch'
   expect([current(), takeReportedErrors()]).toEqual([null, ['Error: Busy']]);
   await open();
   expect(rideKeys()).toEqual([]);
+});
+
+test('a private area that a full phone cannot store holds up nothing', async () => {
+  phone.setOnline(false);
+  await saveRideOf(2000);
+  fill();
+  const outline = encodePath(cornersOf({ centre: START, radiusM: 300 }));
+  await Promise.allSettled([
+    phone.session.areas.save({ id: 'home', name: 'Home', outline }),
+    phone.session.ties.change({ riderId: 'bob', change: 'block' }),
+  ]);
+  phone.setOnline(true);
+  await wait(60_000);
+
+  expect([sent('saveArea'), sent('changeTie'), sent('submitRide')]).toEqual([1, 1, 1]);
+  expect(parcels()).toEqual([]);
+  expect(takeReportedErrors()).not.toEqual([]);
 });

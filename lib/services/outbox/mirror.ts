@@ -79,7 +79,8 @@ export async function openMirror<Value, Kind extends ParcelKind>(
     [kind]: (change: Content<Kind>) => {
       sinceFetchBegan.push((value) => apply(value, change));
       confirmed = apply(confirmed, change);
-      return storage.write(name, confirmed);
+      // A full phone must not hold up the outbox. The next refresh brings the change back.
+      return storage.write(name, confirmed).catch(reportError);
     },
   };
   outbox.onArrival(arrivals);
