@@ -134,7 +134,8 @@ export async function openRiderSession(
 
   const { ride } = recorder;
   const { sensors } = explorer;
-  const choices = { preferences, rideSharing, ties, areas, outbox, startGuard };
+  const { isWaiting } = groupRide;
+  const choices = { preferences, rideSharing, ties, areas, outbox, startGuard, isWaiting };
   const publisher = startPublisher({ ...live, ...choices, ride, appearance, clock });
   startAskingAlert(publisher.visibility, device.alerts);
   const mayRing = (): boolean => !isRecording(ride.getState());

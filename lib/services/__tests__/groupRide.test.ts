@@ -1,9 +1,10 @@
+import { travel } from '@/domain/geo/point';
 import type { GroupRider } from '@/domain/groupRide/summary';
 import { START } from '@/domain/ride/__tests__/route';
 import { NO_TIES } from '@/domain/social/ties';
 import { ApiError } from '@/lib/api/errors';
 
-import { failing, finishAndSave, open, phone, ride, startAndRide, wait } from './story';
+import { failing, finishAndSave, open, phone, ride, stand, startAndRide, wait } from './story';
 
 let audiences: string[];
 let titles: string[];
@@ -131,4 +132,40 @@ test('a rider who loses their clan in the background is hidden, and the indicato
   phone.line = failing('publish', 'denied');
   await ride(100);
   expect([visibility(), phone.server().isLive]).toEqual(['no_audience', false]);
+});
+
+describe('standing still', () => {
+  async function stopAfter(metres: number) {
+    await join();
+    phone.session.rideSharing.setState({ answer: 'on' });
+    await ride(metres);
+    await stand(310);
+  }
+  const olgaAt = (metres: number) => {
+    const at = travel(START, 0, metres);
+    return rider('olga', { sighting: { riderId: 'olga', at, heading: 0, speedKmh: 0, seenAt: 0 } });
+  };
+
+  test('with the group keeps a rider in sight, for 45 minutes', async () => {
+    riders = [olgaAt(1000)];
+    await stopAfter(1000);
+    await stand(39 * 60);
+    expect(visibility()).toBe('visible');
+    await stand(60);
+    expect([visibility(), phone.server().isLive]).toEqual(['idle', false]);
+  });
+
+  test('at the meeting point does too', async () => {
+    await stopAfter(20);
+    expect(visibility()).toBe('visible');
+  });
+
+  test('alone elsewhere hides them, until they signal', async () => {
+    riders = [olgaAt(2000)];
+    await stopAfter(1000);
+    expect([visibility(), phone.server().isLive]).toEqual(['idle', false]);
+    riders = [rider('ann', { signal: { kind: 'help', at: Date.now() } })];
+    await stand(30);
+    expect(visibility()).toBe('visible');
+  });
 });

@@ -320,3 +320,19 @@ describe('a second shared ride from the same unprotected start', () => {
     expect(visibility()).toBe('visible');
   });
 });
+
+test('no position follows a slow one so soon that the rules would refuse it', async () => {
+  phone.line = async (name, serve) => {
+    if (name === 'openLive') sleep(4500);
+    return serve();
+  };
+  await phone.session.startRide();
+  for (let step = 0; step < 40; step++) {
+    await ride(5);
+    sleep(500);
+    await phone.session.publisher.sync();
+  }
+  const gaps = written.slice(1).map(({ at }, index) => at - written[index]!.at);
+  expect(gaps.length).toBeGreaterThan(2);
+  expect(Math.min(...gaps)).toBeGreaterThanOrEqual(SECOND_MS);
+});

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { LatLng } from '@/domain/geo/point';
 import { GROUP_LIMITS } from '@/domain/groupRide/limits';
 import { newsIn, NOTHING_TOLD, type Told } from '@/domain/groupRide/news';
 import type { SignalKind, Summary } from '@/domain/groupRide/summary';
+import { isWaiting } from '@/domain/groupRide/waiting';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import { type Failure, failureOf } from '@/lib/api/errors';
 import { idUnderWay } from '@/lib/stores/currentRide';
@@ -36,6 +38,7 @@ export interface GroupRide {
   signal(kind: SignalKind | null): Promise<void>;
   /** Follows each batch of fixes, once the position is published. */
   sync(): Promise<void>;
+  isWaiting(at: LatLng, stillMs: number): boolean;
   /** The ride goes on, hidden from everyone. */
   leave(): void;
   stop(): void;
@@ -147,6 +150,10 @@ export async function openGroupRide(parts: GroupParts): Promise<GroupRide> {
     heard,
     sync,
     leave: () => leave(),
+    isWaiting(at, stillMs) {
+      const { summary } = heard.getState();
+      return summary !== null && isWaiting(summary, parts.riderId, at, stillMs);
+    },
     join(meetupId) {
       const rideId = idUnderWay(ride.getState());
       if (rideId === null || joined.getState().meetupId === meetupId) return;

@@ -32,7 +32,7 @@ export async function restoreAppearance(
   let writtenAt = opened ? Date.now() : -Infinity;
   let live: { id: string; geohash: string | null; beaconAt: number } | null = null;
   let lastFixAt = -Infinity;
-  let arrived = { id: '', at: -Infinity };
+  let arrivedAt = -Infinity;
 
   return {
     occasion: () => opened?.occasion ?? null,
@@ -42,13 +42,12 @@ export async function restoreAppearance(
       opened ??= { id: random.id(), occasion };
       await storage.write(NAME, opened);
       live = { id: await api.open(opened.id), geohash: null, beaconAt: -Infinity };
+      arrivedAt = -Infinity;
     },
     async publish(position) {
       if (!live) return;
       // After a slow write the next is due at once, and the rules would refuse it.
-      const sinceMs = Math.abs(Date.now() - arrived.at);
-      if (arrived.id === live.id && sinceMs < LIVE_LIMITS.soonestRewriteMs) return;
-      const { id } = live;
+      if (Math.abs(Date.now() - arrivedAt) < LIVE_LIMITS.soonestRewriteMs) return;
       const geohash = beaconCellOf(position);
       // Viewers who have given up on a silent rider learn from the beacon that they are back.
       const wasSilent = isQuiet(position.fixAt - lastFixAt, true);
@@ -57,8 +56,8 @@ export async function restoreAppearance(
         geohash !== live.geohash ||
         position.fixAt - live.beaconAt >= LIVE_LIMITS.beaconEveryMs;
       writtenAt = Date.now();
-      await api.publish(id, position, beaconDue ? geohash : null);
-      arrived = { id, at: Date.now() };
+      await api.publish(live.id, position, beaconDue ? geohash : null);
+      arrivedAt = Date.now();
       lastFixAt = position.fixAt;
       // It may have been doubted during the write.
       if (beaconDue) live &&= { ...live, geohash, beaconAt: position.fixAt };

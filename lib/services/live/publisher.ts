@@ -8,6 +8,7 @@ import type { Clock } from '@/lib/ports/Clock';
 import type { CurrentRideStore } from '@/lib/stores/currentRide';
 import type { OnlineStore } from '@/lib/stores/online';
 
+import type { GroupRide } from '../groupRide/groupRide';
 import type { Outbox } from '../outbox/outbox';
 import { ofKind } from '../outbox/parcel';
 import type { OwnAreas } from '../ownAreas';
@@ -44,6 +45,7 @@ interface PublisherParts {
   readonly serverClock: ServerClock;
   readonly clock: Clock;
   readonly online: OnlineStore;
+  readonly isWaiting: GroupRide['isWaiting'];
 }
 
 /** Fixes come about once a second, so a strict five seconds would often turn into six. */
@@ -51,7 +53,7 @@ const PACE_MS = LIVE_LIMITS.publishEveryMs - SECOND_MS / 10;
 
 export function startPublisher(parts: PublisherParts): Publisher {
   const { ride, preferences, areas, outbox, startGuard, appearance, serverClock, online } = parts;
-  const { rideSharing, ties } = parts;
+  const { rideSharing, ties, isWaiting } = parts;
   const visibility = createStore<Visibility>(() => 'off');
   const turn = new Mutex();
   const triedAt = new Map<() => Promise<void>, number>();
@@ -71,8 +73,8 @@ export function startPublisher(parts: PublisherParts): Publisher {
     const place =
       sharing && !isAudienceLost && current?.status === 'recording' && current.progress.position;
     const asking = place ? startGuard.check(current.id, place, own) : false;
-    const now = parts.clock.now();
-    return decideSharing({ sharing, isAudienceLost, asking, ride: current, areas: own, now });
+    const where = { ride: current, areas: own, now: parts.clock.now() };
+    return decideSharing({ sharing, isAudienceLost, asking, isWaiting, ...where });
   }
 
   /** Another ride or audience gets another live id, so that old viewers keep no thread to pull. */

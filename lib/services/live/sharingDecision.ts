@@ -1,7 +1,9 @@
+import type { LatLng } from '@/domain/geo/point';
 import { fromGrid, toGrid } from '@/domain/live/grid';
 import { LIVE_LIMITS } from '@/domain/live/limits';
 import type { LivePosition } from '@/domain/live/position';
 import { isInAnyArea, type PrivateArea } from '@/domain/privacy/privateArea';
+import { SECOND_MS } from '@/domain/time';
 import type { CurrentRide } from '@/lib/stores/currentRide';
 
 export type HiddenReason =
@@ -22,6 +24,8 @@ interface Circumstances {
   readonly areas: readonly PrivateArea[];
   /** The rider has yet to say whether they may be seen where this ride started. */
   readonly asking: boolean;
+  /** On a group ride, whether standing at that place for so long is waiting. */
+  isWaiting(at: LatLng, stillMs: number): boolean;
   /** On the clock of the fixes. */
   readonly now: number;
 }
@@ -37,16 +41,18 @@ export function decideSharing({
   ride,
   areas,
   asking,
+  isWaiting,
   now,
 }: Circumstances): SharingDecision {
   if (!sharing) return hide('off');
   if (isAudienceLost) return hide('no_audience');
   if (!ride || ride.status === 'finished') return hide('no_ride');
   if (ride.status === 'paused') return hide('paused');
-  if (ride.idle) return hide('idle');
+  const { position, headingDeg, speedKmh, lastMovedAt } = ride.progress;
+  const stillMs = lastMovedAt ? now - lastMovedAt : ride.elapsedS * SECOND_MS;
+  if (ride.idle && !(position && isWaiting(position, stillMs))) return hide('idle');
   if (asking) return hide('asking');
 
-  const { position, headingDeg, speedKmh } = ride.progress;
   const gridPoint = position && toGrid(position);
   // Rounding can move a place across an edge, and even a doubtful fix is reason enough to hide.
   const places = [position, gridPoint && fromGrid(gridPoint), ride.lastFix];
