@@ -8,7 +8,7 @@ import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { SPACE } from '@/constants/layout';
 import { PAGE_SIZE } from '@/domain/page';
-import { useIsShutOut } from '@/lib/hooks/useRiders';
+import { useShutOutAmong } from '@/lib/hooks/useShutOutAmong';
 import { useSession } from '@/providers/contexts';
 
 import { MemberRow } from './MemberRow';
@@ -24,12 +24,10 @@ interface Props {
 
 type MemberProps = Pick<Props, 'head' | 'powersOver'> & { readonly id: string };
 
-function Member({ id, head, powersOver }: MemberProps): ReactElement | null {
+function Member({ id, head, powersOver }: MemberProps): ReactElement {
   const { t } = useTranslation('meetups');
   const isOwn = id === useSession().riderId;
   const safety = useSafetyItems(id);
-  // Blocking the head must not be a way to escape removal.
-  if (useIsShutOut(id) && !powersOver) return null;
   return (
     <MemberRow riderId={id} detail={id === head.id ? head.role : undefined}>
       {(name) =>
@@ -49,11 +47,16 @@ export function MemberList({ caption, riderIds, head, powersOver }: Props): Reac
   const { t } = useTranslation('meetups');
   const [shown, setShown] = useState(PAGE_SIZE);
   const ordered = [...riderIds].sort((a, b) => Number(b === head.id) - Number(a === head.id));
+  const page = ordered.slice(0, shown);
+  // Blocking the head must not be a way to escape removal.
+  const isShutOut = useShutOutAmong(powersOver ? [] : page, { patient: true });
   return (
     <Section caption={caption} style={styles.rows}>
-      {ordered.slice(0, shown).map((id) => (
-        <Member key={id} {...{ id, head, powersOver }} />
-      ))}
+      {page
+        .filter((id) => !isShutOut(id))
+        .map((id) => (
+          <Member key={id} {...{ id, head, powersOver }} />
+        ))}
       {ordered.length > shown && (
         <Button
           label={t('members.more')}

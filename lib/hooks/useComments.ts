@@ -1,4 +1,5 @@
 import type { Comment } from '@/domain/feed/comment';
+import { MINUTE_MS } from '@/domain/time';
 import type { Parcel } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
 
@@ -23,6 +24,8 @@ export interface Comments extends Paged<ShownComment> {
   readonly changes: readonly ShownComment[];
 }
 
+/** Only a denied profile shows that a comment's author blocks the reader. */
+const BLOCK_SHOWS_WITHIN_MS = MINUTE_MS;
 const AFTER_ALL = Number.MAX_SAFE_INTEGER;
 
 function useCommentPages(
@@ -31,7 +34,7 @@ function useCommentPages(
   enabled: boolean,
 ): Paged<Comment> {
   const { api } = useSession();
-  const prefetchRiders = usePrefetchRiders();
+  const prefetchRiders = usePrefetchRiders(BLOCK_SHOWS_WITHIN_MS);
   return usePages(
     commentKeys.list(postId, parentId),
     async (after) => {

@@ -54,13 +54,17 @@ export function useRider(
 }
 
 /** Reads the profiles that a page of rows will show, so that no row waits for its name. */
-export function usePrefetchRiders(): (ids: readonly (string | null)[]) => Promise<unknown> {
+export function usePrefetchRiders(
+  staleTime: number = DAY_MS,
+): (ids: readonly (string | null)[]) => Promise<unknown> {
   const session = useSession();
   const client = useQueryClient();
   return (ids) =>
     Promise.all(
       [...new Set(ids)].map(
-        (id) => id && client.prefetchQuery({ ...riderQuery(session, id, false), retry: false }),
+        (id) =>
+          id &&
+          client.prefetchQuery({ ...riderQuery(session, id, false), staleTime, retry: false }),
       ),
     );
 }

@@ -13,10 +13,11 @@ const JUST_READ_MS = 5 * SECOND_MS;
 /**
  * `useIsShutOut` for a whole list. Only a denied profile shows that its rider blocks this one, so a
  * `wary` list reads each afresh, and shuts out a rider whom it has never seen until that is done.
+ * A `patient` one waits for those whom it has seen too, unless it is offline.
  */
 export function useShutOutAmong(
   riderIds: readonly (string | null | undefined)[],
-  { wary = false }: { wary?: boolean } = {},
+  { patient = false, wary = patient }: { patient?: boolean; wary?: boolean } = {},
 ): (riderId: string | null | undefined) => boolean {
   const session = useSession();
   const { blocking } = useTies();
@@ -33,10 +34,12 @@ export function useShutOutAmong(
       ...(wary && { staleTime }),
     })),
     combine: (profiles) =>
-      profiles.flatMap(({ error, isLoading, isFetched }, index) =>
+      profiles.flatMap(({ error, isLoading, isFetched, isFetching, dataUpdatedAt }, index) => {
         // Asking again clears the last denial until the next one comes.
-        failureOf(error) === 'denied' || (isLoading && (wary || isFetched)) ? asked[index] : [],
-      ),
+        const isUnknown = isLoading && (wary || isFetched);
+        const isAwaited = patient && isFetching && dataUpdatedAt < openedAt;
+        return failureOf(error) === 'denied' || isUnknown || isAwaited ? asked[index] : [];
+      }),
   });
   return (id) => Boolean(id && (blocking.includes(id) || denied.includes(id)));
 }

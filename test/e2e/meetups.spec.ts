@@ -137,3 +137,25 @@ test('a meeting point in a private area is refused, also one from another phone'
   await expect(ann.text(/^This spot is inside one of your private areas/)).toBeVisible();
   await expect(ann.field('Title')).toHaveValue('At my door');
 });
+
+test('an attendee who has blocked the rider is not listed, though the phone knows their name', async ({
+  newRider,
+  town,
+}) => {
+  const [ann, ben, cal] = await Promise.all([
+    riderNamed('Ann'),
+    riderNamed('Benedict'),
+    newRider('Cal'),
+  ]);
+  const { id } = await organise(ann, planAt(town), ben, cal.account);
+  await cal.open(pathTo('meetups', id));
+  await expect(cal.text('Benedict')).toBeVisible();
+  await expect
+    .poll(() => cal.page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Benedict');
+
+  await ben.call('changeTie', { riderId: cal.account.uid, change: 'block' });
+  await cal.open(pathTo('meetups', id));
+  await expect(cal.text('Organiser')).toBeVisible();
+  await expect(cal.text('Benedict')).toBeHidden();
+});
