@@ -37,6 +37,7 @@ export const TRUST_INPUTS = {
   hideRider: z.strictObject({ riderId: idSchema, note }),
   /** Names the caller, so that it cannot hit whoever has signed in since the question was asked. */
   deleteAccount: z.strictObject({ riderId: idSchema, eraseWords: z.boolean() }),
+  isAccountGone: z.strictObject({ riderId: idSchema }),
   saveArea: z.strictObject({
     id: idSchema,
     name: areaNameSchema.shape.name,
@@ -55,5 +56,6 @@ export interface TrustOutputs {
   decideCase: null;
   hideRider: null;
   deleteAccount: null;
+  isAccountGone: boolean;
   saveArea: null;
 }

@@ -5,6 +5,7 @@ import type { Backend } from '@/lib/api/backend';
 import { type Persistence, persistSignInTo } from '@/lib/api/phonePersistence';
 import type { Operator, Services } from '@/lib/services/Services';
 
+import { clearExpoCaches } from './clearExpoCaches';
 import { cryptoRandomness } from './cryptoRandomness';
 import { createExpoAlerts } from './expoAlerts';
 import { expoFileShare } from './expoFileShare';
@@ -50,6 +51,7 @@ export function createPhoneServices({ connect, mapboxToken, operator }: PhoneSet
     picker: expoPicker,
     camera: expoCamera,
     darkroom: expoDarkroom,
+    clearCaches: clearExpoCaches,
     mediaStore: (api) => createBucketStore(api, putFromDisk),
   };
 }

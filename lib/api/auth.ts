@@ -12,6 +12,7 @@ export interface AuthApi {
   signIn(email: string, code: string): Promise<void>;
   signInWithPasskey(passkeys: Passkeys): Promise<void>;
   signOut(): Promise<void>;
+  isAccountGone(riderId: string): Promise<boolean>;
   watchRider(listener: (riderId: string | null) => void): () => void;
 }
 
@@ -39,6 +40,7 @@ export function createAuthApi(backend: Backend): AuthApi {
       await request(() => signInWithCustomToken(backend.auth, token));
     },
     signOut: () => signOut(backend.auth),
+    isAccountGone: (riderId) => request(() => callFunction(backend, 'isAccountGone', { riderId })),
     watchRider: (listener) =>
       onAuthStateChanged(backend.auth, (user) => listener(user?.uid ?? null)),
   };

@@ -5,7 +5,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -26,7 +25,6 @@ function useForgetAccount(): () => Promise<void> {
     await forgetRider(runtime, services, riderId).catch(reportError);
     // The reply and the listener may both lead here.
     toast.success(t('done'), { id: 'accountDeleted' });
-    await Image.clearDiskCache().catch(reportError);
   };
 }
 

@@ -39,6 +39,8 @@ export interface Device {
   readonly picker: MediaPicker;
   readonly camera: CameraGate;
   readonly darkroom: Darkroom;
+  /** Empties the app's cache of pictures, videos and exported files, where it has one. */
+  readonly clearCaches?: () => Promise<unknown>;
   mediaStore(api: RiderApi['media'], riderId: string): MediaStore;
 }
 

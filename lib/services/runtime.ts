@@ -20,7 +20,7 @@ export interface Runtime {
   readonly account: StoreApi<Account>;
   readonly online: OnlineStore;
   readonly permissions: PermissionsStore;
-  readonly auth: Pick<AuthApi, 'requestCode' | 'signIn' | 'signInWithPasskey'>;
+  readonly auth: Omit<AuthApi, 'signOut' | 'watchRider'>;
   signOut(): Promise<void>;
   /** Tries again after the phone's storage could not be read. */
   reopen(): Promise<void>;

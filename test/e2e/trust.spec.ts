@@ -150,6 +150,22 @@ test.describe('trust', { tag: '@trust' }, () => {
     await expect(ann.heading('Make it yours')).toBeVisible();
   });
 
+  test('a phone that was off erases a deleted account when it next starts', async ({
+    newRider,
+  }) => {
+    const ann = await newRider('Ann');
+    const { uid } = ann.account;
+    const stored = () => ann.page.evaluate(() => JSON.stringify(localStorage));
+    await expect.poll(stored).toContain(`riders/${uid}/`);
+    const address = ann.page.url();
+    await ann.page.goto('about:blank');
+    await ann.account.call('deleteAccount', { riderId: uid, eraseWords: true });
+
+    await ann.page.goto(address);
+    await expect(ann.button('Continue with email')).toBeVisible();
+    await expect.poll(stored).not.toContain(uid);
+  });
+
   test('the web page deletes an account too, and its phone follows', async ({ page, newRider }) => {
     const ann = await newRider('Ann');
     const postId = await publish(ann.account, 'Keep these words');

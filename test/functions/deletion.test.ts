@@ -15,7 +15,7 @@ import { PURGED_AT_ONCE } from '@/functions/src/trust/deletion/step';
 import { adminAuth, riderForm, uniqueName } from '../support/backend';
 import { liveFully } from './fullLife';
 import { answerTo, atOnce, newCaller, type Onboarded, setUpServer } from './harness';
-import { appoint, flag, targetOf } from './moderating';
+import { appoint, decide, flag, targetOf } from './moderating';
 import { commentOn, feedOf, publish } from './posting';
 import { START } from './uploads';
 
@@ -170,4 +170,30 @@ test('a hidden rider can leave, without their words, and so can one who has no p
   await leave({ ...newcomer, call: callsBy(newcomer) }, false);
   await runErrands();
   expect(await search([ann.uid, newcomer.uid, 'more spam'])).toEqual([]);
+});
+
+test('only a deleted account is said to be gone', async () => {
+  const [leaver, hidden] = [await onboard(), await onboard()];
+  for (const { uid } of [leaver, hidden]) await adminAuth.createUser({ uid });
+  await hide(hidden);
+  await leave(leaver, true);
+  await purgeWithInterruptions();
+  const isGone = ({ uid }: Onboarded) => hidden.call('isAccountGone', { riderId: uid });
+  expect([await isGone(leaver), await isGone(hidden)]).toEqual([true, false]);
+});
+
+test("others' replies come back when the rider of a hidden comment is deleted", async () => {
+  const [leaver, other] = [await onboard(), await onboard()];
+  const post = await publish(other);
+  const comment = await commentOn(post, leaver);
+  await commentOn(post, other, { parentId: comment.id });
+  const target = targetOf('comment', comment);
+  await flag(other, target);
+  await decide(await appoint(await onboard()), 'hide', target);
+  await leave(leaver, false);
+  await purgeWithInterruptions();
+
+  const emptied = { removed: false, authorId: null, text: '', replyCount: 1 };
+  expect(await read(`comments/${comment.id}`)).toMatchObject(emptied);
+  expect(await read(`posts/${post.id}`)).toMatchObject({ commentCount: 2 });
 });

@@ -35,6 +35,7 @@ export const clearLine: Line = async (_, serve) => serve();
 export class MemoryPhone {
   readonly storage = new PhoneStorage();
   readonly files = new PhoneFiles();
+  readonly goneRiders: string[] = [];
   readonly notices = new Map<string, Notice>();
   /** When each alert that the system holds for later is due. */
   readonly scheduled = new Map<string, number>();
@@ -118,6 +119,7 @@ export class MemoryPhone {
       });
     const auth: Partial<Api['auth']> = {
       signOut: () => run.act(() => this.confirmRider(null)),
+      isAccountGone: async (riderId) => this.goneRiders.includes(riderId),
       watchRider: (listener) => run.listen('onRider', listener),
     };
     return { auth, asRider: (riderId) => apiOf(this.server(riderId), line) } as Api;

@@ -1,7 +1,7 @@
 import type { TRUST_INPUTS } from '@/domain/trust/callables';
 
 import type { Handlers } from '../core/callable';
-import { deleteAccount } from './deletion/deleteAccount';
+import { deleteAccount, isAccountGone } from './deletion/deleteAccount';
 import { decideCase, hideRider } from './moderation/decide';
 import { readCases, readDecisions, readFeedback } from './moderation/reading';
 import { saveArea } from './saveArea';
@@ -13,5 +13,6 @@ export const TRUST_HANDLERS: Pick<Handlers, keyof typeof TRUST_INPUTS> = {
   decideCase: [decideCase, 'often'],
   hideRider: [hideRider, 'often'],
   deleteAccount: [deleteAccount, 'unpaced'],
+  isAccountGone: [isAccountGone, 'unpaced'],
   saveArea: [saveArea, 'often'],
 };

@@ -1,4 +1,4 @@
-import { finishForgetting, forgetRider } from '../storage/forgetRider';
+import { finishForgetting, forgetRider, forgetRidersWhoAreGone } from '../storage/forgetRider';
 import { openRiderStorage } from '../storage/riderStorage';
 import { open, phone, ride, wait } from './story';
 
@@ -44,4 +44,18 @@ test('erasing that a kill cuts short is finished at the next launch', async () =
   await finishForgetting(phone.runtime, phone.device);
   expect(phone.runtime.account.getState().phase).toBe('signed_out');
   expect(tracesOf('quitter')).toEqual([]);
+});
+
+test('a signed-out phone erases an account that was deleted elsewhere, with its caches', async () => {
+  await openRiderStorage(phone.storage, 'stayer').write('typed', { comment: 'Mine' });
+  await settleIn('goner');
+  await phone.runtime.signOut();
+  phone.goneRiders.push('goner');
+  const clearCaches = jest.fn(async () => undefined);
+
+  jest.spyOn(phone.runtime.auth, 'isAccountGone').mockRejectedValueOnce(new Error('Offline'));
+  await forgetRidersWhoAreGone(phone.runtime, { ...phone.device, clearCaches });
+  await forgetRidersWhoAreGone(phone.runtime, { ...phone.device, clearCaches });
+  expect([tracesOf('goner').length, tracesOf('stayer').length]).toEqual([0, 1]);
+  expect(clearCaches).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@/lib/ports/KeyValueStore';
 
 /** The number is the version of everything kept on the phone. */
 export const STORAGE_ROOT = 'voltflock/1/';
+const RIDERS = `${STORAGE_ROOT}riders/`;
 const CACHES = `${STORAGE_ROOT}caches/`;
 const SIGNED_IN = `${STORAGE_ROOT}signedIn`;
 const DELETED = `${STORAGE_ROOT}deleted/`;
@@ -9,7 +10,7 @@ const DELETED = `${STORAGE_ROOT}deleted/`;
 /** Work that was under way when a rider was erased must not write their data back. */
 const erased = new Set<string>();
 
-const rootOf = (riderId: string): string => `${STORAGE_ROOT}riders/${riderId}/`;
+const rootOf = (riderId: string): string => `${RIDERS}${riderId}/`;
 
 /** One rider's part of the phone's storage. Values are JSON. */
 export interface RiderStorage {
@@ -52,6 +53,11 @@ export function noteDeleted(phone: KeyValueStore, riderId: string): Promise<void
 
 export async function readDeleted(phone: KeyValueStore): Promise<string[]> {
   return (await keysUnder(phone, DELETED)).map((key) => key.slice(DELETED.length));
+}
+
+export async function readKeptRiders(phone: KeyValueStore): Promise<string[]> {
+  const keys = await keysUnder(phone, RIDERS);
+  return [...new Set(keys.map((key) => key.slice(RIDERS.length, key.indexOf('/', RIDERS.length))))];
 }
 
 export async function eraseRiderStorage(phone: KeyValueStore, riderId: string): Promise<void> {

@@ -23,6 +23,12 @@ export const TRUST = {
     notActive: 'not_allowed',
     wrong: [{ eraseWords: null }],
   },
+  isAccountGone: {
+    input: { riderId: 'ann' },
+    signedOut: 'ok',
+    notActive: 'ok',
+    wrong: [{ riderId: 'a/b' }],
+  },
   saveArea: {
     input: {
       id: 'home',

@@ -56,3 +56,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (server, input, cal
   await unlessUnknown(auth.deleteUser(riderId));
   return null;
 };
+
+/** For a phone that keeps a rider's data but has lost their sign-in. */
+export const isAccountGone: Handler<'isAccountGone'> = async ({ auth }, { riderId }) =>
+  (await unlessUnknown(auth.getUser(riderId))) === null;

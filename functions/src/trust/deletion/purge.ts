@@ -22,6 +22,7 @@ import { END_BLOCKS, END_FOLLOWS } from './ties';
 import {
   disownComments,
   disownPosts,
+  dropWithheld,
   takeBackLikes,
   unmentionInComments,
   unmentionInPosts,
@@ -65,7 +66,7 @@ export const PURGES: Record<CollectionName, readonly Step[] | string> = {
   clanRequests: drop('requestsOfRider'),
   conversations: [leaveChats, liftBars],
   messages: [eraseMessages],
-  withheld: [...drop('withheldOfRider'), unmentionInWithheld],
+  withheld: [dropWithheld, unmentionInWithheld],
   likes: [takeBackLikes],
   follows: END_FOLLOWS,
   blocks: END_BLOCKS,

@@ -7,6 +7,7 @@ import { collection, ownedRef, readAll } from '../../core/documents';
 import { queue } from '../../errands/errand';
 import { mentionNewsId, NO_CONTENT } from '../../feed/posts';
 import { caseRef } from '../../social/targets';
+import { replaceComment } from '../moderation/withholding';
 import { changeEach, type Found, type Leaver, traces } from './step';
 
 type Words = Pick<Comment, 'text' | 'mentions'>;
@@ -40,6 +41,17 @@ export const disownComments = changeEach(traces('commentsOfRider'), async (found
   const words = await wordsToLeave('comment', found);
   const changedAt = found.server.clock.now();
   found.transaction.update(found.ref, { ...words, authorId: null, changedAt });
+});
+
+/** A hidden comment comes back empty if others' replies are out of sight with it. */
+export const dropWithheld = changeEach(traces('withheldOfRider'), async (found) => {
+  const { server, transaction, ref, stored } = found;
+  if ('replyCount' in stored) {
+    const [hidden] = await readAll(transaction, collection(server.db, 'comments').doc(stored.id));
+    if (hidden?.removed && hidden.replyCount > 0)
+      await replaceComment(server, transaction, hidden, { ...hidden, removed: false });
+  }
+  transaction.delete(ref);
 });
 
 const mentionOf = ({ handle, riderId }: Leaver) => ({ handle, riderId });

@@ -51,7 +51,7 @@ const replaceMessage: Replace<Message> = async (server, transaction, stored, con
   rewriteMessage(server, transaction, chat, stored, content ?? NO_MESSAGE);
 };
 
-const replaceComment: Replace<Comment> = async (server, transaction, comment, content) => {
+export const replaceComment: Replace<Comment> = async (server, transaction, comment, content) => {
   const { db } = server;
   const [post] = await readAll(transaction, collection(db, 'posts').doc(comment.postId));
   const parent = await readParent(db, transaction, comment.parentId);
