@@ -14,7 +14,7 @@ export const GROUP_LIMITS = {
   /** A rider who has not been visible for this long has gone home. */
   forgottenAfterMs: 15 * MINUTE_MS,
   /** How long a rider can stand with the group and stay in sight. */
-  longestWaitMs: 45 * MINUTE_MS,
+  longestWaitMs: 30 * MINUTE_MS,
   signalLastsMs: 5 * MINUTE_MS,
 } as const;
 

@@ -2,6 +2,9 @@ import { type LatLng, metresBetween } from '../geo/point';
 import { GROUP_LIMITS } from './limits';
 import type { Summary } from './summary';
 
+/** Away from the route, two riders who stand together may be at home. */
+const LEAST_COMPANY = { onRoute: 1, elsewhere: 2 } as const;
+
 /** Whether a rider who stands still is waiting with or for the group, and has not forgotten the ride. */
 export function isWaiting(
   { riders, place }: Summary,
@@ -10,10 +13,14 @@ export function isWaiting(
   stillMs: number,
 ): boolean {
   const { atMeetingPointM, longestWaitMs, togetherM } = GROUP_LIMITS;
-  if (riders.some((rider) => rider.riderId === riderId && rider.signal)) return true;
-  const hasCompany = riders.some(
-    ({ sighting }) =>
-      sighting && sighting.riderId !== riderId && metresBetween(sighting.at, at) <= togetherM,
+  const own = riders.find((rider) => rider.riderId === riderId);
+  if (own?.signal) return true;
+  // Others who come by must not bring a hidden rider back.
+  if (!own?.sighting || stillMs >= longestWaitMs) return false;
+
+  const company = riders.filter(
+    (rider) => rider !== own && rider.sighting && metresBetween(rider.sighting.at, at) <= togetherM,
   );
-  return stillMs < longestWaitMs && (hasCompany || metresBetween(place, at) <= atMeetingPointM);
+  const least = LEAST_COMPANY[own.alongM === null ? 'elsewhere' : 'onRoute'];
+  return company.length >= least || metresBetween(place, at) <= atMeetingPointM;
 }
