@@ -101,7 +101,7 @@ export async function openRiderSession(
   const outbox = await openOutbox(storage, createCouriers(api, journals, shelf), online);
   const [preferences, areas, ties, mapLook, recorder, appearance, startGuard] = await Promise.all([
     openOwnPreferences(storage, outbox, api.preferences),
-    openOwnAreas(storage, outbox, api.privateAreas),
+    openOwnAreas(storage, outbox, api.privateAreas, random),
     openOwnTies(storage, outbox, api.social),
     openKeptStore(storage, 'mapLook', USUAL_LOOK),
     openRecorder({ storage, journals, outbox, clock, random }),

@@ -1,4 +1,8 @@
+import { travel } from '@/domain/geo/point';
+import { encodePath } from '@/domain/geo/polyline';
+import { cornersOf } from '@/domain/privacy/circle';
 import { circlesToAdd } from '@/domain/privacy/hiddenEnds';
+import { START } from '@/domain/ride/__tests__/route';
 import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
 import { SECOND_MS } from '@/domain/time';
 import { clearLine } from '@/test/support/phone';
@@ -66,4 +70,32 @@ test('double taps draw the circles once and send the post once', async () => {
   await Promise.all([composer.send(), composer.send()]);
   await wait();
   expect([sent('publishPost'), parcels()]).toEqual([1, []]);
+});
+
+describe('an area that cut the preview of an unsent post', () => {
+  const outlineAt = (metres: number) =>
+    encodePath(cornersOf({ centre: travel(START, 0, metres), radiusM: 0 }));
+  const [work, moved] = [outlineAt(1000), outlineAt(9000)];
+  const save = (outline: string) => phone.session.areas.save({ id: 'work', name: 'Work', outline });
+  const onServer = () => [...phone.server().areas.values()].map(({ outline }) => outline);
+
+  test.each([
+    ['deleted', () => phone.session.areas.remove('work'), []],
+    ['moved', () => save(moved), [moved]],
+  ])('still cuts the post when it is %s', async (_case, change, left) => {
+    await save(work);
+    await phone.session.composer.send();
+    await change();
+    await open();
+    expect(phone.session.areas.state.getState().value.map(({ outline }) => outline)).toEqual(left);
+
+    let whenPosted: string[] = [];
+    phone.line = async (name, serve) => {
+      if (name === 'publishPost') whenPosted = onServer();
+      return serve();
+    };
+    phone.setOnline(true);
+    await wait();
+    expect([whenPosted, onServer(), parcels()]).toEqual([[work, ...left], left, []]);
+  });
 });

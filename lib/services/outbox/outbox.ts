@@ -9,7 +9,7 @@ import { reportError } from '@/lib/utils/reportError';
 
 import type { RiderStorage } from '../storage/riderStorage';
 import type { Content, Couriers, Parcel, ParcelKind, Reply } from './parcel';
-import { dueByThread, type Setback } from './turns';
+import { dueByThread, type Setback, sharesLine } from './turns';
 
 const FOLDER = 'outbox/';
 /** Uploads would only slow each other down. Whatever has no media never waits for them. */
@@ -30,6 +30,7 @@ export interface Outbox {
   retry(parcel: Parcel): Promise<void>;
   discard(parcel: Parcel): Promise<void>;
   mediaOf(parcel: Parcel): readonly Media[];
+  hasUnsentLines(): boolean;
   /** Listeners finish before the parcel leaves the list, so what it carried never blinks out. */
   onArrival(listeners: ArrivalListeners): () => void;
   /** Begins sending, and returns the way to stop. */
@@ -151,6 +152,7 @@ export async function openOutbox(
     parcels,
     progress,
     mediaOf,
+    hasUnsentLines: () => parcels.getState().some((parcel) => sharesLine(couriers, parcel)),
     post: (subject, kind, content) =>
       replace(subject, { subject, kind, content, sequence: ++sequence, failure: null }),
     retry: (parcel) => replace(parcel.subject, { ...parcel, failure: null }, parcel),

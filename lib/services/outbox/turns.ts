@@ -17,16 +17,24 @@ function needsOf<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kin
   return couriers[parcel.kind].needs?.(parcel.content) ?? [];
 }
 
-function sharesLine<Kind extends ParcelKind>(couriers: Couriers, parcel: Parcel<Kind>): boolean {
+export function sharesLine<Kind extends ParcelKind>(
+  couriers: Couriers,
+  parcel: Parcel<Kind>,
+): boolean {
   return couriers[parcel.kind].sharesLine?.(parcel.content) ?? false;
 }
 
-/** Without those that wait for the rider, which hold up nothing behind them. */
+const deletesArea = (parcel: Parcel): boolean => ofKind([parcel], 'area')[0]?.content.area === null;
+
+/** Without those that wait for the rider or for a line, which hold up nothing behind them. */
 function sendable(parcels: readonly Parcel[], couriers: Couriers): Parcel[] {
   const holdsLines = areaFailureIn(parcels) !== null;
-  return parcels.filter(
+  const free = parcels.filter(
     (parcel) => !parcel.failure && !(holdsLines && sharesLine(couriers, parcel)),
   );
+  // An area that cut a line's preview must still be there to cut the line.
+  const firstLine = free.find((parcel) => sharesLine(couriers, parcel))?.sequence ?? Infinity;
+  return free.filter((parcel) => parcel.sequence < firstLine || !deletesArea(parcel));
 }
 
 const shutsOut = ({ content: { change } }: Parcel<'tie'>): boolean =>
