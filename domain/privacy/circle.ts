@@ -1,4 +1,5 @@
 import { bearingBetween, type LatLng, metresBetween, travel } from '../geo/point';
+import { AREA_LIMITS } from './limits';
 
 interface Circle {
   readonly centre: LatLng;
@@ -45,8 +46,29 @@ export function centreToHide(
   return within(reachM) ?? travel(place, leaning ?? bearing, metres);
 }
 
+/** A ride's end and a tap on the map may be this far apart and mean the same door. */
+const SAME_DOOR_M = 100;
+
+/** Rather than give a door a second centre, a circle takes the next size, which holds all of this one. */
+export function circleToHide(
+  place: LatLng,
+  radiusM: number,
+  shift: Shift,
+  known: readonly LatLng[],
+): Circle {
+  const centre = centreToHide(place, shift, known);
+  const further = centreToHide(place, shift, known, OFF_CENTRE_M.most + SAME_DOOR_M);
+  const larger = AREA_LIMITS.radiiM.find((other) => other > radiusM);
+  return larger && !known.includes(centre) && known.includes(further)
+    ? { centre: further, radiusM: larger }
+    : { centre, radiusM };
+}
+
 /** However its centre falls, a circle ends within this of the place that it hides. */
-export const furthestReachM = (radiusM: number): number => OFF_CENTRE_M.most + radiusM + GROWTH_M;
+export function furthestReachM(place: LatLng, radiusM: number, known: readonly LatLng[]): number {
+  const circle = circleToHide(place, radiusM, { bearing: 0, metres: OFF_CENTRE_M.most }, known);
+  return metresBetween(place, circle.centre) + circle.radiusM + GROWTH_M;
+}
 
 export function cornersOf({ centre, radiusM }: Circle): LatLng[] {
   return Array.from({ length: CORNERS }, (_, corner) =>

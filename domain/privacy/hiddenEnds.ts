@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { type LatLng, metresBetween } from '../geo/point';
 import { decodePath, encodePath } from '../geo/polyline';
 import { centreToHide, circleOf, drawShift } from './circle';
-import type { PrivateArea } from './privateArea';
 import type { Secrets } from './zones';
 
 export const HIDDEN_END = {
@@ -44,12 +43,9 @@ export function isHiddenEnd(
   return (end) => centres.some((centre) => metresBetween(centre, end) <= REACH_M - spreadM);
 }
 
-export const centresOfAreas = (areas: readonly PrivateArea[]): LatLng[] =>
-  areas.flatMap(({ outline }) => circleOf(decodePath(outline))?.centre ?? []);
-
 /** Areas and hidden ends share their centres, so that a door has only one. */
 export const knownCentres = ({ areas, circles }: Secrets): LatLng[] => [
-  ...centresOfAreas(areas),
+  ...areas.flatMap(({ outline }) => circleOf(decodePath(outline))?.centre ?? []),
   ...centresOf(circles),
 ];
 

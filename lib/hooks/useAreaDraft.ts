@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { LatLng } from '@/domain/geo/point';
-import { centreToHide, circleOf, cornersOf, drawShift } from '@/domain/privacy/circle';
+import { circleOf, circleToHide, cornersOf, drawShift } from '@/domain/privacy/circle';
 import { AREA_LIMITS } from '@/domain/privacy/limits';
 import { useServices } from '@/providers/contexts';
 
@@ -39,8 +39,10 @@ export function useAreaDraft(saved: readonly LatLng[], firstShape: Shape = 'circ
 
   const { corners: drawn, next } =
     drawing ?? (wasDrawn ? { corners: saved, next: saved.length } : { corners: [], next: 0 });
-  const centre = place ? centreToHide(place, shift, known) : savedCircle?.centre;
-  const circle = centre ? cornersOf({ centre, radiusM }) : [];
+  const round = place
+    ? circleToHide(place, radiusM, shift, known)
+    : savedCircle && { ...savedCircle, radiusM };
+  const circle = round ? cornersOf(round) : [];
 
   return {
     shape,

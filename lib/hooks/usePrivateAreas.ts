@@ -3,16 +3,14 @@ import { useStore } from 'zustand';
 
 import { type LatLng, metresBetween } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
-import { centreToHide, cornersOf, drawShift, furthestReachM } from '@/domain/privacy/circle';
-import { centresOfAreas, knownCentres } from '@/domain/privacy/hiddenEnds';
-import { AREA_LIMITS } from '@/domain/privacy/limits';
+import { furthestReachM } from '@/domain/privacy/circle';
+import { knownCentres } from '@/domain/privacy/hiddenEnds';
+import { QUICK_RADIUS_M } from '@/domain/privacy/limits';
 import type { PrivateArea } from '@/domain/privacy/privateArea';
 import { useServices, useSession } from '@/providers/contexts';
 
 import { useAttempt } from './useAttempt';
 import { useGroupMeetupId, useGroupSummary } from './useGroupRide';
-
-const [QUICK_RADIUS_M] = AREA_LIMITS.radiiM;
 
 export function usePrivateAreas(): readonly PrivateArea[] {
   return useStore(useSession().areas.state, (areas) => areas.value);
@@ -36,10 +34,9 @@ interface AreaChanges {
 export function useAreaChanges(): AreaChanges {
   const { t } = useTranslation('sharing');
   const { random } = useServices();
-  const { areas } = useSession();
+  const { areas, hiddenEnds } = useSession();
   const attempt = useAttempt();
-  const [own, known] = [usePrivateAreas(), useKnownCentres()];
-  const taken = own.map((area) => area.name);
+  const taken = usePrivateAreas().map((area) => area.name);
   let number = 1;
   while (taken.includes(t('areas.name', { number }))) number += 1;
   const freeName = t('areas.name', { number });
@@ -50,11 +47,7 @@ export function useAreaChanges(): AreaChanges {
   return {
     freeName,
     save,
-    async hideAround(place) {
-      const centre = centreToHide(place, drawShift(random.fraction), known);
-      const isHidden = centresOfAreas(own).some((other) => metresBetween(other, centre) === 0);
-      return isHidden || save(freeName, cornersOf({ centre, radiusM: QUICK_RADIUS_M }));
-    },
+    hideAround: (place) => attempt(hiddenEnds.hideAround(place, freeName)),
     remove: (id) => attempt(areas.remove(id)),
   };
 }
@@ -63,7 +56,8 @@ export function useAreaChanges(): AreaChanges {
 export function useMayHideAround(place: LatLng | null): boolean {
   const inGroup = useGroupMeetupId() !== null;
   const meetingPoint = useGroupSummary()?.place;
+  const known = useKnownCentres();
   if (!inGroup) return true;
   if (!place || !meetingPoint) return false;
-  return metresBetween(place, meetingPoint) > furthestReachM(QUICK_RADIUS_M);
+  return metresBetween(place, meetingPoint) > furthestReachM(place, QUICK_RADIUS_M, known);
 }

@@ -1,6 +1,11 @@
 import { Mutex } from 'async-mutex';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { circlesToAdd, type HiddenEnd } from '@/domain/privacy/hiddenEnds';
+import type { LatLng } from '@/domain/geo/point';
+import { decodePath, encodePath } from '@/domain/geo/polyline';
+import { circleOf, circleToHide, cornersOf, drawShift } from '@/domain/privacy/circle';
+import { circlesToAdd, type HiddenEnd, knownCentres } from '@/domain/privacy/hiddenEnds';
+import { QUICK_RADIUS_M } from '@/domain/privacy/limits';
 import type { Secrets } from '@/domain/privacy/zones';
 import type { Track } from '@/domain/routes/track';
 import { SECOND_MS } from '@/domain/time';
@@ -18,6 +23,8 @@ const PATIENCE_MS = 3 * SECOND_MS;
 export interface OwnHiddenEnds extends Mirror<readonly HiddenEnd[]> {
   /** Puts a circle over each end that has none, so that a preview shows what others will get. */
   cover(track: Track): Promise<void>;
+  /** Drops a private area over a place, unless one hides it already. It shares their centres. */
+  hideAround(place: LatLng, name: string): Promise<void>;
 }
 
 export async function openOwnHiddenEnds(
@@ -56,5 +63,20 @@ export async function openOwnHiddenEnds(
       await outbox.post(`hiddenEnds/${random.id()}`, 'hiddenEnds', { circles });
   }
 
-  return { ...mirror, cover: (track) => covering.runExclusive(() => cover(track)) };
+  async function hideAround(place: LatLng, name: string): Promise<void> {
+    const known = knownCentres(secrets());
+    const circle = circleToHide(place, QUICK_RADIUS_M, drawShift(random.fraction), known);
+    const isThere = secrets().areas.some(({ outline }) => {
+      const other = circleOf(decodePath(outline));
+      return other && other.radiusM >= circle.radiusM && shallow(other.centre, circle.centre);
+    });
+    if (!isThere)
+      await areas.save({ id: random.id(), name, outline: encodePath(cornersOf(circle)) });
+  }
+
+  return {
+    ...mirror,
+    cover: (track) => covering.runExclusive(() => cover(track)),
+    hideAround: (place, name) => covering.runExclusive(() => hideAround(place, name)),
+  };
 }

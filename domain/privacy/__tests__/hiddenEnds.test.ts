@@ -7,7 +7,7 @@ import { type LatLng, metresBetween, partWay, travel } from '../../geo/point';
 import { encodePath } from '../../geo/polyline';
 import { judge, START } from '../../ride/__tests__/route';
 import { sharedTrack, trackOf } from '../../routes/track';
-import { centreToHide, cornersOf, drawShift } from '../circle';
+import { circleToHide, cornersOf, drawShift } from '../circle';
 import {
   centresOf,
   circlesToAdd,
@@ -73,11 +73,11 @@ test('a door gets one centre, in whatever order areas are dropped and rides shar
     fc.property(places, steps, randoms, (door, kinds, random) => {
       let secrets: Secrets = only([]);
       for (const kind of kinds) {
-        const centre = centreToHide(door, drawShift(random), knownCentres(secrets));
+        const circle = circleToHide(door, 300, drawShift(random), knownCentres(secrets));
         const area = {
           id: 'a',
           name: 'A',
-          outline: encodePath(cornersOf({ centre, radiusM: 300 })),
+          outline: encodePath(cornersOf(circle)),
         };
         const added = circlesToAdd(loopFrom(door), secrets, random);
         secrets =
@@ -86,13 +86,33 @@ test('a door gets one centre, in whatever order areas are dropped and rides shar
             : { ...secrets, circles: [...secrets.circles, ...added] };
       }
       const centres = knownCentres(secrets);
-      // Rounding can put a centre at the very limit out of an area's reach.
-      fc.pre(centres.every((centre) => metresBetween(centre, door) < 273));
       expect(Math.max(...centres.map((centre) => metresBetween(centre, centres[0]!)))).toBeLessThan(
         3,
       );
     }),
     SEEDED,
+  );
+});
+
+test('an area up to 99 m from a hidden end shares its centre, and holds all that was chosen', () => {
+  const radii = fc.constantFrom(300, 600);
+  fc.assert(
+    fc.property(
+      places,
+      bearings,
+      between(0, 99),
+      radii,
+      randoms,
+      (end, way, offM, radiusM, random) => {
+        const known = centresOf(circlesToAdd(loopFrom(end), only([]), random));
+        const door = travel(end, way, offM);
+        const circle = circleToHide(door, radiusM, drawShift(random), known);
+        expect(circle.centre).toBe(known[0]);
+        const drawnM = metresBetween(circle.centre, cornersOf(circle)[0]!);
+        expect(drawnM - metresBetween(circle.centre, door)).toBeGreaterThan(radiusM);
+      },
+    ),
+    { ...SEEDED, numRuns: 500 },
   );
 });
 

@@ -1,7 +1,7 @@
-import { travel } from '@/domain/geo/point';
+import { metresBetween, travel } from '@/domain/geo/point';
 import { encodePath } from '@/domain/geo/polyline';
 import { cornersOf } from '@/domain/privacy/circle';
-import { circlesToAdd } from '@/domain/privacy/hiddenEnds';
+import { circlesToAdd, knownCentres } from '@/domain/privacy/hiddenEnds';
 import { START } from '@/domain/ride/__tests__/route';
 import { sharedTrack, type Track, trackOf } from '@/domain/routes/track';
 import { SECOND_MS } from '@/domain/time';
@@ -98,4 +98,17 @@ describe('an area that cut the preview of an unsent post', () => {
     await wait();
     expect([whenPosted, onServer(), parcels()]).toEqual([[work, ...left], left, []]);
   });
+});
+
+test('hiding a door twice at once, and posting from it, gives it one area and one centre', async () => {
+  const { areas, hiddenEnds } = phone.session;
+  await Promise.all([
+    hiddenEnds.hideAround(START, 'A'),
+    hiddenEnds.hideAround(START, 'B'),
+    cover(),
+  ]);
+  const own = areas.state.getState().value;
+  const [ofArea, ofStart] = knownCentres({ areas: own, circles: circles() });
+  expect(own).toHaveLength(1);
+  expect(metresBetween(ofArea!, ofStart!)).toBeLessThan(1);
 });
