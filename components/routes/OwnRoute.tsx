@@ -15,10 +15,8 @@ import { mayBePublic } from '@/domain/routes/route';
 import { useAttach } from '@/lib/hooks/useComposer';
 import { useRequest } from '@/lib/hooks/useRequest';
 import { useChangeRoute, useSavedRoute } from '@/lib/hooks/useRoutes';
-import { useIsReadOnly } from '@/lib/hooks/useSaveRoute';
+import { useIsReadOnly, useRemoveRoute } from '@/lib/hooks/useSaveRoute';
 import { useShareLink } from '@/lib/hooks/useShareLink';
-import { useSend } from '@/lib/hooks/useUnsent';
-import { SUBJECT } from '@/lib/services/outbox/parcel';
 
 import { TrackReport } from './TrackReport';
 import { VisibilityChip } from './VisibilityChip';
@@ -27,7 +25,7 @@ export function OwnRoute({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation(['routes', 'common', 'feed']);
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const send = useSend();
+  const removeRoute = useRemoveRoute(id);
   const attach = useAttach();
   const shareLink = useShareLink();
   const change = useRequest(useChangeRoute());
@@ -50,7 +48,7 @@ export function OwnRoute({ id }: { readonly id: string }): ReactElement {
   async function remove(): Promise<void> {
     if (!(await confirm(t('delete', { returnObjects: true })))) return;
     navigation.goBack();
-    await send(SUBJECT.route(id), 'routeRemoval', { id });
+    await removeRoute();
   }
 
   const hasLink = isPublic || (mayBePublic(route) && !readOnly);

@@ -40,9 +40,9 @@ export function useSavedRoutes(options?: { enabled?: boolean; staleTime?: number
     ...options,
   });
   const unsent = useUnsent('route', ({ failure }) => !failure).map(({ content }) => content.route);
-  const removed = useUnsent('routeRemoval');
-  const byId = new Map([...unsent, ...stored.rows].map((route) => [route.id, route]));
-  for (const { content } of removed) byId.delete(content.id);
+  const removed = useUnsent('routeRemoval').map(({ content }) => content.id);
+  const kept = stored.rows.filter(({ id }) => !removed.includes(id));
+  const byId = new Map([...unsent, ...kept].map((route) => [route.id, route]));
   return { ...stored, rows: [...byId.values()].sort((a, b) => b.createdAt - a.createdAt) };
 }
 
@@ -64,7 +64,7 @@ export function useSavedRoute(id: string): {
     ({ content, failure }) => content.route.id === id && !failure,
   );
   const [removed] = useUnsent('routeRemoval', ({ content }) => content.id === id);
-  return { query, route: removed ? null : (unsent?.content.route ?? query.data) };
+  return { query, route: unsent?.content.route ?? (removed ? null : query.data) };
 }
 
 export function useSharedRoute(

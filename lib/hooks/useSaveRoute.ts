@@ -3,9 +3,10 @@ import { type Route, routeIdFor, type TrackSource } from '@/domain/routes/route'
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import { useServices, useSession } from '@/providers/contexts';
 
+import { useAttempt } from './useAttempt';
 import { useOwnRider } from './useRiders';
 import { useSavedRoutes } from './useRoutes';
-import { useSend } from './useUnsent';
+import { useSend, useUnsent } from './useUnsent';
 
 /** Goes by the routes that are loaded. The server has the last word. */
 export function useIsReadOnly(id: string): boolean {
@@ -51,4 +52,14 @@ export function useSaveRoute(): {
       });
     },
   };
+}
+
+/** A later save must not replace the removal, or a public route would stay public. */
+export function useRemoveRoute(id: string): () => Promise<boolean> {
+  const { outbox } = useSession();
+  const [attempt, send] = [useAttempt(), useSend()];
+  const [unsent] = useUnsent('route', ({ content }) => content.route.id === id);
+  return async () =>
+    (await send(`${SUBJECT.route(id)}/removal`, 'routeRemoval', { id })) &&
+    (!unsent || attempt(outbox.discard(unsent)));
 }
