@@ -16,9 +16,8 @@ export function advanceMeetups(server: Server): Promise<void> {
 
       const { meetup, chat } = gathering;
       const status = statusAt(meetup, now);
-      if (status === 'finished')
-        return void (await closeGathering(server, transaction, gathering, status));
-      if (status === 'scheduled') await tellAttendees(server, transaction, meetup, 'meetupSoon');
+      if (status === 'finished') return void closeGathering(server, transaction, gathering, status);
+      if (status === 'scheduled') tellAttendees(server, transaction, meetup, 'meetupSoon');
       storeGathering(db, transaction, {
         chat,
         meetup: { ...meetup, status, nextStepAt: nextStepAfter(meetup, now) },

@@ -10,7 +10,6 @@ import { refusal } from '../core/refusal';
 import type { Server } from '../core/services';
 import { queue } from '../errands/errand';
 import { notify } from '../inbox/notify';
-import { hasNoBlockWith } from '../social/blockers';
 
 /** A meetup and its chat, which only ever change together. */
 export interface Gathering {
@@ -52,20 +51,15 @@ export function storeGathering(
   return meetup;
 }
 
-/** The title is the organiser's own text, so it passes no block. */
-export async function tellAttendees(
+export function tellAttendees(
   server: Server,
   transaction: Transaction,
   meetup: Meetup,
   kind: MeetupNewsKind,
-): Promise<void> {
-  const { db } = server;
+): void {
   const { organiserId, attendeeIds } = meetup;
-  const access = (await collection(db, 'access').doc(organiserId).get()).data();
-  const news = meetupNews(kind, meetup);
   for (const uid of attendeeIds.filter((one) => kind === 'meetupSoon' || one !== organiserId)) {
-    const mayQuote = access && (await hasNoBlockWith(db, { uid: organiserId, access }, uid));
-    notify(server, transaction, uid, mayQuote ? news : { ...news, detail: '' });
+    notify(server, transaction, uid, meetupNews(kind, meetup));
   }
 }
 
@@ -75,12 +69,12 @@ export function closeRoute(server: Server, transaction: Transaction, meetup: Mee
 }
 
 /** Its attendees keep the chat, and no longer see each other on the map through it. */
-export async function closeGathering(
+export function closeGathering(
   server: Server,
   transaction: Transaction,
   { meetup, chat }: Gathering,
   status: 'finished' | 'cancelled',
-): Promise<Meetup> {
+): Meetup {
   const { db } = server;
   const without = { meetupIds: FieldValue.arrayRemove(meetup.id) };
   for (const uid of meetup.attendeeIds) {
@@ -90,7 +84,7 @@ export async function closeGathering(
   }
   transaction.delete(collection(db, 'groupRides').doc(meetup.id));
   closeRoute(server, transaction, meetup);
-  if (status === 'cancelled') await tellAttendees(server, transaction, meetup, 'meetupCancelled');
+  if (status === 'cancelled') tellAttendees(server, transaction, meetup, 'meetupCancelled');
   return storeGathering(db, transaction, {
     chat,
     meetup: { ...meetup, status, district: null, nextStepAt: null },

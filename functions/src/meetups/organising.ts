@@ -122,7 +122,7 @@ export const saveMeetup: Handler<'saveMeetup'> = (server, plan, caller) => {
       };
     }
     const hasMoved = plan.startsAt !== before?.startsAt || !isSamePlace(plan.place, before.place);
-    if (hasMoved) await tellAttendees(server, transaction, meetup, 'meetupChanged');
+    if (hasMoved) tellAttendees(server, transaction, meetup, 'meetupChanged');
     // Who had arrived or was dropped says nothing about a ride that has yet to start.
     if (hasMoved && plan.startsAt > clock.now())
       transaction.delete(collection(db, 'groupRides').doc(plan.id));
@@ -139,7 +139,7 @@ export const cancelMeetup: Handler<'cancelMeetup'> = async (server, { id }, call
     return {
       meetup: isOver(statusAt(meetup, server.clock.now()))
         ? meetup
-        : await closeGathering(server, transaction, gathering, 'cancelled'),
+        : closeGathering(server, transaction, gathering, 'cancelled'),
     };
   }, PATIENT);
 };

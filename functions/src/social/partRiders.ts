@@ -6,7 +6,7 @@ import { readMember } from '../groups/member';
 import { unseat } from '../meetups/attending';
 import { readGathering } from '../meetups/gathering';
 
-/** After a block, neither inbox quotes the other rider, and the blocker's meetups lose the blocked one. */
+/** After a block, neither inbox quotes the other rider, and neither keeps a seat at the other's meetups. */
 export const partRiders: Runner<'partRiders'> = async ({ db }, { blockerId, blockedId }) => {
   const accessOf = async (id: string) => (await collection(db, 'access').doc(id).get()).data();
   const [blocker, blocked] = await Promise.all([accessOf(blockerId), accessOf(blockedId)]);
@@ -18,10 +18,12 @@ export const partRiders: Runner<'partRiders'> = async ({ db }, { blockerId, bloc
   ]);
   for (const id of blocker.meetupIds.filter((one) => blocked?.meetupIds.includes(one))) {
     await db.runTransaction(async (transaction) => {
-      const member = await readMember(db, transaction, blockedId);
       const gathering = await readGathering(db, transaction, id);
-      if (member && gathering?.meetup.organiserId === blockerId)
-        unseat(db, transaction, gathering, member);
+      const guests = [blockerId, blockedId].filter((one) => one !== gathering?.meetup.organiserId);
+      const [guestId, other] = guests;
+      if (!gathering || !guestId || other) return;
+      const member = await readMember(db, transaction, guestId);
+      if (member) unseat(db, transaction, gathering, member);
     }, PATIENT);
   }
 };

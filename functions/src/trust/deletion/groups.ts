@@ -37,7 +37,7 @@ export const cancelMeetups = changeEach(
     const gathering = await readGathering(server.db, transaction, ref.id);
     if (gathering && !isOver(stored.status)) {
       const isPast = statusAt(stored, server.clock.now()) === 'finished';
-      await closeGathering(server, transaction, gathering, isPast ? 'finished' : 'cancelled');
+      closeGathering(server, transaction, gathering, isPast ? 'finished' : 'cancelled');
     }
     transaction.update(ref, NO_MEETUP);
   },
