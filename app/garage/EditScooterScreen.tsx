@@ -47,7 +47,10 @@ export function EditScooterScreen({
     if (reason === 'scooter_limit') navigation.navigate('Paywall', { reason });
   }
   const save = handleSubmit((typed) =>
-    saving.mutate({ id, ...schema.parse(typed) }, { onSuccess: leave, onError }),
+    saving.mutate(
+      { id, isEdit: Boolean(params), ...schema.parse(typed) },
+      { onSuccess: leave, onError },
+    ),
   );
 
   return (

@@ -73,7 +73,7 @@ export function ListingForm({ listing, near }: Props): ReactElement {
     },
   });
   const leave = useLeaveGuard(useFormState({ control }).isDirty || picked !== null, forget);
-  const { saving, uploaded } = useSaveListing();
+  const { saving, uploaded } = useSaveListing(Boolean(listing));
   const isPreparing = useIsPreparingMedia();
   const lacksPhoto = photos.value.length === 0;
   const place = picked ?? near;

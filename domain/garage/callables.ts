@@ -5,7 +5,8 @@ import { OLDEST_FIRST, type QueryShapes } from '../queryShape';
 import { type Scooter, scooterSchema } from './scooter';
 
 export const GARAGE_INPUTS = {
-  saveScooter: scooterSchema,
+  /** An edit must not bring back what was deleted meanwhile. */
+  saveScooter: scooterSchema.extend({ isEdit: z.boolean().optional() }),
   deleteScooter: z.strictObject({ id: idSchema }),
 } as const;
 

@@ -8,7 +8,8 @@ import { marketFilterSchema } from './search';
 
 export const MARKET_INPUTS = {
   findListings: z.strictObject({ filter: marketFilterSchema, after: cursorSchema }),
-  saveListing: offerSchema,
+  /** An edit must not bring back what was deleted meanwhile. */
+  saveListing: offerSchema.extend({ isEdit: z.boolean().optional() }),
   changeListing: z.strictObject({ id: idSchema, change: z.enum(['sold', 'relist', 'feature']) }),
   deleteListing: z.strictObject({ id: idSchema }),
 } as const;

@@ -82,7 +82,7 @@ export function useListing(
 }
 
 /** `uploaded` is the share of the photos that has gone. Leaving the form calls the rest off. */
-export function useSaveListing(): {
+export function useSaveListing(isEdit: boolean): {
   saving: UseMutationResult<unknown, Error, Offer>;
   uploaded: number;
 } {
@@ -96,7 +96,7 @@ export function useSaveListing(): {
       const photos = await upload(offer.photos);
       setUploaded(1);
       const place = blurPlace(offer.place);
-      const { listing } = await api.market.saveListing({ ...offer, photos, place });
+      const { listing } = await api.market.saveListing({ ...offer, photos, place, isEdit });
       settleListing(client, listing.id, listing);
     },
   });

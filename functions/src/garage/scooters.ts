@@ -8,7 +8,7 @@ import { viewerIn, viewerOf } from '../core/viewer';
 import { dropMedia, requireOwnMedia } from '../media/ownMedia';
 import { isAtLimit, requireWithinLimit, takeTurn } from '../riders/limits';
 
-export const saveScooter: Handler<'saveScooter'> = (server, written, caller) => {
+export const saveScooter: Handler<'saveScooter'> = (server, { isEdit, ...written }, caller) => {
   const { db, clock } = server;
   return db.runTransaction(async (transaction) => {
     const viewer = await viewerIn(db, transaction, caller);
@@ -16,6 +16,7 @@ export const saveScooter: Handler<'saveScooter'> = (server, written, caller) => 
     requireOwnMedia(server, userId, written.photos);
     const ref = ownedRef(db, 'scooters', userId, written.id);
     const before = (await transaction.get(ref)).data();
+    if (isEdit && !before) throw refusal('gone');
     const garage = buildQuery(db, 'garage', { userId, hidden: false });
     const { mostScooters } = perksOf(viewer.access);
 

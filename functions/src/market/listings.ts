@@ -36,7 +36,7 @@ function store(db: Firestore, transaction: Transaction, listing: Listing): { lis
 const listedAt = (now: number) =>
   ({ status: 'active', expiresAt: now + MARKET_LIMITS.listedMs }) as const;
 
-export const saveListing: Handler<'saveListing'> = (server, offer, caller) => {
+export const saveListing: Handler<'saveListing'> = (server, { isEdit, ...offer }, caller) => {
   const { db, clock } = server;
   // The app has blurred it already, but another client may not have.
   const place = blurPlace(offer.place);
@@ -44,6 +44,7 @@ export const saveListing: Handler<'saveListing'> = (server, offer, caller) => {
     const seller = await viewerIn(db, transaction, caller);
     requireOwnMedia(server, seller.uid, offer.photos);
     const before = await readOwn(db, transaction, seller, offer.id);
+    if (isEdit && !before) throw refusal('gone');
     dropMedia(server, transaction, before?.photos ?? [], offer.photos);
 
     const now = clock.now();
