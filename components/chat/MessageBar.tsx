@@ -5,6 +5,7 @@ import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
+import { useLeaveGuard } from '@/components/layout/useLeaveGuard';
 import { ListingLink } from '@/components/market/ListingLink';
 import { Picture } from '@/components/media/Picture';
 import { IconButton } from '@/components/ui/IconButton';
@@ -46,6 +47,7 @@ export function MessageBar({ conversationId, listingId: offered }: Props): React
   const picker = usePhotoButton(setPhoto);
   const preparing = picker.awaited > 0;
   useHeldMedia(photo);
+  useLeaveGuard(photo !== null);
 
   function attach(): void {
     Keyboard.dismiss();

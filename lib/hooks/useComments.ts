@@ -73,8 +73,10 @@ export function useComments(postId: string): Comments {
   }));
 
   const changes: ShownComment[] = [...live, ...written, ...erased];
-  const rows = standing<ShownComment>([...paged.rows, ...changes]).filter(
-    ({ parentId }) => !parentId,
+  const all = standing<ShownComment>([...paged.rows, ...changes]);
+  // An unsent reply stands by itself once its comment is gone, so that its words aren't lost.
+  const rows = all.filter(
+    ({ parentId, unsent }) => !parentId || (unsent && !all.some(({ id }) => id === parentId)),
   );
   return { ...paged, rows: rows.reverse(), changes };
 }
