@@ -8,6 +8,7 @@ import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
 import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Point } from '@/components/ui/Point';
 import type { Cell } from '@/domain/world/cells';
@@ -35,8 +36,9 @@ const ICONS = {
 } as const;
 
 export function CellPanel({ cell, visits, ends, onChoose, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['world', 'common']);
+  const { t } = useTranslation(['world', 'common', 'sharing']);
   const { navigate } = useNavigation();
+  const confirm = useConfirm();
   const [sharing] = usePreference('worldSharing');
   const { isMarked, area, isNearEnd, toggle } = useCellPrivacy(cell, ends);
   const isUnsent = useUnsent('area').length > 0;
@@ -50,6 +52,10 @@ export function CellPanel({ cell, visits, ends, onChoose, onClose }: Props): Rea
       ? t(`cell.shownTo.${sharing}`)
       : t(`cell.${state}.title`, { name: area?.name });
   const body = isUnsent && (isMarked || area) ? t('unsent') : t(`cell.${state}.body`);
+
+  async function unmark(): Promise<void> {
+    if (await confirm(t('sharing:areas.delete', { returnObjects: true }))) await toggle();
+  }
 
   // iOS has no live regions.
   useEffect(() => {
@@ -73,7 +79,7 @@ export function CellPanel({ cell, visits, ends, onChoose, onClose }: Props): Rea
         <Button
           label={t(isMarked ? 'cell.unmark' : 'cell.mark')}
           look={isMarked ? 'tonal' : 'filled'}
-          onPress={toggle}
+          onPress={isMarked ? unmark : toggle}
         />
       )}
     </>

@@ -120,6 +120,7 @@ test('a cell is hidden without the map and shown again, and an area is drawn', a
   await ann.world('setOffline', false);
   await expect.poll(() => sharedCellsOf(ann)).toHaveLength(shared.length - 1);
   await ann.button('Stop hiding').click();
+  await ann.confirm('Delete');
   await expect.poll(() => sharedCellsOf(ann)).toEqual(shared);
   await ann.button('Make private').click();
   await ann.button('Close').click();
