@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '@/domain/time';
 import { failureOf } from '@/lib/api/errors';
@@ -9,11 +9,12 @@ import { riderQuery } from './useRiders';
 import { useTies } from './useTies';
 
 const JUST_READ_MS = 5 * SECOND_MS;
+const PATIENCE_MS = 3 * SECOND_MS;
 
 /**
  * `useIsShutOut` for a whole list. Only a denied profile shows that its rider blocks this one, so a
  * `wary` list reads each afresh, and shuts out a rider whom it has never seen until that is done.
- * A `patient` one waits for those whom it has seen too, unless it is offline.
+ * A `patient` one waits for those whom it has seen too, but not for long.
  */
 export function useShutOutAmong(
   riderIds: readonly (string | null | undefined)[],
@@ -22,6 +23,11 @@ export function useShutOutAmong(
   const session = useSession();
   const { blocking } = useTies();
   const [openedAt] = useState(Date.now);
+  const [isWaiting, setWaiting] = useState(patient);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaiting(false), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   // Even a copy from a moment before the list opened may be older than a block.
   const staleTime = ({ state }: { state: { dataUpdatedAt: number } }): number =>
     state.dataUpdatedAt < openedAt ? 0 : JUST_READ_MS;
@@ -37,7 +43,7 @@ export function useShutOutAmong(
       profiles.flatMap(({ error, isLoading, isFetched, isFetching, dataUpdatedAt }, index) => {
         // Asking again clears the last denial until the next one comes.
         const isUnknown = isLoading && (wary || isFetched);
-        const isAwaited = patient && isFetching && dataUpdatedAt < openedAt;
+        const isAwaited = isWaiting && isFetching && dataUpdatedAt < openedAt;
         return failureOf(error) === 'denied' || isUnknown || isAwaited ? asked[index] : [];
       }),
   });
