@@ -6,6 +6,7 @@ export const RATE_LIMITS = {
   codesPerAddressDaily: { most: 20, windowMs: DAY_MS },
   codesPerNetwork: { most: 300, windowMs: HOUR_MS },
   challengesPerNetwork: { most: 600, windowMs: HOUR_MS },
+  accountChecksPerNetwork: { most: 600, windowMs: HOUR_MS },
   /** With a code or a passkey. */
   triesPerNetwork: { most: 600, windowMs: HOUR_MS },
 } as const;

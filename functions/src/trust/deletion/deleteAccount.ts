@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { spend } from '../../core/allowances';
 import type { Handler } from '../../core/callable';
 import { requireSignedIn } from '../../core/caller';
 import { collection, PATIENT, readAll, type UserDocument } from '../../core/documents';
@@ -58,5 +59,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (server, input, cal
 };
 
 /** For a phone that keeps a rider's data but has lost their sign-in. */
-export const isAccountGone: Handler<'isAccountGone'> = async ({ auth }, { riderId }) =>
-  (await unlessUnknown(auth.getUser(riderId))) === null;
+export const isAccountGone: Handler<'isAccountGone'> = async (server, { riderId }, caller) => {
+  await spend(server, [{ limit: 'accountChecksPerNetwork', holder: caller.network }]);
+  return (await unlessUnknown(server.auth.getUser(riderId))) === null;
+};
