@@ -124,6 +124,8 @@ test.describe('chat', { tag: '@chat' }, () => {
     await ann.button('Choose a photo').click();
     await (await chooser).setFiles(taggedPhoto('lake.jpg', { w: 96, h: 64 }));
     await expect(ann.button('Remove photo')).toBeVisible();
+    await ann.button('Back').click();
+    await ann.confirm('Cancel');
     await write(ann, 'Here');
     const withPhoto = () => storedWhere(`conversations/${id}/messages`, 'text', 'Here');
     await expect.poll(withPhoto).toHaveLength(1);

@@ -43,12 +43,15 @@ test.describe('comments', { tag: '@feed' }, () => {
     await expect(card(ann, 'See you')).toBeHidden();
     await expect(ann.button('2 comments')).toBeVisible();
 
+    await buttonOn(card(ben, 'Count me in'), 'Reply').click();
     await fromMenu(ann, card(ann, 'Count me in'), 'Delete');
     await ann.confirm('Delete');
     for (const phone of [ann, ben]) {
       await expect(phone.heading('No comments yet')).toBeVisible();
       await expect(phone.button('0 comments')).toBeVisible();
     }
+    await comment(ben, 'Too late');
+    await expect(buttonOn(card(ben, 'Too late'), 'Discard')).toBeVisible();
 
     await ann.account.call('deletePost', { id: postId });
     await openPost(ben, postId);

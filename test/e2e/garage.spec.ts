@@ -259,3 +259,31 @@ test("a profile is edited offline, and a follower's shows their bio and garage",
   await ann.choice('Following').click();
   await expect(ann.button(/^Ben Ortiz, Friends,/)).toBeVisible();
 });
+
+test('a public route that is deleted and saved again offline ends up private', async ({
+  newRider,
+}) => {
+  const ann = await newRider('Ann');
+  const { id } = await save(ann.account, await rideOf(ann.account));
+  const change = { id, name: 'My way home', visibility: 'public' } as const;
+  const { route } = await ann.account.call('changeRoute', change);
+  await ann.open();
+  await ann.tab('You').click();
+  await expect(ann.button(/ride, 5\.0 km/)).toBeVisible();
+  await ann.button('Routes').click();
+  await ann.button(/^My way home/).click();
+  await ann.world('setOffline', true);
+  await fromMenu(ann, ann.page.locator('body'), 'Delete');
+  await ann.confirm('Delete');
+  await expect(ann.text('My way home')).toBeHidden();
+  await ann.button('Back').click();
+  await ann.button(/ride, 5\.0 km/).click();
+  await ann.button('Save as route').click();
+
+  await ann.world('setOffline', false);
+  const stored = async (path: string) => (await adminDb.doc(path).get()).data();
+  await expect
+    .poll(() => stored(`routes/${ann.account.uid}_${id}`))
+    .toMatchObject({ visibility: 'private' });
+  expect(await stored(`sharedRoutes/${route.sharedId}`)).toBeUndefined();
+});

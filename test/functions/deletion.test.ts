@@ -177,7 +177,6 @@ test('only a deleted account is said to be gone', async () => {
   for (const { uid } of [leaver, hidden]) await adminAuth.createUser({ uid });
   await hide(hidden);
   await leave(leaver, true);
-  await purgeWithInterruptions();
   const isGone = ({ uid }: Onboarded) => hidden.call('isAccountGone', { riderId: uid });
   expect([await isGone(leaver), await isGone(hidden)]).toEqual([true, false]);
 });
@@ -191,7 +190,7 @@ test("others' replies come back when the rider of a hidden comment is deleted", 
   await flag(other, target);
   await decide(await appoint(await onboard()), 'hide', target);
   await leave(leaver, false);
-  await purgeWithInterruptions();
+  await runErrands();
 
   const emptied = { removed: false, authorId: null, text: '', replyCount: 1 };
   expect(await read(`comments/${comment.id}`)).toMatchObject(emptied);

@@ -87,3 +87,10 @@ test("photos are the rider's own uploads, and go when they are no longer shown",
   await runErrands();
   expect(removed.sort()).toEqual(filesOf([first, second]).sort());
 });
+
+test('an edit brings no deleted scooter back', async () => {
+  await park('one');
+  expect(await park('one', { isEdit: true })).toBe('ok');
+  await ann.call('deleteScooter', { id: 'one' });
+  expect([await park('one', { isEdit: true }), await riddenM('one')]).toEqual(['gone', undefined]);
+});

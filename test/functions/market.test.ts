@@ -176,3 +176,12 @@ describe('listings', () => {
     expect(answers.sort()).toEqual(['featured_already', 'featured_already', 'ok']);
   });
 });
+
+test('an edit brings no deleted listing back', async () => {
+  const offer = offerOf(photoOf(ann.uid));
+  const edit = () => answerTo(ann.call('saveListing', { ...offer, isEdit: true }));
+  await sell(offer);
+  expect(await edit()).toBe('ok');
+  await ann.call('deleteListing', { id: offer.id });
+  expect([await edit(), await found()]).toEqual(['gone', []]);
+});
