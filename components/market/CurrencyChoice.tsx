@@ -7,7 +7,7 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/layout';
-import { searchCurrencies } from '@/domain/market/currency';
+import { findCurrencies } from '@/lib/i18n/currencies';
 
 interface Props {
   readonly value: string;
@@ -18,9 +18,9 @@ const MOST_SHOWN = 4;
 
 /** A row that opens into a search. In a sheet, the keyboard would cover the results. */
 export function CurrencyChoice({ value, onChange }: Props): ReactElement {
-  const { t } = useTranslation('market');
+  const { t, i18n } = useTranslation('market');
   const [sought, setSought] = useState<string | null>(null);
-  const found = sought ? searchCurrencies(sought).slice(0, MOST_SHOWN) : [];
+  const found = sought ? findCurrencies(sought, i18n.language).slice(0, MOST_SHOWN) : [];
   return (
     <View style={styles.rows}>
       <Row
@@ -45,10 +45,10 @@ export function CurrencyChoice({ value, onChange }: Props): ReactElement {
       )}
       {found.length > 0 && (
         <View role="radiogroup" aria-label={t('form.currency')}>
-          {found.map(({ code, currency }) => (
+          {found.map(({ code, name }) => (
             <Row
               key={code}
-              title={currency}
+              title={name}
               value={code}
               chosen={code === value}
               onPress={() => {

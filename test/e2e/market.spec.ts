@@ -198,7 +198,7 @@ test.describe('on a German phone', () => {
     expect(await listingsOf(ann.account)).toEqual([before]);
 
     await editPrice('1.250');
-    await chooseCurrency(ann, 'kwd', 'Kuwaiti Dinar KWD');
+    await chooseCurrency(ann, 'kwd', 'Kuwaiti dinar KWD');
     await ann.button('Save').click();
     await expect(ann.text(/^This can be read in two ways/)).toBeVisible();
     await ann.page

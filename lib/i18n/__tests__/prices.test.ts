@@ -7,6 +7,7 @@ import { readPrice } from '@/domain/market/price';
 import { LANGUAGES } from '@/domain/rider/preferences';
 
 import { i18n } from '..';
+import { findCurrencies } from '../currencies';
 import { deviceCurrency, deviceDecimalMark } from '../device';
 import { createFormat } from '../format';
 
@@ -32,6 +33,23 @@ test.each([
 ])('writes %s', (text, locale, priceMinor, currency) => {
   const written = createFormat(i18n.t, locale, 'km').price({ priceMinor, currency });
   expect(written.replace(/\s/g, ' ')).toBe(text);
+});
+
+test.each([
+  ['schweizer', 'de', 'CHF', 'Schweizer Franken'],
+  ['switzerland', 'fr', 'CHF', 'Franc suisse'],
+  ['доллар сша', 'ru', 'USD', 'Доллар США'],
+  ['pln', 'pl', 'PLN', 'Złoty polski'],
+  ['كويتي', 'ar', 'KWD', 'دينار كويتي'],
+  ['欧元', 'zh', 'EUR', '欧元'],
+])('"%s" finds a currency, named as in %s', (sought, language, code, name) => {
+  expect(findCurrencies(sought, language)[0]).toEqual({ code, name });
+});
+
+test('no language names a currency by its code or with a number', () => {
+  const all = LANGUAGES.flatMap((language) => findCurrencies('', language));
+  expect(all.length).toBeGreaterThan(150 * LANGUAGES.length);
+  expect(all.filter(({ code, name }) => name === code || /^$|\p{Nd}/u.test(name))).toEqual([]);
 });
 
 test('a price shown in any language can be pasted back into the form', () => {
