@@ -12,7 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { partnerIn } from '@/domain/chat/conversation';
 import type { ListedChat } from '@/lib/hooks/useChats';
-import { useAgo } from '@/lib/hooks/useFormat';
+import { useFormat } from '@/lib/hooks/useFormat';
+import { useNow } from '@/lib/hooks/useNow';
 import { themedStyles } from '@/lib/hooks/useTheme';
 import { useSession } from '@/providers/contexts';
 
@@ -39,7 +40,9 @@ export function ChatRow({ chat }: { readonly chat: ListedChat }): ReactElement {
   const name = useRiderName(partnerId);
   const title = partnerId ? name : chat.title;
   const words = useLastWords(chat);
-  const when = useAgo(chat.lastMessageAt);
+  const format = useFormat();
+  const now = useNow();
+  const when = format.ago(chat.lastMessageAt, now);
   const spoken = [title, unread > 0 && t('unread', { count: unread }), words, when];
 
   return (
@@ -57,7 +60,7 @@ export function ChatRow({ chat }: { readonly chat: ListedChat }): ReactElement {
               {title}
             </Text>
             <Text type="note" color="secondText" numberOfLines={1} style={styles.when}>
-              {when}
+              {format.stamp(chat.lastMessageAt, now)}
             </Text>
           </View>
           <View style={styles.line}>

@@ -30,6 +30,8 @@ export interface Format {
   moment(at: number): string;
   /** "Just now", "5 min ago", and from a day back as `moment`. */
   ago(at: number, now: number): string;
+  /** For the corner of a row: "4:12 PM" today, "Tue" for a week, and then "3 Mar". */
+  stamp(at: number, now: number): string;
   count(value: number): string;
   /** By significant digits, so that a tiny share still shows: "0.034%", "12.5%". */
   percent(share: number): string;
@@ -39,6 +41,8 @@ export interface Format {
 
 /** Metres and feet: how many make the long unit, and how they are rounded. */
 const SHORT_UNITS = { km: { per: 1000, step: 50 }, mi: { per: 5280, step: 150 } } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const DATE = { day: 'numeric', month: 'short' } as const;
 
 export function createFormat(t: TFunction, locale: string, units: Units): Format {
   function measure(km: number, unit: string, fewest: number, most: number): Measure {
@@ -49,11 +53,11 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
 
   function moment(at: number): string {
     const then = dayjs(at);
-    const time = then.toDate().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+    const time = then.toDate().toLocaleTimeString(locale, TIME);
     if (then.isSame(dayjs(), 'day')) return t('formats.today', { time });
     if (then.isSame(dayjs().subtract(1, 'day'), 'day')) return t('formats.yesterday', { time });
     const year = then.isSame(dayjs(), 'year') ? undefined : 'numeric';
-    const day = then.toDate().toLocaleDateString(locale, { day: 'numeric', month: 'short', year });
+    const day = then.toDate().toLocaleDateString(locale, { ...DATE, year });
     return t('formats.dayAndTime', { day, time });
   }
 
@@ -88,6 +92,13 @@ export function createFormat(t: TFunction, locale: string, units: Units): Format
       if (minutes < 60) return t('formats.minutesAgo', { minutes });
       const hours = Math.floor(minutes / 60);
       return hours < 24 ? t('formats.hoursAgo', { hours }) : moment(at);
+    },
+    stamp(at, now) {
+      const days = dayjs(now).startOf('day').diff(dayjs(at).startOf('day'), 'day');
+      const then = new Date(at);
+      if (days < 1) return then.toLocaleTimeString(locale, TIME);
+      if (days < 7) return then.toLocaleDateString(locale, { weekday: 'short' });
+      return then.toLocaleDateString(locale, days < 365 ? DATE : { year: 'numeric' });
     },
     count,
     percent: (share) =>

@@ -52,6 +52,13 @@ test.each([
   expect(american.moment(Date.parse(local)).replace(/\s/g, ' ')).toBe(text);
 });
 
+test('a stamp is a time today, a weekday for a week, and then a date or a year', () => {
+  const now = Date.parse('2027-01-03T00:10');
+  const moments = ['2027-01-03T00:01', '2027-01-02T23:59', '2026-12-27T14:05', '2025-06-01T09:00'];
+  const stamps = moments.map((local) => american.stamp(Date.parse(local), now).replace(/\s/g, ' '));
+  expect(stamps).toEqual(['12:01 AM', 'Sat', 'Dec 27', '2025']);
+});
+
 test('plurals work without the engine knowing them', () => {
   i18n.addResourceBundle('pl', 'common', { back_one: 'one', back_few: 'few', back_many: 'many' });
   const forms = [1, 3, 5].map((count) => i18n.t('back', { lng: 'pl', count }));
