@@ -11,6 +11,7 @@ import { storageOfUsedPhone } from '../e2e/usedPhone';
 import { ports } from '../support/backend';
 import { chromiumLaunchOptions } from '../support/chromium';
 import { clippedTexts } from './clippedTexts';
+import { allowLargeText, reportFontScale, scaleTexts } from './largeText';
 import type { Life } from './life';
 import { NEWCOMER } from './newcomer';
 import type { Stop } from './stop';
@@ -25,29 +26,46 @@ const SIZES = [
 const SETTLE_MS = 400;
 const PHONES_AT_ONCE = 2;
 
-async function dress(page: Page, language: Language, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(async (spoken) => {
-    await window.simulator.speak(spoken);
-    // Sheets and lists measure themselves, and then lay out again.
-    for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
-  }, language);
+export interface Look {
+  readonly name: string;
+  readonly colorScheme?: 'light' | 'dark';
+  readonly language?: Language;
+  readonly fontScale?: number;
 }
 
-/** Saves what is showing in light, dark and each language, at both sizes, and names clipped texts. */
-export async function photograph(page: Page, name: string, languages: readonly Language[]) {
+export const LIGHT: Look = { name: 'light' };
+export const DARK: Look = { name: 'dark', colorScheme: 'dark' };
+
+/** Sheets and lists measure themselves, and then lay out again. */
+const layOut = (page: Page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+  });
+
+async function dress(page: Page, { colorScheme = 'light', language = 'en', fontScale = 1 }: Look) {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((spoken) => window.simulator.speak(spoken), language);
+  await reportFontScale(page, fontScale);
+  // Laying out for large text brings other texts on show.
+  for (let pass = 0; pass < (fontScale === 1 ? 1 : 2); pass++) {
+    await scaleTexts(page, fontScale);
+    await layOut(page);
+  }
+}
+
+/** Saves what is showing in each look, at both sizes, and names clipped texts. */
+export async function photograph(page: Page, name: string, looks: readonly Look[]) {
   for (const size of SIZES) {
     await page.setViewportSize(size);
     await page.waitForTimeout(SETTLE_MS);
-    for (const look of ['light', 'dark', ...languages] as const) {
-      if (look === 'light' || look === 'dark') await dress(page, 'en', look);
-      else await dress(page, look, 'light');
-      const file = `${name}.${size.width}.${look}.png`;
+    for (const look of looks) {
+      await dress(page, look);
+      const file = `${name}.${size.width}.${look.name}.png`;
       await page.screenshot({ path: path.join(SHOTS, file) });
       const clipped = await clippedTexts(page);
       if (clipped.length > 0) console.log(`${file} clips: ${clipped.join(' | ')}`);
     }
-    await dress(page, 'en', 'light');
+    await dress(page, LIGHT);
   }
   await page.setViewportSize(SIZES[0]);
 }
@@ -61,6 +79,7 @@ export async function phoneFor({ name }: Stop, browser: Browser, { rider }: Life
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
   });
+  await allowLargeText(page);
   const phone = new Phone(page);
   await phone.open();
   await page.addStyleTag({ content: '#simulator-panel { display: none !important }' });

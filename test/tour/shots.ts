@@ -13,7 +13,7 @@ import { isLanguage } from '@/lib/i18n/languages';
 import { ports } from '../support/backend';
 import { NEWCOMER, screensLeftOut, SIGNED_IN } from '.';
 import { liveALife } from './life';
-import { photograph, SHOTS, walkApart } from './photograph';
+import { DARK, LIGHT, photograph, SHOTS, walkApart } from './photograph';
 import type { Stop } from './stop';
 import { everyStop, wayTo } from './walk';
 
@@ -27,9 +27,10 @@ function refuse(what: string, names: string[]): void {
 runCommand(async (interrupted) => {
   const { positionals: screens, values } = parseArgs({
     allowPositionals: true,
-    options: { languages: { type: 'string', default: 'de,ar' } },
+    options: { languages: { type: 'string', default: 'de,ar' }, fonts: { type: 'string' } },
   });
   const languages = values.languages.split(',');
+  const fonts = values.fonts?.split(',') ?? [];
   const known = everyStop(TOUR).map(screenOf);
   refuse('The tour leaves out', screensLeftOut());
   refuse(
@@ -40,6 +41,16 @@ runCommand(async (interrupted) => {
     'No such language',
     languages.filter((code) => !isLanguage(code)),
   );
+  refuse(
+    'Not a font scale',
+    fonts.filter((scale) => !(Number(scale) > 0)),
+  );
+  const looks = [
+    LIGHT,
+    DARK,
+    ...languages.filter(isLanguage).map((language) => ({ name: language, language })),
+    ...fonts.map((scale) => ({ name: `x${scale}`, fontScale: Number(scale) })),
+  ];
   const isWanted = (stop: Stop) => screens.length === 0 || screens.includes(screenOf(stop));
 
   const stack = await startTogether(async (keep) => {
@@ -53,7 +64,7 @@ runCommand(async (interrupted) => {
     console.log('Taking the tour…');
     await walkApart(wayTo(TOUR, isWanted), await liveALife(DEFAULT_PLACE), async (page, stop) => {
       interrupted.throwIfAborted();
-      if (isWanted(stop)) await photograph(page, stop.name, languages.filter(isLanguage));
+      if (isWanted(stop)) await photograph(page, stop.name, looks);
     });
   });
   await stack.stop();
