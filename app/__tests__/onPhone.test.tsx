@@ -3,11 +3,16 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { type Ref, useEffect, useImperativeHandle } from 'react';
-import { Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, RefreshControl } from 'react-native';
 
+import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import { SAMPLE_OPERATOR } from '@/dev/sampleOperator';
+import { findCity } from '@/domain/cities/cityList';
+import type { SeenPost } from '@/domain/feed/post';
 import { sampleMovie } from '@/domain/media/__tests__/sampleMovie';
 import { createMapboxSurface } from '@/lib/adapters/mapbox/MapboxSurface';
+import type { RiderApi } from '@/lib/api';
+import { i18n } from '@/lib/i18n';
 import { open, phone, ride, wait } from '@/lib/services/__tests__/story';
 import type { Services } from '@/lib/services/Services';
 
@@ -37,10 +42,11 @@ async function press(name: string | RegExp, role = 'button') {
   await act(() => wait(1000));
 }
 
-async function launch(changes?: Partial<Services>) {
+async function launch(changes?: Partial<Services>, serve?: (api: RiderApi) => void) {
   NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('token');
   NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
   await open();
+  serve?.(phone.session.api);
   const storeReview = { ask: async () => false };
   const services = {
     ...phone.device,
@@ -125,4 +131,75 @@ test('a video is recorded and posted', async () => {
   await press('Post');
 
   expect([...phone.server().posts.values()]).toMatchObject([{ media: [{ kind: 'video' }] }]);
+});
+
+const postOf = (text: string): SeenPost => ({
+  id: text,
+  authorId: 'ann',
+  text,
+  mentions: [],
+  media: [],
+  track: null,
+  routeName: null,
+  audience: 'everyone',
+  clanId: null,
+  likeCount: 0,
+  commentCount: 0,
+  hidden: false,
+  createdAt: Date.now(),
+  editedAt: null,
+  liked: false,
+});
+
+async function openFollowing(texts: readonly string[]) {
+  const read: string[] = [];
+  const watched = new Set<string>();
+  const rider = { id: 'ann', displayName: 'Ann', homeCity: findCity(CHICAGO_GEONAMES_ID) };
+  const feed: Partial<RiderApi['feed']> = {
+    async readFeed({ timeline }) {
+      read.push(timeline.kind);
+      return { rows: texts.map(postOf), next: null };
+    },
+    watchNewest({ kind }) {
+      watched.add(kind);
+      return () => watched.delete(kind);
+    },
+  };
+  await launch({ MapSurface: () => null }, (api) => {
+    Object.assign(api.feed, feed);
+    Object.assign(api.riders, { get: async () => rider });
+  });
+  await press('Feed', 'tab');
+  await press('Following', 'radio');
+  return { read, watched };
+}
+
+// A browser has no pull to refresh.
+test('a pull brings newer posts, and offline it says so and keeps the old ones', async () => {
+  const texts = ['New tyres'];
+  await openFollowing(texts);
+  const control = () => screen.UNSAFE_getAllByType(RefreshControl)[0]!;
+
+  texts.unshift('First puncture');
+  fireEvent(control(), 'refresh');
+  expect(control().props.refreshing).toBe(true);
+  await act(() => wait(1000));
+  expect(control().props.refreshing).toBe(false);
+  expect(screen.getByText('First puncture')).toBeOnTheScreen();
+
+  act(() => phone.setOnline(false));
+  fireEvent(control(), 'refresh');
+  await act(() => wait(1000));
+  expect(control().props.refreshing).toBe(false);
+  expect(screen.getByText(i18n.t('failures.unreachable'))).toBeOnTheScreen();
+  expect(screen.getByText('First puncture')).toBeOnTheScreen();
+});
+
+test('of the two feeds, each is read once and only the one on show listens', async () => {
+  const { read, watched } = await openFollowing(['New tyres']);
+  expect([...watched]).toEqual(['home']);
+  await press('Discover', 'radio');
+  expect([...watched]).toEqual(['city']);
+  await press('Following', 'radio');
+  expect(read).toEqual(['city', 'home']);
 });

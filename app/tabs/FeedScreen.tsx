@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { DiscoverFeed } from '@/components/feed/DiscoverFeed';
 import { FollowingFeed } from '@/components/feed/FollowingFeed';
 import { InboxButton } from '@/components/inbox/InboxButton';
+import { Pane } from '@/components/layout/Pane';
 import { TabPage } from '@/components/layout/TabPage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
@@ -29,17 +30,13 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
   const [shown, setShown] = useState({
     feed: FEEDS[isNewcomer ? 1 : 0] as (typeof FEEDS)[number],
     postedId,
+    follows: following.length,
   });
-  const show = (feed: typeof shown.feed): void => setShown({ feed, postedId });
+  const show = (feed: typeof shown.feed): void =>
+    setShown({ feed, postedId, follows: following.length });
   if (shown.postedId !== postedId) show('following');
-
-  function feed(): ReactElement {
-    // The key starts the list again at its top, where the new post is.
-    if (shown.feed === 'following')
-      return <FollowingFeed key={postedId} onDiscover={() => show('discover')} />;
-    if (profile.data) return <DiscoverFeed city={profile.data.homeCity} />;
-    return <Unloaded query={profile} failedTitle={t('loadFailed')} rows={3} />;
-  }
+  // Following is read again after a follow, which can wait until it is shown.
+  const keepsFollowing = shown.feed === 'following' || following.length <= shown.follows;
 
   return (
     <TabPage
@@ -64,7 +61,19 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
         />
       }
     >
-      {feed()}
+      {keepsFollowing && (
+        // The key starts the list again at its top, where the new post is.
+        <Pane key={postedId} shown={shown.feed === 'following'}>
+          <FollowingFeed onDiscover={() => show('discover')} />
+        </Pane>
+      )}
+      <Pane shown={shown.feed === 'discover'}>
+        {profile.data ? (
+          <DiscoverFeed city={profile.data.homeCity} />
+        ) : (
+          <Unloaded query={profile} failedTitle={t('loadFailed')} rows={3} />
+        )}
+      </Pane>
     </TabPage>
   );
 }

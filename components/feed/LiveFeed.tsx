@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ComponentProps, type ReactElement, useRef } from 'react';
+import { type ComponentProps, type ReactElement, use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { RADIUS, SHADOW, SPACE } from '@/constants/layout';
 import type { SeenPost } from '@/domain/feed/post';
 import type { Timeline } from '@/domain/feed/timeline';
+import { ShownContext } from '@/lib/hooks/useIsOnScreen';
 import { useHasNewer, useHoldStill } from '@/lib/hooks/useTimeline';
 
 import { PostList } from './PostList';
@@ -17,13 +18,15 @@ interface Props extends Omit<ComponentProps<typeof PostList>, 'ref' | 'onReadOn'
   readonly timeline: Timeline;
 }
 
+const NO_LIST = { current: null };
+
 /** A list of posts that offers newer ones, without moving what is being read. */
 export function LiveFeed({ timeline, ...posts }: Props): ReactElement {
   const { t } = useTranslation('feed');
   const list = useRef<FlashListRef<SeenPost>>(null);
   const hasNewer = useHasNewer(timeline, posts.paged);
   const holdStill = useHoldStill(timeline);
-  useScrollToTop(list);
+  useScrollToTop(use(ShownContext) ? list : NO_LIST);
 
   function showNewer(): void {
     list.current?.scrollToTop({ animated: false });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { SPACE } from '@/constants/layout';
+import { ShownContext } from '@/lib/hooks/useIsOnScreen';
 import { useOnline } from '@/lib/hooks/useOnline';
 import type { Paged } from '@/lib/hooks/usePages';
 
@@ -36,6 +37,7 @@ export function PagedList<Row extends { readonly id: string }>(
   const online = useOnline();
   const insets = useSafeAreaInsets();
   const covered = use(BottomTabBarHeightContext) ?? insets.bottom;
+  const shown = use(ShownContext);
   const [pulled, setPulled] = useState(false);
   // The list reports its end once. A page that adds no row to it must still be followed by the next.
   const [endReachedAt, setEndReachedAt] = useState(0);
@@ -43,7 +45,7 @@ export function PagedList<Row extends { readonly id: string }>(
   const { fetchNextPage } = query;
   const isIdle = query.fetchStatus === 'idle' && !query.isFetchNextPageError;
   const wantsMore =
-    query.hasNextPage && isIdle && (rows.length === 0 || rows.length === endReachedAt);
+    shown && query.hasNextPage && isIdle && (rows.length === 0 || rows.length === endReachedAt);
 
   useEffect(() => {
     if (wantsMore) void fetchNextPage();
@@ -75,6 +77,8 @@ export function PagedList<Row extends { readonly id: string }>(
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      // iOS ignores a tap on the status bar if two lists would answer it.
+      scrollsToTop={shown}
       refreshing={pulled}
       onRefresh={refresh}
       onEndReached={() => setEndReachedAt(rows.length)}

@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
+/** False inside a part of a screen that stays mounted while another takes its place. */
+export const ShownContext = createContext(true);
 
 function onAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -11,8 +14,9 @@ export function useIsInFront(): boolean {
   return useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
 }
 
-/** The screen is on top, and the app is in front. */
+/** The screen is on top, this part of it is shown, and the app is in front. */
 export function useIsOnScreen(): boolean {
   const inFront = useIsInFront();
-  return useIsFocused() && inFront;
+  const shown = use(ShownContext);
+  return useIsFocused() && shown && inFront;
 }

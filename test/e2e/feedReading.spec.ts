@@ -40,6 +40,8 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await expect(card(ann, /./).nth(1)).toBeVisible();
     await ann.choice('Following').click();
     await ann.button('Discover riders').click();
+    await expect(ann.choice('World')).toBeChecked();
+    await ann.choice(town).click();
     await buttonOn(post, 'Follow').click();
     await expect(post).toContainText('Following');
     await ann.choice('Following').click();
@@ -83,7 +85,10 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await expect(ann.heading('Your feed starts here')).toBeHidden();
     await mend();
     let pagesRead = 0;
-    await intercept(ann, 'readFeed', (route) => (pagesRead++, route.fallback()));
+    await intercept(ann, 'readFeed', (route) => {
+      if (route.request().postData()?.includes('"home"')) pagesRead++;
+      return route.fallback();
+    });
     await ann.button('Retry').click();
 
     const twelfth = card(ann, 'Post 12 of 30');
@@ -95,7 +100,18 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await expect(ann.button('New posts')).toBeVisible();
     expect(await twelfth.boundingBox()).toEqual(before);
 
-    await scrollDownTo(ann, card(ann, 'Post 30 of 30'));
+    const last = card(ann, 'Post 30 of 30');
+    await scrollDownTo(ann, last);
+    await last.hover();
+    const left = await last.boundingBox();
+    await ann.choice('Discover').click();
+    await expect(ann.choice('World')).toBeVisible();
+    // This takes the list on show to its top, and no other.
+    await ann.tab('Feed').click();
+    await ann.choice('Following').click();
+    await expect(ann.choice('World')).toBeHidden();
+    expect(await last.boundingBox()).toEqual(left);
+
     await ann.button('New posts').click();
     for (const number of [1, 2, 3]) await expect(card(ann, `News ${number}`)).toBeInViewport();
     await expect(ann.button('New posts')).toBeHidden();

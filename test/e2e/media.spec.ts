@@ -86,6 +86,20 @@ async function drag(
   await page.mouse.up();
 }
 
+/** Moves two fingers from one distance apart to another, about the middle of the screen. */
+async function pinch({ page }: Phone, from: number, to: number) {
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove', apart: number) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: 195 + (side * apart) / 2, y: 420 })),
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 20; step++) await touch('touchMove', from + ((to - from) * step) / 20);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await screen.detach();
+}
+
 const follow = (reader: Rider, author: Rider) =>
   reader.account.call('changeTie', { riderId: author.account.uid, change: 'follow' });
 
@@ -154,6 +168,9 @@ test.describe('real files', { tag: '@feed' }, () => {
     const players = bob.page.locator('video');
     await bob.tab('Feed').click();
     await expect.poll(() => stateOf(players)).toEqual({ playing: true, muted: true });
+    await bob.choice('Discover').click();
+    await expect(players.filter({ visible: false })).toHaveCount(0);
+    await bob.choice('Following').click();
     await bob.button('Turn sound on').click();
     await expect.poll(() => stateOf(players)).toEqual({ playing: true, muted: false });
     await bob.world('setMobileData', true);
@@ -233,7 +250,7 @@ test(
       await expect(ann.button('Cancel this post')).toBeHidden();
     });
 
-    await test.step('the viewer zooms, swipes, and closes with a drag', async () => {
+    await test.step('the viewer zooms by tap and pinch, swipes, and closes with a drag', async () => {
       await ann.button('Photo 2 of 3: The lake at dawn').click();
       const viewer = ann.page.getByRole('dialog');
       const width = async () =>
@@ -244,6 +261,10 @@ test(
       await ann.page.mouse.dblclick(195, 420, { delay: 30 });
       await expect.poll(width).toBeGreaterThan(600);
       await ann.page.mouse.dblclick(195, 420, { delay: 30 });
+      await expect.poll(width).toBe(390);
+      await pinch(ann, 80, 300);
+      await expect.poll(width).toBeGreaterThan(600);
+      await pinch(ann, 300, 40);
       await expect.poll(width).toBe(390);
       await drag(ann, [350, 420], [-300, 0]);
       await expect(viewer.getByText('Photo 3 of 3')).toBeVisible();
