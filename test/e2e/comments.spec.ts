@@ -33,7 +33,8 @@ test.describe('comments', { tag: '@feed' }, () => {
     for (const phone of [ann, ben]) await expect(phone.button('3 comments')).toBeVisible();
 
     await openPost(ben, postId);
-    await ben.button('View 2 replies').click();
+    // The last reply is on show already if the cache was written before the app closed.
+    await ben.button(/^View (1 reply|2 replies)$/).click();
     await buttonOn(card(ben, 'At eight'), 'Comment options').click();
     await expect(ben.button('Report')).toBeVisible();
     await expect(ben.button('Delete')).toBeHidden();
