@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TextProps } from 'react-native';
 
-/** What React keeps on an element, and the only trace of the props that a browser has no use for. */
+/** A node of React's tree, which is the only trace of the props that a browser has no use for. */
 interface Fiber {
   readonly type: unknown;
-  readonly return: Fiber;
+  readonly stateNode: unknown;
+  readonly child: Fiber | null;
+  readonly sibling: Fiber | null;
   readonly memoizedProps: TextProps;
 }
 
@@ -32,6 +34,19 @@ export const scaleTexts = (page: Page, scale: number): Promise<void> =>
       if (animation.id === held.id) animation.cancel();
     if (fontScale === 1) return;
 
+    const [, container] = Object.entries(document.querySelector('#root')!).find(([key]) =>
+      key.startsWith('__reactContainer'),
+    )!;
+    const propsOf = new Map<unknown, TextProps>();
+    const fibers: [Fiber, TextProps][] = [[container.stateNode.current, {}]];
+    for (const [fiber, above] of fibers) {
+      const isElement = typeof fiber.type === 'string';
+      if (isElement) propsOf.set(fiber.stateNode, above);
+      if (fiber.sibling) fibers.push([fiber.sibling, above]);
+      if (fiber.child)
+        fibers.push([fiber.child, isElement ? {} : { ...above, ...fiber.memoizedProps }]);
+    }
+
     const measured = texts
       .filter((text) => text.checkVisibility())
       .map((text) => {
@@ -39,10 +54,7 @@ export const scaleTexts = (page: Page, scale: number): Promise<void> =>
         return { text, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
       });
     for (const { text, size, line } of measured) {
-      const own: Fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))![1];
-      const props: TextProps = {};
-      for (let fiber = own.return; typeof fiber.type !== 'string'; fiber = fiber.return)
-        Object.assign(props, { ...fiber.memoizedProps, ...props });
+      const props = propsOf.get(text) ?? {};
       if (props.allowFontScaling === false) continue;
 
       let times = Math.min(fontScale, props.maxFontSizeMultiplier || fontScale);
