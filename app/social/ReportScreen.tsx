@@ -8,6 +8,7 @@ import { Page } from '@/components/layout/Page';
 import { TopBar } from '@/components/layout/TopBar';
 import { useLeaveGuard } from '@/components/layout/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FailureCallout } from '@/components/ui/FailureCallout';
 import { FormField } from '@/components/ui/FormField';
 import { Row } from '@/components/ui/Row';
@@ -71,7 +72,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
           />
         ))}
       </RowGroup>
-      <FormField control={control} name="note" label={t('report.note')} multiline />
+      <Card>
+        <FormField control={control} name="note" label={t('report.note')} multiline />
+      </Card>
       {riderId !== '' && (
         <RowGroup>
           <Row title={t('report.alsoBlock')}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -44,7 +45,9 @@ export function WeeklyTable({ clan }: { readonly clan: Clan }): ReactElement {
             picture={<ClanEmblem clan={one} size={SIZE.touch} />}
             detail={t(place ? 'thisClan' : unplaced)}
             {...words}
-          />
+          >
+            <View style={styles.noArrow} />
+          </Row>
         ) : (
           <ClanRow key={one.id} clan={one} {...words} />
         );
@@ -52,3 +55,5 @@ export function WeeklyTable({ clan }: { readonly clan: Clan }): ReactElement {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ noArrow: { width: SIZE.smallIcon } });

@@ -16,6 +16,7 @@ import { SIZE, SPACE } from '@/constants/layout';
 import type { ShownComment } from '@/lib/hooks/useComments';
 import { useAgo } from '@/lib/hooks/useFormat';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 import { useSend } from '@/lib/hooks/useUnsent';
 import { SUBJECT } from '@/lib/services/outbox/parcel';
 import { useSession } from '@/providers/contexts';
@@ -31,6 +32,7 @@ export function CommentRow({ comment, underOwnPost, onReply }: CommentProps): Re
   const { t } = useTranslation(['feed', 'common']);
   const { id, postId, authorId, unsent } = comment;
   const ago = useAgo(comment.createdAt);
+  const indent = useCommentIndent();
   const confirm = useConfirm();
   const send = useSend();
   const status = useSendingStatus(unsent);
@@ -56,7 +58,7 @@ export function CommentRow({ comment, underOwnPost, onReply }: CommentProps): Re
         />
         <Menu label={t('commentMenu')} items={[mayDelete && deletion, ...safety]} />
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, { marginStart: indent }]}>
         <RiderText text={comment.text} mentions={comment.mentions} />
         {unsent && <Refused parcel={unsent} />}
       </View>
@@ -64,9 +66,10 @@ export function CommentRow({ comment, underOwnPost, onReply }: CommentProps): Re
   );
 }
 
-export const COMMENT_INDENT = SIZE.marker + SPACE.md;
+/** Lines a comment up with its author's name, which has an avatar before it where there is room. */
+export const useCommentIndent = (): number => (useIsRoomy() ? SIZE.marker + SPACE.md : 0);
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACE.sm },
-  body: { gap: SPACE.sm, marginStart: COMMENT_INDENT },
+  body: { gap: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import { type Comments, useReplies } from '@/lib/hooks/useComments';
 import { useIsShutOut } from '@/lib/hooks/useRiders';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
-import { COMMENT_INDENT, type CommentProps, CommentRow } from './CommentRow';
+import { type CommentProps, CommentRow, useCommentIndent } from './CommentRow';
 
 interface Props extends CommentProps, Pick<Comments, 'changes'> {
   readonly isFirst: boolean;
@@ -20,6 +20,7 @@ interface Props extends CommentProps, Pick<Comments, 'changes'> {
 export function CommentThread(props: Props): ReactElement | null {
   const { changes, comment, isFirst, isLast, ...row } = props;
   const styles = useStyles();
+  const indent = useCommentIndent();
   const { t } = useTranslation(['feed', 'common']);
   const [opened, setOpened] = useRecyclingState(false, [comment.id]);
   const { query, rows: replies } = useReplies(comment, changes, opened);
@@ -47,7 +48,7 @@ export function CommentThread(props: Props): ReactElement | null {
           look="plain"
           size="small"
           busy={query.isFetching}
-          style={styles.more}
+          style={[styles.more, { marginStart: indent - SPACE.sm }]}
           onPress={showMore}
         />
       )}
@@ -69,7 +70,6 @@ const useStyles = themedStyles((colors) => ({
   reply: { marginStart: SPACE.xl },
   more: {
     alignSelf: 'flex-start',
-    marginStart: COMMENT_INDENT - SPACE.lg,
     marginVertical: -SPACE.sm,
   },
 }));

@@ -1,20 +1,21 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 
+import { Filter } from './Filter';
+
 /** Segments with their label above them, as a field has. */
 export function Choice<Value extends string | number>(
-  props: ComponentProps<typeof Segmented<Value>>,
+  props: ComponentProps<typeof Filter<Value>>,
 ): ReactElement {
   return (
     <View style={styles.choice}>
       <Text type="smallLabel" aria-hidden>
         {props.label}
       </Text>
-      <Segmented {...props} />
+      <Filter {...props} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { RiderText } from '@/components/social/RiderText';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
+import { ALIGN } from '@/constants/typography';
 import type { Listing } from '@/domain/market/listing';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useNow } from '@/lib/hooks/useNow';
@@ -26,7 +27,7 @@ export function ListingCard({ listing }: { readonly listing: Listing }): ReactEl
       <View style={styles.words}>
         {standing && <StandingChip standing={standing} />}
         <Text type="display">{format.price(listing)}</Text>
-        <RiderText type="heading" role="heading" text={title} />
+        <RiderText type="heading" role="heading" text={title} style={styles.title} />
         <Text type="small" color="secondText">
           {[t(`categories.${category}`), t(`conditions.${condition}`)].join(' · ')}
         </Text>
@@ -39,5 +40,6 @@ export function ListingCard({ listing }: { readonly listing: Listing }): ReactEl
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   words: { gap: SPACE.xs, padding: SPACE.lg },
+  title: { textAlign: ALIGN.start },
   description: { marginTop: SPACE.sm },
 });

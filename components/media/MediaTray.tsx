@@ -39,11 +39,12 @@ export function MediaTray({ media, most, allowVideo = false, onChange }: Props):
   });
   useHeldMedia(media);
   const closed = room === 0 || picker.awaited > 0;
+  const isFilled = media.length + picker.awaited > 0;
   const videoFits = allowVideo && media.length === 0;
 
   return (
-    <View style={styles.tray}>
-      {media.length + picker.awaited > 0 && (
+    <View style={[styles.tray, isFilled && styles.filled]}>
+      {isFilled && (
         <Thumbnails media={media} most={most} awaited={picker.awaited} onChange={onChange} />
       )}
       {refusals.length > 0 && (
@@ -87,5 +88,7 @@ export function MediaTray({ media, most, allowVideo = false, onChange }: Props):
 
 const styles = StyleSheet.create({
   tray: { gap: SPACE.md },
+  // Thumbnails have empty room above them, for their crosses' targets.
+  filled: { marginTop: -SPACE.md },
   sources: { flexDirection: 'row', gap: SPACE.sm },
 });

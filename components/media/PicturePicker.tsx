@@ -91,7 +91,7 @@ const useStyles = themedStyles((colors) => ({
   target: { alignSelf: 'center' },
   badge: {
     position: 'absolute',
-    bottom: -SPACE.xs,
+    bottom: -SPACE.sm,
     end: -SPACE.xs,
     width: SIZE.largeIcon,
     height: SIZE.largeIcon,

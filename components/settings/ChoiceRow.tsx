@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACE } from '@/constants/layout';
 
 interface Props<Value extends string> {
   readonly icon: Icon;
@@ -31,7 +32,7 @@ export function ChoiceRow<Value extends string>(props: Props<Value>): ReactEleme
       />
       {choosing && (
         <Sheet title={title} onClose={() => setChoosing(false)}>
-          <View role="radiogroup" aria-label={title}>
+          <View role="radiogroup" aria-label={title} style={styles.rows}>
             {choices.map((choice) => (
               <Row
                 key={choice}
@@ -49,3 +50,5 @@ export function ChoiceRow<Value extends string>(props: Props<Value>): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACE.lg } });

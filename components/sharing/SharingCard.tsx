@@ -52,7 +52,7 @@ export function SharingCard(): ReactElement {
         onPress={() => setSheet('audience')}
       >
         {roomy && <IconDisc {...VISIBILITY_LOOKS[visibility]} />}
-        <View style={styles.words}>
+        <View style={[styles.words, !roomy && styles.inset]}>
           <View style={styles.title}>
             <Text type="label" style={styles.shrinking}>
               {t('toggle')}
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1 },
+  inset: { paddingStart: SPACE.sm },
   title: { flexDirection: 'row', alignItems: 'center' },
   shrinking: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ interface Props {
 /** Sets its children side by side, all as wide as each other. */
 export function Columns({ stacking, children }: Props): ReactElement {
   return (
-    <View style={[styles.row, stacking && styles.wrapping]}>
+    <View style={stacking ? styles.wrapping : styles.row}>
       {Children.toArray(children).map((child, index) => (
         <View key={index} style={stacking ? styles.half : styles.column}>
           {child}
@@ -25,6 +25,7 @@ export function Columns({ stacking, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },
   column: { flex: 1 },
-  wrapping: { flexWrap: 'wrap' },
-  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  // A gap would not leave room for two equal halves, and at 50% rounding can wrap them.
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  half: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: SPACE.xs },
 });

@@ -36,7 +36,10 @@ export function PagedList<Row extends { readonly id: string }>(
   const { t } = useTranslation();
   const online = useOnline();
   const insets = useSafeAreaInsets();
-  const covered = use(BottomTabBarHeightContext) ?? insets.bottom;
+  const tabBar = use(BottomTabBarHeightContext);
+  const covered = tabBar ?? insets.bottom;
+  // Under a top bar, it starts as far down as a page does.
+  const paddingTop = tabBar === undefined ? (header ? SPACE.md : SPACE.xs) : 0;
   const shown = use(ShownContext);
   const [pulled, setPulled] = useState(false);
   // The list reports its end once. A page that adds no row to it must still be followed by the next.
@@ -67,7 +70,7 @@ export function PagedList<Row extends { readonly id: string }>(
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => renderRow(item, index)}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={<View style={[styles.header, { paddingTop }]}>{header}</View>}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: covered + SPACE.lg }]}>
           {incomplete && <Unloaded query={rest} failedTitle={failedTitle} rows={3} />}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/layout';
 import { useColors } from '@/lib/hooks/useTheme';
 
 import { Card } from './Card';
+import { Columns } from './Columns';
 import type { MenuItem } from './Menu';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -13,9 +14,9 @@ import { Text } from './Text';
 export function Tiles({ items }: { readonly items: readonly MenuItem[] }): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.tiles}>
+    <Columns stacking>
       {items.map(({ label, icon: Glyph, onPress }) => (
-        <Press key={label} label={label} style={styles.half} onPress={onPress}>
+        <Press key={label} label={label} style={styles.press} onPress={onPress}>
           <Card style={styles.tile}>
             <Glyph size={SIZE.icon} color={colors.tint} />
             <Text type="smallLabel" style={styles.label}>
@@ -24,13 +25,12 @@ export function Tiles({ items }: { readonly items: readonly MenuItem[] }): React
           </Card>
         </Press>
       ))}
-    </View>
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  press: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
