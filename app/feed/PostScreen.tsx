@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import ChatBubbleOvalLeftIcon from 'react-native-heroicons/outline/ChatBubbleOvalLeftIcon';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CommentBar } from '@/components/feed/CommentBar';
 import { CommentThread } from '@/components/feed/CommentThread';
@@ -29,6 +30,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const query = usePost(id);
   const { data: post, refetch } = query;
   const comments = useComments(id);
+  const animated = !useReducedMotion();
   const onScreen = useIsOnScreen();
   const field = useRef<TextInput>(null);
   const list = useRef<FlashListRef<ShownComment>>(null);
@@ -52,7 +54,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
 
   function finishWriting(sent: boolean): void {
     if (sent && !answering)
-      void list.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+      void list.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated });
     setAnswering(null);
   }
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
@@ -27,6 +27,7 @@ export function Thumbnails({ media, most, awaited, onChange }: Props): ReactElem
   const colors = useColors();
   const { nameOf } = useMediaNames(media);
   const row = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const drag = useSharedValue<Drag | null>(null);
   const [chosenUrl, setChosenUrl] = useState<string | null>(null);
   const chosen = media.find(({ url }) => url === chosenUrl);
@@ -45,7 +46,9 @@ export function Thumbnails({ media, most, awaited, onChange }: Props): ReactElem
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
-        onContentSizeChange={() => awaited > 0 && media.length > 0 && row.current?.scrollToEnd()}
+        onContentSizeChange={() =>
+          awaited > 0 && media.length > 0 && row.current?.scrollToEnd({ animated })
+        }
       >
         {media.map((one, index) => (
           <Movable
