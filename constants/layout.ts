@@ -37,6 +37,8 @@ export const SIZE = {
   dot: 6,
   /** Narrower phones do without some decoration. */
   usualScreen: 360,
+  /** With less room than this, which takes large text, what was side by side stacks. */
+  crampedScreen: 280,
 } as const;
 
 export const SHADOW = {

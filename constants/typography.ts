@@ -37,6 +37,9 @@ export const TYPE = {
 
 export type TypeStyle = keyof typeof TYPE;
 
+/** How far the phone's font setting enlarges a text. */
+export const MOST_FONT_SCALE = 2;
+
 const WEIGHTS: Record<string, TextStyle['fontWeight']> = {
   Manrope_500Medium: '500',
   Manrope_700Bold: '700',

@@ -14,7 +14,7 @@ import { partnerIn } from '@/domain/chat/conversation';
 import type { ListedChat } from '@/lib/hooks/useChats';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useNow } from '@/lib/hooks/useNow';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsCramped } from '@/lib/hooks/useTheme';
 import { useSession } from '@/providers/contexts';
 
 import { badgeText } from './badgeText';
@@ -34,6 +34,7 @@ function useLastWords({ kind, last }: ListedChat): string {
 export function ChatRow({ chat }: { readonly chat: ListedChat }): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const cramped = useIsCramped();
   const navigation = useNavigation();
   const { id, kind, unread } = chat;
   const partnerId = partnerIn(id, useSession().riderId);
@@ -55,11 +56,11 @@ export function ChatRow({ chat }: { readonly chat: ListedChat }): ReactElement {
         {partnerId && <RiderAvatar riderId={partnerId} name={name} size={SIZE.touch} />}
         {kind !== 'direct' && <IconDisc icon={GROUP_ICONS[kind]} />}
         <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text type="label" numberOfLines={1} style={styles.main}>
+          <View style={!cramped && styles.line}>
+            <Text type="label" numberOfLines={cramped ? 2 : 1} style={!cramped && styles.main}>
               {title}
             </Text>
-            <Text type="note" color="secondText" numberOfLines={1} style={styles.when}>
+            <Text type="note" color="secondText">
               {format.stamp(chat.lastMessageAt, now)}
             </Text>
           </View>
@@ -67,14 +68,14 @@ export function ChatRow({ chat }: { readonly chat: ListedChat }): ReactElement {
             <Text
               type={unread > 0 ? 'smallLabel' : 'small'}
               color={unread > 0 ? 'text' : 'secondText'}
-              numberOfLines={1}
+              numberOfLines={cramped ? 2 : 1}
               style={styles.main}
             >
               {words}
             </Text>
             {unread > 0 && (
               <View style={styles.count}>
-                <Text type="tiny" color="onFill" centred>
+                <Text type="tiny" color="onFill" centred maxFontSizeMultiplier={1.2}>
                   {badgeText(unread)}
                 </Text>
               </View>
@@ -92,7 +93,6 @@ const useStyles = themedStyles((colors) => ({
   lines: { flex: 1, gap: SPACE.hair },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   main: { flex: 1 },
-  when: { maxWidth: '50%' },
   count: {
     minWidth: SPACE.lg + SPACE.xs,
     paddingHorizontal: SPACE.xs,

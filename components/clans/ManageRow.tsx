@@ -8,20 +8,24 @@ import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { useProposals } from '@/lib/hooks/useClans';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 
 export function ManageRow({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation('clans');
   const navigation = useNavigation();
   const count = useProposals(id).data?.filter(({ status }) => status === 'requested').length ?? 0;
+  const waiting = count > 0 ? t('manage.waiting', { count }) : undefined;
+  const roomy = useIsRoomy();
   return (
     <Row
       icon={Cog6ToothIcon}
       title={t('manage.title')}
+      detail={roomy ? undefined : waiting}
       onPress={() => navigation.navigate('ManageClan', { id })}
     >
-      {count > 0 && (
+      {roomy && waiting !== undefined && (
         <View>
-          <Chip icon={UserPlusIcon} tone="warning" label={t('manage.waiting', { count })} />
+          <Chip icon={UserPlusIcon} tone="warning" label={waiting} />
         </View>
       )}
     </Row>

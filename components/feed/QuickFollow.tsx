@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
@@ -25,9 +26,11 @@ export function QuickFollow({ riderId }: { readonly riderId: string }): ReactEle
   const label = t(isFollowed ? 'following' : 'follow');
   return (
     <Press label={label} disabled={isFollowed} style={styles.follow} onPress={follow}>
-      <Text type="smallLabel" color={isFollowed ? 'secondText' : 'tint'} centred>
-        {label}
-      </Text>
+      <FittedText>
+        <Text type="smallLabel" color={isFollowed ? 'secondText' : 'tint'} centred>
+          {label}
+        </Text>
+      </FittedText>
     </Press>
   );
 }

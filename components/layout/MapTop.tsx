@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { SPACE } from '@/constants/layout';
 import { useEdges } from '@/lib/hooks/useEdges';
 
@@ -17,7 +18,7 @@ interface Props {
 export function MapTop({ children, leading, trailing }: Props): ReactElement {
   return (
     <View style={[styles.top, { top: useEdges().top }]}>
-      {children ?? <Banners />}
+      <FittedText>{children ?? <Banners />}</FittedText>
       <View style={styles.corners}>
         <View>{leading}</View>
         {trailing}

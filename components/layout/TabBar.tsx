@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { CountBadge } from '@/components/ui/CountBadge';
+import { FittedText } from '@/components/ui/FittedText';
 import { Floating } from '@/components/ui/Floating';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, accessory }: Props): Re
       style={[styles.dock, { paddingBottom: edges.bottom }]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
-      {accessory}
+      <FittedText>{accessory}</FittedText>
       <Floating
         role="tablist"
         radius={SIZE.tabBar / 2}

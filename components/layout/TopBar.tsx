@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
 
@@ -22,7 +23,7 @@ export function TopBar({ title, leading, trailing, children }: Props): ReactElem
       {leading ?? <BackButton />}
       <View style={styles.middle}>
         {title === undefined ? (
-          children
+          <FittedText>{children}</FittedText>
         ) : (
           <Text type="heading" role="heading" centred numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}

@@ -17,7 +17,12 @@ import { type Choosing, NearbyRow } from './NearbyRow';
 
 const FILTERS = ['everyone', 'friends', 'clanmates'] as const;
 
-export function NearbyList({ status, riders, ...choosing }: RidersOnMap & Choosing): ReactElement {
+interface Props extends RidersOnMap, Choosing {
+  /** Scrolls with the riders. */
+  readonly foot: ReactElement | null;
+}
+
+export function NearbyList({ status, riders, foot, ...choosing }: Props): ReactElement {
   const { t } = useTranslation('map');
   const ties = useTies();
   const scrollable = useBottomSheetScrollableCreator();
@@ -41,6 +46,7 @@ export function NearbyList({ status, riders, ...choosing }: RidersOnMap & Choosi
         renderItem={({ item }) => <NearbyRow rider={item} {...choosing} />}
         renderScrollComponent={scrollable}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={foot}
         ListEmptyComponent={
           <View style={styles.empty}>
             {status === 'loading' ? (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { StartRideButton } from '@/components/ride/StartRideButton';
+import { FittedText } from '@/components/ui/FittedText';
 import { Grabber } from '@/components/ui/Grabber';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
@@ -12,7 +13,7 @@ import { useBackButton } from '@/lib/hooks/useBackButton';
 import { useIsOnScreen } from '@/lib/hooks/useIsOnScreen';
 import type { LiveMapState } from '@/lib/hooks/useLiveMap';
 import { useOwnRider } from '@/lib/hooks/useRiders';
-import { raised, themedStyles } from '@/lib/hooks/useTheme';
+import { raised, themedStyles, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { FindCompany } from './FindCompany';
 import { NearbyList } from './NearbyList';
@@ -31,6 +32,7 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
+  const roomy = useIsRoomy();
   const city = useOwnRider().data?.homeCity.name;
   const [open, setOpen] = useState(false);
   const close = (): void => sheet.current?.collapse();
@@ -41,6 +43,11 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
   const count = riders.length;
   const alone = status === 'ready' && count === 0;
   const counted = t(located ? 'nearby.count' : 'nearby.countInCity', { count, city });
+  const foot = alone ? null : (
+    <View style={styles.foot}>
+      <FindCompany />
+    </View>
+  );
 
   return (
     <>
@@ -68,20 +75,22 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onPeek(layout.height)}
         >
           <Grabber />
-          <View style={styles.head}>
-            <Pressable
-              role="button"
-              aria-expanded={open}
-              style={styles.summary}
-              onPress={open ? close : () => sheet.current?.expand()}
-            >
-              <Text type="heading">
-                {count > 0 && status !== 'failed' ? counted : t(`nearby.status.${status}`)}
-              </Text>
-            </Pressable>
-            <StartRideButton />
-          </View>
-          {alone && <FindCompany />}
+          <FittedText>
+            <View style={styles.head}>
+              <Pressable
+                role="button"
+                aria-expanded={open}
+                style={styles.summary}
+                onPress={open ? close : () => sheet.current?.expand()}
+              >
+                <Text type="heading">
+                  {count > 0 && status !== 'failed' ? counted : t(`nearby.status.${status}`)}
+                </Text>
+              </Pressable>
+              <StartRideButton />
+            </View>
+            {alone && <FindCompany />}
+          </FittedText>
         </View>
         {open && (
           <>
@@ -89,16 +98,13 @@ export function NearbySheet({ live, lift, peek, onPeek }: Props): ReactElement {
               status={status}
               riders={riders}
               located={located}
+              foot={roomy ? null : foot}
               onChoose={(riderId) => {
                 close();
                 live.focusOn({ riderId, kind: 'profile' });
               }}
             />
-            {!alone && (
-              <View style={styles.foot}>
-                <FindCompany />
-              </View>
-            )}
+            {roomy && foot}
           </>
         )}
       </BottomSheet>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
 import { PagedList, type PagedListProps } from '@/components/ui/PagedList';
 import type { Listing } from '@/domain/market/listing';
+import { useIsCramped } from '@/lib/hooks/useTheme';
 
 import { ListingTile } from './ListingTile';
 
@@ -12,11 +13,12 @@ interface Props extends Pick<PagedListProps<Listing>, 'paged' | 'header' | 'empt
   detailOf(listing: Listing): string;
 }
 
-/** Listings two abreast. */
+/** Listings two abreast, or singly with large text. */
 export function ListingGrid({ paged, detailOf, ...list }: Props): ReactElement {
   const { t } = useTranslation('market');
+  const abreast = useIsCramped() ? 1 : 2;
   const pairs = paged.rows.flatMap((first, index, all) =>
-    index % 2 === 0 ? { id: first.id, first, second: all[index + 1] } : [],
+    index % abreast === 0 ? { id: first.id, first, second: all[index + 1] } : [],
   );
   return (
     <PagedList
@@ -26,7 +28,8 @@ export function ListingGrid({ paged, detailOf, ...list }: Props): ReactElement {
       renderRow={({ first, second }) => (
         <Columns>
           <ListingTile listing={first} detail={detailOf(first)} />
-          {second ? <ListingTile listing={second} detail={detailOf(second)} /> : <View />}
+          {abreast === 2 &&
+            (second ? <ListingTile listing={second} detail={detailOf(second)} /> : <View />)}
         </Columns>
       )}
     />

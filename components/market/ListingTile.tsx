@@ -11,7 +11,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import type { Listing } from '@/domain/market/listing';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useNow } from '@/lib/hooks/useNow';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsCramped } from '@/lib/hooks/useTheme';
 
 import { standingOf } from './standing';
 import { StandingChip } from './StandingChip';
@@ -27,6 +27,7 @@ export function ListingTile({ listing, detail }: Props): ReactElement {
   const navigation = useNavigation();
   const price = useFormat().price(listing);
   const standing = standingOf(listing, useNow());
+  const aspectRatio = useIsCramped() ? 3 / 2 : 1;
   const [cover] = listing.photos;
   const spoken = [listing.title, price, standing && t(`standing.${standing}`), detail];
   return (
@@ -36,7 +37,7 @@ export function ListingTile({ listing, detail }: Props): ReactElement {
       onPress={() => navigation.navigate('Listing', { id: listing.id })}
     >
       <Card style={styles.card}>
-        <View style={styles.cover}>
+        <View style={[styles.cover, { aspectRatio }]}>
           {cover && <Picture media={cover} style={StyleSheet.absoluteFill} />}
           {standing && <StandingChip standing={standing} />}
         </View>
@@ -45,7 +46,7 @@ export function ListingTile({ listing, detail }: Props): ReactElement {
           <Text type="small" numberOfLines={2} style={styles.title}>
             {listing.title}
           </Text>
-          <Text type="note" color="secondText" numberOfLines={1}>
+          <Text type="note" color="secondText" numberOfLines={2}>
             {detail}
           </Text>
         </View>
@@ -59,7 +60,6 @@ const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1, gap: 0, padding: 0 },
   cover: {
     width: '100%',
-    aspectRatio: 1,
     padding: SPACE.sm,
     overflow: 'hidden',
     borderTopStartRadius: RADIUS.card,

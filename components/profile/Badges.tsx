@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
 import { BADGE_CODES } from '@/domain/rider/badges';
 import type { Rider } from '@/domain/rider/rider';
-import { useColors } from '@/lib/hooks/useTheme';
+import { useColors, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { Medal } from './Medal';
 
@@ -17,6 +17,7 @@ import { Medal } from './Medal';
 export function Badges({ badges = [] }: Pick<Rider, 'badges'>): ReactElement {
   const { t } = useTranslation('profile');
   const colors = useColors();
+  const roomy = useIsRoomy();
   const [open, setOpen] = useState(false);
   const medals = BADGE_CODES.map((code) => ({
     code,
@@ -34,9 +35,11 @@ export function Badges({ badges = [] }: Pick<Rider, 'badges'>): ReactElement {
           <Medal key={medal.code} {...medal} />
         ))}
         <View style={styles.tally}>
-          <Text type="small" color="secondText">
-            {tally}
-          </Text>
+          {roomy && (
+            <Text type="small" color="secondText">
+              {tally}
+            </Text>
+          )}
         </View>
         <OnwardIcon size={SIZE.smallIcon} color={colors.secondText} />
       </Press>

@@ -18,7 +18,7 @@ import type { Rider } from '@/domain/rider/rider';
 import { failureOf } from '@/lib/api/errors';
 import { useFormat } from '@/lib/hooks/useFormat';
 import { useRider } from '@/lib/hooks/useRiders';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsCramped, useIsRoomy } from '@/lib/hooks/useTheme';
 
 interface Props {
   readonly riderId: string;
@@ -32,6 +32,8 @@ export function RiderProfile({ riderId, trailing, children }: Props): ReactEleme
   const { t } = useTranslation(['profile', 'subscription']);
   const styles = useStyles();
   const format = useFormat();
+  const roomy = useIsRoomy();
+  const cramped = useIsCramped();
   const query = useRider(riderId, { fresh: true });
   const rider = query.data;
   // Blocked, hidden and deleted all look the same, and an old copy of the profile is not shown.
@@ -40,6 +42,23 @@ export function RiderProfile({ riderId, trailing, children }: Props): ReactEleme
   }
   if (!rider) return <Unloaded query={query} failedTitle={t('loadFailed')} rows={2} />;
 
+  const handleAndCity = t('handleAndCity', { handle: rider.handle, city: rider.homeCity.name });
+  const names = (
+    <View style={[styles.names, !cramped && styles.beside]}>
+      <Text type="title" numberOfLines={2}>
+        {rider.displayName}
+      </Text>
+      <Text type="small" color="secondText">
+        {roomy ? handleAndCity : handleAndCity.replace(' · ', '\n')}
+      </Text>
+      <View style={styles.chips}>
+        <Chip icon={TrophyIcon} tone="gold" label={t(`ranks.${rankAt(rider.rankLevel).name}`)} />
+        {rider.isSubscriber && (
+          <Chip icon={SparklesIcon} tone="inverse" label={t('subscription:badge')} />
+        )}
+      </View>
+    </View>
+  );
   return (
     <>
       <View style={styles.row}>
@@ -47,30 +66,14 @@ export function RiderProfile({ riderId, trailing, children }: Props): ReactEleme
           <Avatar
             riderId={riderId}
             name={rider.displayName}
-            size={SIZE.badge}
+            size={roomy || cramped ? SIZE.badge : SIZE.row}
             picture={rider.avatar}
           />
         </View>
-        <View style={styles.names}>
-          <Text type="title" numberOfLines={2}>
-            {rider.displayName}
-          </Text>
-          <Text type="small" color="secondText">
-            {t('handleAndCity', { handle: rider.handle, city: rider.homeCity.name })}
-          </Text>
-          <View style={styles.chips}>
-            <Chip
-              icon={TrophyIcon}
-              tone="gold"
-              label={t(`ranks.${rankAt(rider.rankLevel).name}`)}
-            />
-            {rider.isSubscriber && (
-              <Chip icon={SparklesIcon} tone="inverse" label={t('subscription:badge')} />
-            )}
-          </View>
-        </View>
+        {!cramped && names}
         {trailing}
       </View>
+      {cramped && names}
       {rider.bio ? <RiderText type="small" text={rider.bio} /> : null}
       <View style={styles.totals}>
         <Figure
@@ -92,14 +95,20 @@ export function RiderProfile({ riderId, trailing, children }: Props): ReactEleme
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+  },
   ring: {
     padding: SPACE.hair,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.tint,
   },
-  names: { flex: 1, gap: SPACE.hair },
+  names: { gap: SPACE.hair },
+  beside: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   totals: { flexDirection: 'row', gap: SPACE.sm },
   total: { flex: 1, padding: SPACE.sm, borderRadius: RADIUS.field, backgroundColor: colors.field },

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { type Placing, RANKING_LIMITS } from '@/domain/ranking/ranking';
 import { useFormat } from '@/lib/hooks/useFormat';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsCramped } from '@/lib/hooks/useTheme';
 import { useSession } from '@/providers/contexts';
 
 const LAST_MEDAL = 3;
@@ -26,6 +26,7 @@ export function PlacingRow({ placing, pinned }: Props): ReactElement {
   const { navigate } = useNavigation();
   const styles = useStyles();
   const format = useFormat();
+  const cramped = useIsCramped();
   const isOwn = id === useSession().riderId;
   const hasMedal = place !== null && place <= LAST_MEDAL;
   const unplaced =
@@ -42,7 +43,12 @@ export function PlacingRow({ placing, pinned }: Props): ReactElement {
     >
       {place !== null && (
         <View style={[styles.place, hasMedal && styles.medal]}>
-          <Text type="smallLabel" color={hasMedal ? 'onBright' : 'text'} centred>
+          <Text
+            type="smallLabel"
+            color={hasMedal ? 'onBright' : 'text'}
+            centred
+            maxFontSizeMultiplier={1.5}
+          >
             {standing}
           </Text>
         </View>
@@ -55,8 +61,9 @@ export function PlacingRow({ placing, pinned }: Props): ReactElement {
             {standing}
           </Text>
         )}
+        {cramped && <Text type="smallLabel">{distance}</Text>}
       </View>
-      <Text type="smallLabel">{distance}</Text>
+      {!cramped && <Text type="smallLabel">{distance}</Text>}
     </Press>
   );
 }

@@ -77,5 +77,5 @@ export function Dashboard({ ride, compact }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   dashboard: { gap: SPACE.sm },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
 });

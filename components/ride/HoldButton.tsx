@@ -73,6 +73,7 @@ export function HoldButton({ label, onHeld }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   button: {
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: SIZE.glove,
     padding: SPACE.sm,

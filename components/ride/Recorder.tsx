@@ -13,6 +13,7 @@ import { MapPanel, PANEL_OVERLAP } from '@/components/layout/MapPanel';
 import { LiveMap } from '@/components/map/LiveMap';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/layout';
 import { useGroupMeetupId } from '@/lib/hooks/useGroupRide';
@@ -61,28 +62,32 @@ export function Recorder({ ride, onMinimise }: Props): ReactElement {
           />
         }
       />
-      <MapPanel>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.readings}>
-          <RideNotice ride={ride} />
-          {inGroup ? <GroupStrip live={live} /> : <GroupEnded />}
-          <Dashboard ride={ride} compact={inGroup} />
-        </ScrollView>
-        {inGroup && <SignalButtons />}
-        <Columns>
-          <Button
-            size="glove"
-            label={t(recording ? 'pause' : 'resume')}
-            icon={recording ? PauseIcon : PlayIcon}
-            look={recording ? 'tonal' : 'go'}
-            onPress={recording ? recorder.pause : recorder.resume}
-          />
-          <HoldButton label={t('holdToFinish')} onHeld={recorder.finish} />
-        </Columns>
-      </MapPanel>
+      <FittedText>
+        <MapPanel>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.readings}>
+            <RideNotice ride={ride} />
+            {inGroup ? <GroupStrip live={live} /> : <GroupEnded />}
+            <Dashboard ride={ride} compact={inGroup} />
+          </ScrollView>
+          {inGroup && <SignalButtons />}
+          <Columns>
+            <Button
+              size="glove"
+              label={t(recording ? 'pause' : 'resume')}
+              icon={recording ? PauseIcon : PlayIcon}
+              look={recording ? 'tonal' : 'go'}
+              style={styles.pause}
+              onPress={recording ? recorder.pause : recorder.resume}
+            />
+            <HoldButton label={t('holdToFinish')} onHeld={recorder.finish} />
+          </Columns>
+        </MapPanel>
+      </FittedText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  pause: { flexGrow: 1 },
   readings: { gap: SPACE.md },
 });

@@ -12,6 +12,7 @@ import { SPACE } from '@/constants/layout';
 import { RIDE_LIMITS } from '@/domain/ride/limits';
 import type { RideFigures } from '@/domain/ride/ride';
 import { useFormat } from '@/lib/hooks/useFormat';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { RideMap } from './RideMap';
 
@@ -22,15 +23,18 @@ interface Props {
   readonly notice?: ReactNode;
   /** Under the figures. */
   readonly details?: ReactNode;
-  /** Buttons. */
+  /** The main button, which always stays in view. */
+  readonly action?: ReactNode;
+  /** More buttons. Where room is short, they scroll with the figures. */
   readonly children: ReactNode;
 }
 
 /** A finished ride: its line, its figures, and why it does not count if it doesn't. */
 export function RideReport(props: Props): ReactElement {
-  const { title, ride, leading, notice, details, children } = props;
+  const { title, ride, leading, notice, details, action, children } = props;
   const { t } = useTranslation('ride');
   const format = useFormat();
+  const roomy = useIsRoomy();
   const averageKmh = (ride.distanceKm * 3600) / Math.max(1, ride.durationS);
   const limit = format.speed(RIDE_LIMITS.topSpeedKmh).text;
 
@@ -67,8 +71,16 @@ export function RideReport(props: Props): ReactElement {
             <Figure label={t('figures.top')} {...format.speed(ride.maxSpeedKmh)} />
           </Columns>
           {details}
+          {!roomy && <View style={styles.actions}>{children}</View>}
         </ScrollView>
-        <View style={styles.actions}>{children}</View>
+        {roomy ? (
+          <View style={styles.actions}>
+            {action}
+            {children}
+          </View>
+        ) : (
+          action
+        )}
       </MapPanel>
     </>
   );

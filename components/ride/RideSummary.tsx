@@ -58,8 +58,8 @@ export function RideSummary({
       ride={figures}
       notice={<RideNotice ride={ride} />}
       details={!figures.flag && <ScooterPicker {...scooter} />}
+      action={<Button label={t('summary.save')} size="glove" onPress={save} />}
     >
-      <Button label={t('summary.save')} size="glove" onPress={save} />
       <RideSharing ride={{ ...figures, id: ride.id }} secure={save} onCompose={onCompose} />
       <Button label={t('summary.discard')} look="plainDanger" size="small" onPress={discard} />
     </RideReport>

@@ -8,18 +8,25 @@ import { Button } from '@/components/ui/Button';
 import { RADIUS } from '@/constants/layout';
 import { useRideStatus } from '@/lib/hooks/useCurrentRide';
 import { useStartRide } from '@/lib/hooks/useStartRide';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { LocationNeededSheet } from './LocationNeededSheet';
 
 export function StartRideButton(): ReactElement | null {
   const { t } = useTranslation('ride');
   const navigation = useNavigation();
+  const roomy = useIsRoomy();
   const start = useStartRide(() => navigation.navigate('CurrentRide'));
   if (useRideStatus() !== null) return null;
 
   return (
     <>
-      <Button label={t('start')} icon={BoltIcon} style={styles.button} onPress={start.mutate} />
+      <Button
+        label={t('start')}
+        icon={roomy ? BoltIcon : undefined}
+        style={styles.button}
+        onPress={start.mutate}
+      />
       {start.data && <LocationNeededSheet access={start.data} onClose={start.reset} />}
     </>
   );

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/layout';
-import { useIsRoomy } from '@/lib/hooks/useTheme';
+import { useIsCramped, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import { useRiderName } from './useRiderName';
 
@@ -22,8 +22,9 @@ export function Byline({ riderId, detail, small }: Props): ReactElement {
   const navigation = useNavigation();
   const name = useRiderName(riderId);
   const size = small ? SIZE.marker : SIZE.touch;
-  const lines = small ? 1 : 2;
   const roomy = useIsRoomy();
+  const cramped = useIsCramped();
+  const lines = small && !cramped ? 1 : 2;
   const avatar = riderId ? (
     <RiderAvatar riderId={riderId} name={name} size={size} />
   ) : (
@@ -36,7 +37,7 @@ export function Byline({ riderId, detail, small }: Props): ReactElement {
       style={styles.byline}
       onPress={() => riderId && navigation.navigate('Rider', { id: riderId })}
     >
-      {(roomy || !small) && avatar}
+      {(small ? roomy : !cramped) && avatar}
       <View style={styles.words}>
         <Text type={small ? 'smallLabel' : 'label'} numberOfLines={lines}>
           {name}

@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import type { Palette } from '@/constants/colors';
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { useColors, useIsRoomy } from '@/lib/hooks/useTheme';
+import { useColors, useIsCramped, useIsRoomy } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
 import { Press } from './Press';
@@ -35,6 +35,7 @@ export function Button(props: Props): ReactElement {
   const { label, look = 'filled', size = 'large', icon: Glyph, busy, disabled } = props;
   const colors = useColors();
   const roomy = useIsRoomy();
+  const cramped = useIsCramped();
   const { ground, ink } = LOOKS[look];
   return (
     <Press
@@ -54,7 +55,7 @@ export function Button(props: Props): ReactElement {
         <ActivityIndicator color={colors[ink]} aria-label={label} />
       ) : (
         <>
-          {Glyph && <Glyph size={SIZE.icon} color={colors[ink]} />}
+          {Glyph && !cramped && <Glyph size={SIZE.icon} color={colors[ink]} />}
           <Text
             type={size === 'glove' && roomy ? 'heading' : 'label'}
             color={ink}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
+import { useIsCramped } from '@/lib/hooks/useTheme';
 
 import { Card } from './Card';
 import { Press } from './Press';
@@ -26,13 +27,16 @@ interface Props {
 export function CardRow(props: Props): ReactElement {
   const { picture, title, value, detail, aside, children, onPress } = props;
   const label = props.label ?? [title, value, detail].filter(Boolean).join(', ');
+  const cramped = useIsCramped();
+  const spread = !cramped && styles.spread;
+  const main = cramped ? {} : { numberOfLines: 2, style: styles.main };
   return (
     <Press label={label} style={styles.press} onPress={onPress}>
       <Card style={styles.row}>
         {picture}
         <View style={styles.words}>
-          <View style={styles.spread}>
-            <Text type="label" numberOfLines={2} style={styles.main}>
+          <View style={spread}>
+            <Text type="label" {...main}>
               {title}
             </Text>
             {value !== undefined && (
@@ -41,8 +45,8 @@ export function CardRow(props: Props): ReactElement {
               </Text>
             )}
           </View>
-          <View style={styles.spread}>
-            <Text type="small" color="secondText" numberOfLines={2} style={styles.main}>
+          <View style={spread}>
+            <Text type="small" color="secondText" {...main}>
               {detail}
             </Text>
             {aside !== undefined && (

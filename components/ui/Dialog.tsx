@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { FADE_MS } from '@/constants/motion';
 import { useBackButton } from '@/lib/hooks/useBackButton';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles, useIsCramped } from '@/lib/hooks/useTheme';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -31,6 +31,7 @@ export function useConfirm(): Confirm {
 export function DialogHost({ children }: { readonly children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const padding = useIsCramped() ? SPACE.lg : SPACE.xxl;
   const [open, setOpen] = useState<(Question & { settle(agreed: boolean): void }) | null>(null);
   const confirm: Confirm = (question) => new Promise((settle) => setOpen({ ...question, settle }));
 
@@ -48,7 +49,7 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
         {children}
       </View>
       {open && (
-        <Animated.View entering={FadeIn.duration(FADE_MS)} style={styles.scrim}>
+        <Animated.View entering={FadeIn.duration(FADE_MS)} style={[styles.scrim, { padding }]}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={cancel} />
           <Card role="alertdialog" aria-modal aria-label={open.title} style={styles.dialog}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
@@ -76,7 +77,6 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'center',
-    padding: SPACE.xxl,
     backgroundColor: colors.scrim,
   },
   words: { gap: SPACE.sm },

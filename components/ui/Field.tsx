@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, type TextStyle, View } from 'react-nati
 
 import type { Palette } from '@/constants/colors';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { TYPE } from '@/constants/typography';
+import { MOST_FONT_SCALE, TYPE } from '@/constants/typography';
 import { useDirection } from '@/lib/hooks/useLanguage';
 import { themedStyles, useColors } from '@/lib/hooks/useTheme';
 
@@ -37,6 +37,7 @@ export function Field(props: FieldProps): ReactElement {
           accessibilityHint={note}
           placeholderTextColor={colors.secondText}
           cursorColor={colors.tint}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
           style={[styles.input, alignment, style]}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {

@@ -14,6 +14,9 @@ interface Props {
   readonly style?: StyleProp<ViewStyle>;
 }
 
+/** Any larger, and the unit and the label would outgrow their number. */
+const WORDS_SCALE = 1.5;
+
 export function Figure({
   label,
   value,
@@ -34,12 +37,16 @@ export function Figure({
           {value}
         </Text>
         {unit !== undefined && (
-          <Text type={type === 'hero' ? 'title' : 'smallLabel'} color="secondText">
+          <Text
+            type={type === 'hero' ? 'title' : 'smallLabel'}
+            color="secondText"
+            maxFontSizeMultiplier={WORDS_SCALE}
+          >
             {unit}
           </Text>
         )}
       </View>
-      <Text type="caption" color="secondText" centred={centred}>
+      <Text type="caption" color="secondText" centred={centred} maxFontSizeMultiplier={WORDS_SCALE}>
         {label}
       </Text>
     </View>

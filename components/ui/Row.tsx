@@ -4,7 +4,7 @@ import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
-import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+import { themedStyles, useColors, useIsCramped } from '@/lib/hooks/useTheme';
 
 import type { Icon } from './Icon';
 import { mirrored } from './mirrored';
@@ -30,9 +30,10 @@ export function Row(props: Props): ReactElement {
   const { title, detail, icon: Glyph, picture, value, chosen, children, onPress } = props;
   const styles = useStyles();
   const colors = useColors();
+  const cramped = useIsCramped();
   const content = (
     <>
-      {Glyph ? <Glyph size={SIZE.icon} color={colors.tint} /> : picture}
+      {Glyph ? !cramped && <Glyph size={SIZE.icon} color={colors.tint} /> : picture}
       <View style={styles.words}>
         <Text>{title}</Text>
         {detail !== undefined && (
@@ -40,8 +41,9 @@ export function Row(props: Props): ReactElement {
             {detail}
           </Text>
         )}
+        {value !== undefined && cramped && <Text color="secondText">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !cramped && (
         <Text color="secondText" style={styles.value}>
           {value}
         </Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/layout';
 import { themedStyles, useIsRoomy } from '@/lib/hooks/useTheme';
 
+import { FittedText } from './FittedText';
 import { Press } from './Press';
 import { Text } from './Text';
 
@@ -40,14 +41,16 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             ]}
             onPress={() => props.onChange(value)}
           >
-            <Text
-              type="smallLabel"
-              color={chosen && !props.quiet ? 'onFill' : 'text'}
-              centred
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
+            <FittedText>
+              <Text
+                type="smallLabel"
+                color={chosen && !props.quiet ? 'onFill' : 'text'}
+                centred
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </FittedText>
           </Press>
         );
       })}

@@ -4,8 +4,9 @@ import { TextInput, useWindowDimensions } from 'react-native';
 import ArrowUpIcon from 'react-native-heroicons/outline/ArrowUpIcon';
 
 import { OPACITY, RADIUS, SIZE, SPACE } from '@/constants/layout';
+import { MOST_FONT_SCALE } from '@/constants/typography';
 import { isBlank, tidyProse } from '@/domain/text';
-import { themedStyles, useColors } from '@/lib/hooks/useTheme';
+import { themedStyles, useColors, useFittingScale } from '@/lib/hooks/useTheme';
 import { useTyped } from '@/lib/hooks/useTyped';
 
 import { inputLook, useInputAlignment } from './Field';
@@ -30,6 +31,8 @@ interface Props {
 }
 
 const COUNTED_FROM = 0.9;
+const INSET = SPACE.sm + SPACE.hair;
+const LINE = SIZE.touch - 2 * INSET;
 
 /** The field for a comment or a message. */
 export function SendBar(props: Props): ReactElement {
@@ -38,6 +41,8 @@ export function SendBar(props: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const fittingScale = useFittingScale();
+  const oneLine = LINE * Math.max(1, Math.min(fontScale, fittingScale)) + 2 * INSET;
   const alignment = useInputAlignment();
   const [typed, setTyped] = useTyped(where);
   const text = tidyProse(typed);
@@ -66,12 +71,10 @@ export function SendBar(props: Props): ReactElement {
           placeholderTextColor={colors.secondText}
           cursorColor={colors.tint}
           multiline
+          // The placeholder must stay on one line.
+          maxFontSizeMultiplier={typed ? MOST_FONT_SCALE : fittingScale}
           value={typed}
-          style={[
-            styles.input,
-            alignment,
-            !typed && { height: SIZE.touch * Math.max(1, fontScale) },
-          ]}
+          style={[styles.input, alignment, !typed && { height: oneLine }]}
           onChangeText={setTyped}
         />
         <Press
@@ -92,7 +95,7 @@ const useStyles = themedStyles((colors) => ({
   input: {
     ...inputLook(colors),
     maxHeight: 3 * SIZE.touch,
-    paddingVertical: SPACE.sm + SPACE.hair,
+    paddingVertical: INSET,
     paddingHorizontal: SPACE.md,
   },
   send: {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 
@@ -12,12 +13,14 @@ interface Props {
 
 export function PanelHeading({ title, children }: Props): ReactElement {
   return (
-    <View style={styles.row}>
-      <Text type="title" role="heading" aria-live="polite" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      {children}
-    </View>
+    <FittedText>
+      <View style={styles.row}>
+        <Text type="title" role="heading" aria-live="polite" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </View>
+    </FittedText>
   );
 }
 

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { MenuSheet } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { unproject } from '@/domain/geo/mercator';
+import { useIsRoomy } from '@/lib/hooks/useTheme';
 import type { WorldView } from '@/lib/hooks/useWorldView';
 
 import { ExploringSwitch } from './ExploringSwitch';
@@ -28,6 +29,7 @@ interface Props {
 export function WorldPanel({ view, onChooseCell }: Props): ReactElement {
   const { t } = useTranslation(['world', 'sharing']);
   const { navigate } = useNavigation();
+  const roomy = useIsRoomy();
   const [isHiding, setIsHiding] = useState(false);
 
   function draw(): void {
@@ -51,7 +53,7 @@ export function WorldPanel({ view, onChooseCell }: Props): ReactElement {
       <PanelHeading title={t('title')}>
         <Button
           label={t('hide.title')}
-          icon={EyeSlashIcon}
+          icon={roomy ? EyeSlashIcon : undefined}
           look="tonal"
           size="small"
           style={styles.hide}

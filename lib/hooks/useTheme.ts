@@ -3,6 +3,7 @@ import { createStore, useStore } from 'zustand';
 
 import { type ColorScheme, type Palette, PALETTES } from '@/constants/colors';
 import { IS_TONAL, SHADOW, SIZE } from '@/constants/layout';
+import { MOST_FONT_SCALE } from '@/constants/typography';
 
 const palettes = IS_TONAL ? PALETTES.tonal : PALETTES.glass;
 
@@ -18,6 +19,17 @@ export function useScheme(): ColorScheme {
 export function useIsRoomy(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale >= SIZE.usualScreen;
+}
+
+/** The largest font scale at which texts still fit side by side. */
+export function useFittingScale(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(MOST_FONT_SCALE, Math.max(1, width / SIZE.crampedScreen));
+}
+
+/** True with text so large that each needs a line of its own. */
+export function useIsCramped(): boolean {
+  return useWindowDimensions().fontScale > useFittingScale();
 }
 
 export function colorsOf(scheme: ColorScheme): Palette {
