@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { SPACE } from '@/constants/layout';
+import { ShownContext } from '@/lib/hooks/useIsOnScreen';
 import { useOnline } from '@/lib/hooks/useOnline';
 import type { Paged } from '@/lib/hooks/usePages';
 
@@ -35,7 +36,11 @@ export function PagedList<Row extends { readonly id: string }>(
   const { t } = useTranslation();
   const online = useOnline();
   const insets = useSafeAreaInsets();
-  const covered = use(BottomTabBarHeightContext) ?? insets.bottom;
+  const tabBar = use(BottomTabBarHeightContext);
+  const covered = tabBar ?? insets.bottom;
+  // Under a top bar, it starts as far down as a page does.
+  const paddingTop = tabBar === undefined ? (header ? SPACE.md : SPACE.xs) : 0;
+  const shown = use(ShownContext);
   const [pulled, setPulled] = useState(false);
   // The list reports its end once. A page that adds no row to it must still be followed by the next.
   const [endReachedAt, setEndReachedAt] = useState(0);
@@ -43,7 +48,7 @@ export function PagedList<Row extends { readonly id: string }>(
   const { fetchNextPage } = query;
   const isIdle = query.fetchStatus === 'idle' && !query.isFetchNextPageError;
   const wantsMore =
-    query.hasNextPage && isIdle && (rows.length === 0 || rows.length === endReachedAt);
+    shown && query.hasNextPage && isIdle && (rows.length === 0 || rows.length === endReachedAt);
 
   useEffect(() => {
     if (wantsMore) void fetchNextPage();
@@ -65,7 +70,7 @@ export function PagedList<Row extends { readonly id: string }>(
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => renderRow(item, index)}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={<View style={[styles.header, { paddingTop }]}>{header}</View>}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: covered + SPACE.lg }]}>
           {incomplete && <Unloaded query={rest} failedTitle={failedTitle} rows={3} />}
@@ -75,6 +80,8 @@ export function PagedList<Row extends { readonly id: string }>(
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      // iOS ignores a tap on the status bar if two lists would answer it.
+      scrollsToTop={shown}
       refreshing={pulled}
       onRefresh={refresh}
       onEndReached={() => setEndReachedAt(rows.length)}
