@@ -5,6 +5,7 @@ import type { CollectionName } from '@/domain/collections';
 import { type Cursor, type Page, PAGE_SIZE } from '@/domain/page';
 import { QUERIES, type QueryName, type QueryValues } from '@/domain/queries';
 import { cursorAt } from '@/domain/queryShape';
+import { keepWatching } from '@/lib/utils/keepWatching';
 
 import { queryToRead, queryToWatch } from './buildQuery';
 import type { Connection } from './connection';
@@ -44,16 +45,22 @@ export async function readPage<Row, Name extends QueryName>(
   };
 }
 
+/** It starts again by itself after any failure but a denial. */
 export function watchOne<Row>(
   { backend }: Connection,
   collection: CollectionName,
   id: string,
   watcher: Watcher<Row>,
 ): Unwatch {
-  return full.onSnapshot(full.doc(backend.listenDb, collection, id), WITH_METADATA, {
-    next: (found) => found.metadata.fromCache || watcher((found.data() as Row | undefined) ?? null),
-    error: () => watcher(null),
-  });
+  const target = full.doc(backend.listenDb, collection, id);
+  return keepWatching<{ row?: Row }>(
+    (hear) =>
+      full.onSnapshot(target, WITH_METADATA, {
+        next: (found) => found.metadata.fromCache || hear({ row: found.data() as Row | undefined }),
+        error: ({ code }) => hear(code === 'permission-denied' ? {} : null),
+      }),
+    (heard) => heard && watcher(heard.row ?? null),
+  );
 }
 
 export function watchRows<Row, Name extends QueryName>(

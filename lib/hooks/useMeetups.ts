@@ -79,7 +79,10 @@ export function useMeetupChange<Input = void>(
   send: (input: Input) => Promise<unknown>,
 ): UseMutationResult<unknown, Error, Input> {
   const client = useQueryClient();
+  const { ties } = useSession();
   return useRequest(send, () => {
+    // The list of the rider's own meetups need not wait for the listener.
+    void ties.refresh();
     void restartPages(client, meetupKeys.lists());
     return client.invalidateQueries({ queryKey: meetupKeys.one(id) }, { cancelRefetch: false });
   });

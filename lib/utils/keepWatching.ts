@@ -2,7 +2,7 @@ import { backoffMs } from './backoff';
 
 type Hear<Rows> = (rows: Rows | null) => void;
 
-/** A listener on a query ends with its first error, which it reports as null. This starts it again. */
+/** A listener ends with its first error, which it reports as null. This starts it again. */
 export function keepWatching<Rows>(
   watch: (hear: Hear<Rows>) => () => void,
   hear: Hear<Rows>,
