@@ -108,12 +108,13 @@ export async function loseFirstReply(phone: Phone, name: CallableName) {
   return calls;
 }
 
-/** The cache is written a moment after it changes. */
-export const untilCached = ({ page }: Phone, text: string) =>
+/** The cache is written a moment after it changes. This waits for one query with all the texts. */
+export const untilCached = ({ page }: Phone, ...texts: string[]) =>
   page.waitForFunction(
     (wanted) =>
-      Object.entries(localStorage).some(
-        ([key, value]) => key.includes('/caches/') && value.includes(wanted),
-      ),
-    text,
+      Object.entries(localStorage)
+        .filter(([key]) => key.includes('/caches/'))
+        .flatMap(([, value]) => JSON.parse(value).clientState.queries)
+        .some((query) => wanted.every((text) => JSON.stringify(query).includes(text))),
+    texts,
   );

@@ -115,7 +115,7 @@ test.describe('reading the feed', { tag: '@feed' }, () => {
     await ann.button('New posts').click();
     for (const number of [1, 2, 3]) await expect(card(ann, `News ${number}`)).toBeInViewport();
     await expect(ann.button('New posts')).toBeHidden();
-    await untilCached(ann, 'News 3');
+    await untilCached(ann, '"timeline","home"', 'News 3');
     expect(pagesRead).toBe(3);
 
     await ann.world('setOffline', true);

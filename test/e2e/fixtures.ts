@@ -58,7 +58,8 @@ export const test = base.extend<Fixtures>({
       const account = await createTestRider({ displayName, homeCityId });
       const stored = await storageOfUsedPhone(account.uid, at);
       const phone = await newPhone({ ...handset, stored });
-      await expect(phone.button('Start Ride')).toBeVisible();
+      // The emulator loses a write that meets a listener's start. The map's listeners start last.
+      await expect(phone.button(/^No other riders nearby|riding near you$/)).toBeVisible();
       return Object.assign(phone, { account });
     }),
 });
