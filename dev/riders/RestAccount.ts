@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { getAuth } from 'firebase-admin/auth';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -50,6 +51,7 @@ function toRestWrite({ collection, id, data }: Write): object {
  */
 export class RestAccount {
   private session: { idToken: string; since: number } | undefined;
+  private readonly turn = new Mutex();
   private committedAt = -Infinity;
 
   constructor(
@@ -71,12 +73,14 @@ export class RestAccount {
   }
 
   /** Sets the documents together, each with the server's time as `updatedAt`, once rules allow. */
-  async commit(writes: readonly Write[]): Promise<void> {
-    const earlyMs = this.committedAt + LIVE_LIMITS.soonestRewriteMs - Date.now();
-    if (earlyMs >= 0) await sleep(earlyMs + 1);
-    const url = localUrl(this.ports.firestore, `/v1/${DOCUMENTS}:commit`);
-    await this.post(url, { writes: writes.map(toRestWrite) }, await this.idToken());
-    this.committedAt = Date.now();
+  commit(writes: readonly Write[]): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      const earlyMs = this.committedAt + LIVE_LIMITS.soonestRewriteMs - Date.now();
+      if (earlyMs >= 0) await sleep(earlyMs + 1);
+      const url = localUrl(this.ports.firestore, `/v1/${DOCUMENTS}:commit`);
+      await this.post(url, { writes: writes.map(toRestWrite) }, await this.idToken());
+      this.committedAt = Date.now();
+    });
   }
 
   private async idToken(): Promise<string> {
