@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 
 import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import type { LatLng } from '@/domain/geo/point';
+import { NO_TIES } from '@/domain/social/ties';
 
 import { adminDb, createTestRider, type TestRider } from '../support/backend';
 import { Phone } from './Phone';
@@ -56,6 +57,8 @@ export const test = base.extend<Fixtures>({
     provide(async (displayName, options = {}) => {
       const { at = town, homeCityId = CHICAGO_GEONAMES_ID, ...handset } = options;
       const account = await createTestRider({ displayName, homeCityId });
+      // On the emulator, a listener can miss its document's creation.
+      await adminDb.doc(`ties/${account.uid}`).set(NO_TIES);
       const stored = await storageOfUsedPhone(account.uid, at);
       const phone = await newPhone({ ...handset, stored });
       // The emulator loses a write that meets a listener's start. The map's listeners start last.
