@@ -12,14 +12,16 @@ interface Props {
   readonly children?: ReactNode;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
+  /** If given, the corners end this far above the map's bottom edge. */
+  readonly bottom?: number;
 }
 
 /** What floats over the top of a full-bleed map. */
-export function MapTop({ children, leading, trailing }: Props): ReactElement {
+export function MapTop({ children, leading, trailing, bottom }: Props): ReactElement {
   return (
-    <View style={[styles.top, { top: useEdges().top }]}>
+    <View style={[styles.top, { top: useEdges().top, bottom }]}>
       <FittedText>{children ?? <Banners />}</FittedText>
-      <View style={styles.corners}>
+      <View style={[styles.corners, bottom !== undefined && styles.bounded]}>
         <View>{leading}</View>
         {trailing}
       </View>
@@ -41,4 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  bounded: { flex: 1 },
 });

@@ -82,4 +82,15 @@ export function LiveControls({ live }: { readonly live: LiveMapState }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  // Where the map is too short for one column, a second starts beside it.
+  controls: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+});

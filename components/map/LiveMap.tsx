@@ -78,7 +78,7 @@ export function LiveMap({ live, pins = [], leading, covered, ...lines }: Props):
         onPress={onPress}
         creditInset={covered}
       />
-      <MapTop leading={leading} trailing={<LiveControls live={live} />}>
+      <MapTop leading={leading} trailing={<LiveControls live={live} />} bottom={covered}>
         <SharingCard />
         <OfflineBanner />
         {focus?.kind === 'kept' && (

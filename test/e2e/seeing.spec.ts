@@ -20,6 +20,12 @@ test.describe('seeing', { tag: '@live' }, () => {
     await expect(ann.text('No other riders nearby')).toBeVisible();
     await expect(ann.button('Start Ride')).toBeInViewport();
 
+    await test.step('on a small phone, the sheet covers no control', async () => {
+      // What the system's bars leave of 568 points.
+      await ann.page.setViewportSize({ width: 320, height: 500 });
+      await ann.button('Zoom out').click();
+    });
+
     let invitation = '';
     ann.page.on('dialog', (shareSheet) => {
       invitation = shareSheet.defaultValue();
