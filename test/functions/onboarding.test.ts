@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import { findCity } from '@/domain/cities/cityList';
 import { PRIVATE_BY_DEFAULT } from '@/domain/rider/preferences';
+import { NO_TIES } from '@/domain/social/ties';
 import { checkHandle, createRider } from '@/functions/src/riders/onboarding';
 
 import { riderForm } from '../support/backend';
@@ -13,7 +14,7 @@ const { server, read } = setUpServer();
 const isAvailable = async (handle: string, to = newCaller()) =>
   (await checkHandle(server, { handle }, to)).available;
 
-test('a new rider gets a handle, a profile, private preferences and access', async () => {
+test('a new rider gets a handle, a profile, private preferences, ties and access', async () => {
   const ann = newCaller();
   const form = riderForm({ handle: 'rider_01', displayName: 'Ann', lang: 'de', units: 'mi' });
   const now = Timestamp.fromMillis(server.clock.now());
@@ -36,6 +37,7 @@ test('a new rider gets a handle, a profile, private preferences and access', asy
   expect(await read(`users/${ann.uid}`)).toEqual({ ...profile, createdAt: now });
   expect(await read(`preferences/${ann.uid}`)).toEqual(preferences);
   expect(await read('handles/@rider_01')).toEqual({ userId: ann.uid });
+  expect(await read(`ties/${ann.uid}`)).toEqual(NO_TIES);
   expect(await read(`access/${ann.uid}`)).toEqual({
     status: 'active',
     blocking: [],

@@ -5,6 +5,7 @@ import { findCity } from '@/domain/cities/cityList';
 import { PRIVATE_BY_DEFAULT } from '@/domain/rider/preferences';
 import { rankLevelFor } from '@/domain/rider/ranks';
 import type { Rider } from '@/domain/rider/rider';
+import { NO_TIES } from '@/domain/social/ties';
 
 import type { Handler } from '../core/callable';
 import { requireSignedIn } from '../core/caller';
@@ -91,6 +92,7 @@ export const createRider: Handler<'createRider'> = async ({ db, clock }, input, 
       .create(claimRef, { userId: uid })
       .create(userRef, user)
       .create(preferencesRef, preferences)
+      .create(collection(db, 'ties').doc(uid), NO_TIES)
       .create(collection(db, 'access').doc(uid), firstAccess(now));
     return { rider: toRider(uid, user), preferences };
   });
