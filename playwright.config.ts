@@ -23,6 +23,8 @@ export default defineConfig({
   use: {
     baseURL: pageUrl(ports.app),
     viewport: { width: 390, height: 844 },
+    // The same layout in a quarter of the pixels, each of which the processor has to draw.
+    deviceScaleFactor: 0.5,
     launchOptions: chromiumLaunchOptions(),
     actionTimeout: 30 * SECOND_MS,
     screenshot: 'only-on-failure',

@@ -89,15 +89,19 @@ runCommand(async (interrupted) => {
   if (parts.includes('e2e')) chromiumLaunchOptions();
 
   const stack = await startTogether(async (keep) => {
-    if (chosen !== 'unit') keep(await startBackend({ ports, log: console.log }));
-    for (const part of parts) {
-      if (part === 'e2e') {
-        console.log('Exporting the browser app…');
-        keep(await serveStaffSite(ports));
-        keep(await serveBrowserApp(ports, interrupted));
-      }
-      await run(part);
-    }
+    const startServers = async () => {
+      if (chosen !== 'unit') keep(await startBackend({ ports, log: console.log }));
+      if (!parts.includes('e2e')) return;
+      console.log('Exporting the browser app…');
+      keep(await serveStaffSite(ports));
+      keep(await serveBrowserApp(ports, interrupted));
+    };
+    // The unit tests need no server, and leave a core free for starting them.
+    const first = [startServers(), parts.includes('unit') && run('unit')];
+    // Both end before either's failure is thrown, so that nothing is kept after the stop.
+    await Promise.allSettled(first);
+    await Promise.all(first);
+    for (const part of parts) if (part !== 'unit') await run(part);
   });
   await stack.stop();
 
