@@ -27,6 +27,8 @@ export class Phone {
   sharingSwitch = () => this.toggle('Share live location');
   choice = (name: string) => this.page.getByRole('radio', { name, exact: true });
   toggle = (name: string) => this.page.getByRole('switch', { name });
+  /** Shows once the Map has heard from the server. */
+  nearbyCount = () => this.text(/^No other riders nearby$| riding near you$/);
   ownMarker = () => this.page.getByRole('img', { name: 'Your position' });
   marker = (name: string | RegExp) =>
     this.page.getByRole('region', { name: 'Live map' }).getByRole('button', { name, exact: true });

@@ -3,9 +3,9 @@ import { randomInt } from 'node:crypto';
 
 import { CHICAGO_GEONAMES_ID } from '@/dev/city/chicago';
 import type { LatLng } from '@/domain/geo/point';
-import { NO_TIES } from '@/domain/social/ties';
 
 import { adminDb, createTestRider, type TestRider } from '../support/backend';
+import { noteListeners } from './abandonedListeners';
 import { Phone } from './Phone';
 import { storageOfUsedPhone } from './usedPhone';
 
@@ -34,6 +34,7 @@ export const test = base.extend<Fixtures>({
   async newPhone({ browser, baseURL }, provide) {
     const phones: Phone[] = [];
     const crashes: Error[] = [];
+    const cleanUps: (() => Promise<unknown>)[] = [];
     await provide(async ({ clockOffMs, animated, stored = [] } = {}) => {
       const context = await browser.newContext({
         reducedMotion: animated ? 'no-preference' : 'reduce',
@@ -42,6 +43,7 @@ export const test = base.extend<Fixtures>({
           origins: [{ origin: new URL(baseURL!).origin, localStorage: stored }],
         },
       });
+      cleanUps.push(await noteListeners(context));
       if (clockOffMs) await context.clock.install({ time: Date.now() + clockOffMs });
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', (error) => crashes.push(error));
@@ -50,6 +52,7 @@ export const test = base.extend<Fixtures>({
       return phone;
     });
     await Promise.all(phones.map(({ page }) => page.context().close()));
+    await Promise.all(cleanUps.map((cleanUp) => cleanUp()));
     expect(crashes).toEqual([]);
   },
 
@@ -57,12 +60,10 @@ export const test = base.extend<Fixtures>({
     provide(async (displayName, options = {}) => {
       const { at = town, homeCityId = CHICAGO_GEONAMES_ID, ...handset } = options;
       const account = await createTestRider({ displayName, homeCityId });
-      // On the emulator, a listener can miss its document's creation.
-      await adminDb.doc(`ties/${account.uid}`).set(NO_TIES);
       const stored = await storageOfUsedPhone(account.uid, at);
       const phone = await newPhone({ ...handset, stored });
       // The emulator loses a write that meets a listener's start. The map's listeners start last.
-      await expect(phone.button(/^No other riders nearby|riding near you$/)).toBeVisible();
+      await expect(phone.nearbyCount()).toBeVisible();
       return Object.assign(phone, { account });
     }),
 });
