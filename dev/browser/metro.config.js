@@ -6,7 +6,7 @@ const release = require('../../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '../..')];
 config.transformer.getTransformOptions = release.transformer.getTransformOptions;
-// Compressing would add half to the time of a first export, and take little off its size.
+// Names are still shortened. Compressing too would only slow the export that the tests wait for.
 config.transformer.minifierConfig.compress = false;
 
 module.exports = config;

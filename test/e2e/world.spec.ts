@@ -9,7 +9,7 @@ import { OVERVIEW, UNEXPLORED } from '@/domain/world/overview';
 import { type Tile, unpackCells } from '@/domain/world/tiles';
 
 import { upload } from '../functions/uploads';
-import { adminDb, untilStored } from '../support/backend';
+import { adminDb } from '../support/backend';
 import { expect, type Rider, storedFor, test, totalKmOf } from './fixtures';
 import { befriend } from './passerby';
 
@@ -49,7 +49,8 @@ async function openMyWorld(rider: Rider) {
 
 async function showSharedRide(rider: Rider, sharing: string): Promise<string[]> {
   await rider.account.call('submitRide', upload({ seconds: 600 }));
-  await untilStored(`worlds/${rider.account.uid}`);
+  const world = adminDb.doc(`worlds/${rider.account.uid}`);
+  await expect.poll(async () => (await world.get()).exists).toBe(true);
   await openMyWorld(rider);
   await expect(rider.choice('Off')).toBeChecked();
   await rider.choice(sharing).click();

@@ -175,6 +175,13 @@ describe('refusals', () => {
   });
 });
 
+test('riders who were stored without ties can become friends', async () => {
+  await Promise.all([ann, bob].map(({ uid }) => db.doc(`ties/${uid}`).delete()));
+  await act(ann, 'follow', bob);
+  await act(bob, 'follow', ann);
+  expect(await both()).toBe('friend friend');
+});
+
 describe('a block', () => {
   const open = async (rider: SignedIn) =>
     (await openLive(server, { appearanceId: 'morning' }, rider)).liveId;
