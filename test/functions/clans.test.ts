@@ -161,9 +161,9 @@ test('leaving takes a position that was meant for the clan off the map, and no o
 });
 
 test("the week sums its members' rides from Monday 00:00 UTC", async () => {
-  pass(-7 * DAY_MS);
-  const week = weekOf(server.clock.now());
+  const week = weekOf(server.clock.now() - 7 * DAY_MS);
   const monday = Date.parse(week);
+  pass(monday + 2 * DAY_MS - server.clock.now());
   const [ann, ben] = await three();
   const clan = await foundClan('Owls', ann, ben);
   const ride = upload({ from: monday, seconds: 400 });

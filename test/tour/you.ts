@@ -46,7 +46,8 @@ const CLANS = page(
     'Sam Whitfield',
     page('ManageClan', /^Manage clan/, 'Lucia Ferrer', page('EditClan', 'Edit clan', 'Tag')),
   ),
-  view('Clans-week', 'This week', /^(1\. |A new week)/),
+  // Early on a Monday, no clan has a place yet.
+  view('Clans-week', 'This week', /^([\d.,]+ km$|A new week)/),
 );
 
 const FOLLOWS = page(
