@@ -13,7 +13,7 @@ import { appear, appoint, caseOn, decide, flag, offer, organise, targetOf } from
 import { commentOn, feedOf, publish, rideOf, save } from './posting';
 import { START, upload } from './uploads';
 
-const { db, onboard, photoOf, read, find, pass, pushed, runErrands } = setUpServer();
+const { server, db, onboard, photoOf, read, find, pass, pushed, runErrands } = setUpServer();
 
 let ann: Onboarded;
 let bob: Onboarded;
@@ -115,7 +115,7 @@ test.each([1, 2, 3])(
 
 test('a hidden rider is off the map and mute at once, then out of every list, until restored', async () => {
   await db.doc(`preferences/${ann.uid}`).update({ worldSharing: 'everyone' });
-  await ann.call('submitRide', upload({ from: Date.now(), seconds: 1000 }));
+  await ann.call('submitRide', upload({ from: server.clock.now(), seconds: 1000 }));
   const [kept, barred] = [await publish(ann), await publish(ann)];
   await hide(targetOf('post', barred));
   await Promise.all([publicRouteOf(ann), commentOn(await publish(bob), ann)]);
